@@ -1,0 +1,38 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { fastify, LogController, type FastifyInstance } from 'fastify';
+import type { Context } from './context';
+import { endpoints } from './endpoints';
+import { servePages } from './pages/serve-pages';
+import { serveApi } from './plugins/api';
+import { answerErrors } from './plugins/errors';
+import { serveLiveUpdates } from './plugins/live';
+
+const MAX_BODY_BYTES = 128 * 1024;
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const { settings, log } = context;
+  const app = fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: MAX_BODY_BYTES,
+  });
+
+  answerErrors(app);
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  if (settings.CORS_ORIGINS.length > 0) {
+    await app.register(cors, {
+      origin: settings.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      maxAge: 600,
+    });
+  }
+  await app.register(multipart, { limits: { files: 1, fields: 0 } });
+
+  await serveLiveUpdates(app, context);
+  await app.register((pages) => servePages(pages, context));
+  serveApi(app, context, endpoints);
+  return app;
+}

@@ -1,0 +1,6 @@
+import type { Settings } from '../settings';
+import type { PaymentService } from './payment-service';
+
+export function createPaymentClient(_settings: Settings): PaymentService {
+  return {};
+}
