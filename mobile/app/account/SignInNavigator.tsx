@@ -1,0 +1,3 @@
+export function SignInNavigator(): null {
+  return null;
+}

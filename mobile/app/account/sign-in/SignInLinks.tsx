@@ -1,0 +1,3 @@
+export function SignInLinks(): null {
+  return null;
+}

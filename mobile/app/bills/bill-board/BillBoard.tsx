@@ -1,0 +1,3 @@
+export function BillBoard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyBills(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type BillParams = {
+  PayBill: { venueId?: string; token?: string } | undefined;
+  Bill: { billId: string };
+  TillKeys: undefined;
+};

@@ -1,0 +1,3 @@
+export function MyBookings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type BookingParams = {
+  BookingForm: { venueId: string };
+};

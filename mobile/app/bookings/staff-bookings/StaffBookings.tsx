@@ -1,0 +1,3 @@
+export function StaffBookings(): null {
+  return null;
+}

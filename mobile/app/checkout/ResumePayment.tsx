@@ -1,0 +1,3 @@
+export function ResumePayment(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type CheckoutParams = {
+  Receipt: { paymentId: string };
+};

@@ -1,0 +1,3 @@
+export type DiscoveryParams = {
+  Venue: { venueId: string };
+};

@@ -1,0 +1,3 @@
+export function VenueMembership(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export type ManageParams = {
+  JoinVenue: undefined;
+  VenueSettings: undefined;
+};

@@ -1,0 +1,3 @@
+export function MyOrders(): null {
+  return null;
+}

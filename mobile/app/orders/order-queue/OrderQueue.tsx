@@ -1,0 +1,3 @@
+export function OrderQueue(): null {
+  return null;
+}

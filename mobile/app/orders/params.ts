@@ -1,0 +1,4 @@
+export type OrderParams = {
+  Menu: { venueId: string };
+  MenuEditor: undefined;
+};

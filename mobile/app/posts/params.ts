@@ -1,0 +1,3 @@
+export type PostParams = {
+  Promotions: { city: string };
+};

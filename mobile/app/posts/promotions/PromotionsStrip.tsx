@@ -1,0 +1,3 @@
+export function PromotionsStrip(_props: { city: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StaffPosts(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodayTakings(): null {
+  return null;
+}

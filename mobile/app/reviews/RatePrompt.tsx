@@ -1,0 +1,3 @@
+export function RatePrompt(_props: { visitRef: string; venueName: string }): null {
+  return null;
+}

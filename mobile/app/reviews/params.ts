@@ -1,0 +1,3 @@
+export type ReviewParams = {
+  Review: { visitRef: string; venueName: string; stars?: number };
+};

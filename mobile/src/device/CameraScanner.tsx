@@ -1,0 +1,3 @@
+export function CameraScanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GoogleMap(): null {
+  return null;
+}

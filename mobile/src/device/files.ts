@@ -1,0 +1,3 @@
+import type { Files } from './ports/files';
+
+export const files: Files = {};

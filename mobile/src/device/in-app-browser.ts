@@ -1,0 +1,13 @@
+import * as WebBrowser from 'expo-web-browser';
+import { Platform } from 'react-native';
+import type { InAppBrowser } from './ports/device';
+
+export const inAppBrowser: InAppBrowser = {
+  async open(url) {
+    await WebBrowser.openBrowserAsync(url);
+  },
+  close() {
+    // Android cannot close a custom tab; iOS rejects when the page is already gone.
+    if (Platform.OS === 'ios') WebBrowser.dismissBrowser().catch(() => undefined);
+  },
+};

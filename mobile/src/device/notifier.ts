@@ -1,0 +1,3 @@
+import type { Notifier } from './ports/push';
+
+export const notifier: Notifier = {};

@@ -1,0 +1,2 @@
+export type Notifier = object;
+export type PushChannel = object;

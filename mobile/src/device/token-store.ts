@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store';
+import type { TokenStore } from './ports/device';
+
+const KEY = 'session-token';
+
+export const secureTokenStore: TokenStore = {
+  read: () => SecureStore.getItemAsync(KEY),
+  write: (token) => SecureStore.setItemAsync(KEY, token),
+  clear: () => SecureStore.deleteItemAsync(KEY),
+};

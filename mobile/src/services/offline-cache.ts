@@ -1,0 +1,45 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { version } from '../../package.json';
+import type { KeyValueStorage } from '../device/ports/device';
+import { CACHE_LIFETIME } from './session';
+
+const KEY = 'offline-cache';
+
+/** Restores the replies marked `keepOffline`, and keeps saving them until `signal` aborts. */
+export async function keepOfflineCache(
+  queryClient: QueryClient,
+  storage: KeyValueStorage,
+  signal: AbortSignal,
+): Promise<void> {
+  const persister = createAsyncStoragePersister({
+    key: KEY,
+    retry: removeOldestQuery,
+    storage: {
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
+      // Saving is throttled, so one may come due after sign-out.
+      setItem: (key, value) => (signal.aborted ? undefined : storage.setItem(key, value)),
+    },
+  });
+  const [stopSaving, restored] = persistQueryClient({
+    queryClient,
+    persister,
+    maxAge: CACHE_LIFETIME,
+    // Another release may expect replies of another shape.
+    buster: version,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.keepOffline === true && state.data !== undefined,
+    },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: CACHE_LIFETIME } } },
+  });
+  signal.addEventListener('abort', stopSaving);
+  // An unreadable cache has been discarded; the app starts without it.
+  await restored.catch(() => undefined);
+}
+
+export function clearOfflineCache(storage: KeyValueStorage): Promise<void> {
+  return storage.removeItem(KEY);
+}
