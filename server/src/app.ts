@@ -8,6 +8,7 @@ import { servePages } from './pages/serve-pages';
 import { serveApi } from './plugins/api';
 import { answerErrors } from './plugins/errors';
 import { serveLiveUpdates } from './plugins/live';
+import { shedLoad } from './plugins/shed-load';
 
 const MAX_BODY_BYTES = 128 * 1024;
 
@@ -29,6 +30,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
       maxAge: 600,
     });
   }
+  await shedLoad(app, context);
   await app.register(multipart, { limits: { files: 1, fields: 0 } });
 
   await serveLiveUpdates(app, context);

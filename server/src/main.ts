@@ -13,10 +13,15 @@ try {
   const context = createContext(readSettings(process.env), systemClock);
   await migrate(context.settings.DATABASE_URL);
   const server = await startServer(context);
-  closeWithGrace({ delay: SHUTDOWN_WAIT, logger: context.log }, async ({ err }) => {
-    if (err) context.log.error({ err }, 'Stopping after an unexpected error');
-    await server.stop();
-  });
+  // The job queue does not await marking a job done, which rejects when its connection is cut.
+  process.on('unhandledRejection', (err) => context.log.error({ err }, 'Background work failed'));
+  closeWithGrace(
+    { delay: SHUTDOWN_WAIT, logger: context.log, skip: ['unhandledRejection'] },
+    async ({ err }) => {
+      if (err) context.log.error({ err }, 'Stopping after an unexpected error');
+      await server.stop();
+    },
+  );
 } catch (error) {
   if (!(error instanceof SettingsError)) throw error;
   console.error(error.message);

@@ -34,6 +34,13 @@ export function forbidden(): Refusal {
   });
 }
 
+export function busy(): Refusal {
+  return new Refusal(503, 'busy', {
+    ru: 'Сервис перегружен. Попробуйте через минуту',
+    en: 'The service is busy. Try again in a minute',
+  });
+}
+
 /** `faults` maps each wrong field to what is wrong with it. */
 export function invalidInput(faults: Record<string, string>): Refusal {
   const fields = Object.keys(faults).join(', ');

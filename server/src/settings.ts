@@ -49,6 +49,7 @@ const serverSettings = databaseSettings.extend({
   METRICS_PORT: port.optional(),
   DATABASE_POOL_SIZE: count.min(2).default(10),
   STATEMENT_TIMEOUT_MS: count.min(100).default(10_000),
+  MAX_QUEUED_QUERIES: count.min(1).default(1000),
 
   SMS_DAILY_CODES: count.default(5000),
   SMS_DAILY_NOTICES: count.default(0),

@@ -4,8 +4,8 @@ import type { Links } from '@samobranka/mobile/device/ports/device';
 export const browserLinks: Links = {
   initial: async () => new URLSearchParams(window.location.search).get('link'),
   watch(listener) {
-    const onMessage = ({ origin, data }: MessageEvent<{ link?: string } | null>): void => {
-      if (origin === window.location.origin && data?.link) listener(data.link);
+    const onMessage = ({ source, data }: MessageEvent<{ link?: string } | null>): void => {
+      if (source === window.parent && data?.link) listener(data.link);
     };
     window.addEventListener('message', onMessage);
     return () => window.removeEventListener('message', onMessage);

@@ -28,15 +28,30 @@ export function createPool(url: string, options: ConnectionOptions = {}): pg.Poo
 }
 
 export function connect(url: string, options?: ConnectionOptions): Database {
-  return drizzle({ client: createPool(url, options), casing: 'snake_case' });
+  const pool = createPool(url, options);
+  const db = drizzle({ client: pool, casing: 'snake_case' });
+  const byClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+
+  // Drizzle's own never returns the connection when BEGIN fails, and so drains the pool for good.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const onClient = byClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+      byClient.set(client, onClient);
+      return await onClient.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
-/** Builds a hot query once per database instead of once per request. */
-export function prepared<Query>(build: (db: Database) => Query): (db: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
+/** Builds a hot query once per pool, or per connection in transactions, not once per request. */
+export function prepared<Query>(build: (db: Executor) => Query): (db: Executor) => Query {
+  const queries = new WeakMap<object, Query>();
   return (db) => {
-    const query = queries.get(db) ?? build(db);
-    queries.set(db, query);
+    const query = queries.get(db._.session) ?? build(db);
+    queries.set(db._.session, query);
     return query;
   };
 }

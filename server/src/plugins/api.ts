@@ -14,7 +14,7 @@ declare module 'fastify' {
   }
 }
 
-function schemaOf({ params, query, body, reply }: Route): FastifySchema {
+export function schemaOf({ params, query, body, reply }: Route): FastifySchema {
   return {
     ...(params && { params }),
     ...(query && { querystring: query }),

@@ -1,7 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyInstance } from 'fastify';
+import type { DatabaseError } from 'pg';
 import { languageOf } from '../http/language';
-import { invalidInput, notFound, Refusal } from '../refusal';
+import { busy, invalidInput, notFound, Refusal } from '../refusal';
 
 const MAX_FAULTS_NAMED = 10;
 
@@ -11,8 +12,12 @@ const LOST_CONNECTION = /ECONN|EPIPE|connection (terminated|error)|trying to con
 
 function isDatabaseUnavailable(error: Error): boolean {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  const { code = '', message = '' } = (cause ?? {}) as Partial<NodeJS.ErrnoException>;
-  return PASSING_SQLSTATE.test(code) || LOST_CONNECTION.test(`${code} ${message}`);
+  const { code = '', message = '', severity } = (cause ?? {}) as Partial<DatabaseError>;
+  return (
+    severity === 'FATAL' ||
+    PASSING_SQLSTATE.test(code) ||
+    LOST_CONNECTION.test(`${code} ${message}`)
+  );
 }
 
 function refusalFor(error: FastifyError): Refusal | null {
@@ -36,13 +41,7 @@ function refusalFor(error: FastifyError): Refusal | null {
       en: 'The request could not be read',
     });
   }
-  if (error.statusCode === 503 || isDatabaseUnavailable(error)) {
-    return new Refusal(503, 'busy', {
-      ru: 'Сервис перегружен. Попробуйте через минуту',
-      en: 'The service is busy. Try again in a minute',
-    });
-  }
-  return null;
+  return isDatabaseUnavailable(error) ? busy() : null;
 }
 
 /** Turns whatever is thrown into `{code, message}` in the request's language. */
