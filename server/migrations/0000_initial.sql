@@ -19,6 +19,92 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "loyalty_balances" (
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"balance" integer NOT NULL,
+	"held" integer DEFAULT 0 NOT NULL,
+	"pending" integer DEFAULT 0 NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "loyalty_balances_user_id_venue_id_pk" PRIMARY KEY("user_id","venue_id"),
+	CONSTRAINT "loyalty_balances_not_negative" CHECK (held >= 0 and pending >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "loyalty_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "loyalty_entries_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"delta" integer NOT NULL,
+	"reason" text NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"venue_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"request_hash" text,
+	"state" text NOT NULL,
+	"failure_reason" text,
+	"table" text,
+	"lines" jsonb NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"amount" bigint NOT NULL,
+	"tip" bigint NOT NULL,
+	"tip_staff_id" uuid,
+	"points_used" integer NOT NULL,
+	"points_earned" integer NOT NULL,
+	"points_pending" boolean DEFAULT false NOT NULL,
+	"method" text DEFAULT 'card' NOT NULL,
+	"saves_card" boolean DEFAULT false NOT NULL,
+	"charge" jsonb,
+	"resent" boolean DEFAULT false NOT NULL,
+	"provider_ref" text,
+	"provider_status" text,
+	"confirmation_url" text,
+	"check_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"authorised_at" timestamp (3) with time zone,
+	"captured_at" timestamp (3) with time zone,
+	"failed_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_providerRef_unique" UNIQUE("provider_ref"),
+	CONSTRAINT "payments_add_up" CHECK (subtotal = amount + 100 * points_used::bigint),
+	CONSTRAINT "payments_not_negative" CHECK (least(amount, tip, points_used, points_earned) >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"cause" text NOT NULL,
+	"reason" text,
+	"made_by" uuid,
+	"state" text NOT NULL,
+	"attempt" integer DEFAULT 1 NOT NULL,
+	"provider_ref" text,
+	"failure_reason" text,
+	"check_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	CONSTRAINT "refunds_paymentId_unique" UNIQUE("payment_id"),
+	CONSTRAINT "refunds_providerRef_unique" UNIQUE("provider_ref")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"provider_ref" text NOT NULL,
+	"last4" text NOT NULL,
+	"card_type" text NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -54,5 +140,29 @@ CREATE TABLE "venues" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_balances" ADD CONSTRAINT "loyalty_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_balances" ADD CONSTRAINT "loyalty_balances_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_tip_staff_id_users_id_fk" FOREIGN KEY ("tip_staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_made_by_users_id_fk" FOREIGN KEY ("made_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_cards" ADD CONSTRAINT "saved_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "users_venue_id_index" ON "users" USING btree ("venue_id");
+CREATE INDEX "users_venue_id_index" ON "users" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "loyalty_entries_user_id_venue_id_position_index" ON "loyalty_entries" USING btree ("user_id","venue_id","position");--> statement-breakpoint
+CREATE INDEX "loyalty_entries_payment_id_index" ON "loyalty_entries" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "payments_target_id_index" ON "payments" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "payments_user_id_created_at_id_index" ON "payments" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_venue_id_captured_at_id_index" ON "payments" USING btree ("venue_id","captured_at","id");--> statement-breakpoint
+CREATE INDEX "payments_tip_staff_id_index" ON "payments" USING btree ("tip_staff_id");--> statement-breakpoint
+CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE check_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_unresolved_per_payer" ON "payments" USING btree ("target_id","user_id") WHERE state in ('created', 'authorised');--> statement-breakpoint
+CREATE INDEX "refunds_venue_id_created_at_index" ON "refunds" USING btree ("venue_id","created_at");--> statement-breakpoint
+CREATE INDEX "refunds_made_by_index" ON "refunds" USING btree ("made_by");--> statement-breakpoint
+CREATE INDEX "refunds_state_check_at_index" ON "refunds" USING btree ("state","check_at") WHERE state <> 'succeeded';--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_cards_user_id_card_type_last4_index" ON "saved_cards" USING btree ("user_id","card_type","last4");

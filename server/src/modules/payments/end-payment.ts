@@ -1,0 +1,43 @@
+import type { Transaction } from '../../db/connection';
+import type { PaymentRow } from '../../db/tables/payments';
+import { signal } from '../../live/signal';
+import { releaseHeldPoints } from '../loyalty/points';
+import { movePayment } from './move-payment';
+import type { Payable } from './payable';
+
+/** Why we failed a payment ourselves. Any other failure reason is the service's. */
+export type EndReason =
+  'abandoned' | 'expired' | 'ended_by_staff' | 'order_cancelled' | 'service_unavailable';
+
+type Releasing = Pick<Payable, 'release'>;
+
+async function freeReservation(
+  tx: Transaction,
+  payable: Releasing,
+  payment: PaymentRow,
+  now: Date,
+): Promise<void> {
+  await releaseHeldPoints(tx, payment);
+  await payable.release(tx, payment, now);
+  await signal(tx, 'payments', { userIds: [payment.userId] });
+}
+
+/**
+ * Fails a payment that is not yet authorised, and frees what it reserved. Resolves to nothing when
+ * it is too late for that. The caller holds the target's lock. Money that still arrives goes back.
+ */
+export async function endPayment(
+  tx: Transaction,
+  payable: Releasing,
+  { paymentId, reason }: { paymentId: string; reason: EndReason },
+  now: Date,
+): Promise<PaymentRow | undefined> {
+  const payment = await movePayment(tx, paymentId, 'end', { failureReason: reason, failedAt: now });
+  if (payment) await freeReservation(tx, payable, payment, now);
+  return payment;
+}
+
+/** The service never took this payment up, so an order that it created must not remain. */
+export function neverStarted(payment: PaymentRow): boolean {
+  return payment.failureReason === ('service_unavailable' satisfies EndReason);
+}
