@@ -105,6 +105,13 @@ CREATE TABLE "saved_cards" (
 	"saved_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"small" "bytea" NOT NULL,
+	"large" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -152,6 +159,7 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_made_by_users_id_fk" FOREIGN KEY ("made_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_cards" ADD CONSTRAINT "saved_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_venue_id_index" ON "users" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "loyalty_entries_user_id_venue_id_position_index" ON "loyalty_entries" USING btree ("user_id","venue_id","position");--> statement-breakpoint
@@ -165,4 +173,5 @@ CREATE UNIQUE INDEX "payments_one_unresolved_per_payer" ON "payments" USING btre
 CREATE INDEX "refunds_venue_id_created_at_index" ON "refunds" USING btree ("venue_id","created_at");--> statement-breakpoint
 CREATE INDEX "refunds_made_by_index" ON "refunds" USING btree ("made_by");--> statement-breakpoint
 CREATE INDEX "refunds_state_check_at_index" ON "refunds" USING btree ("state","check_at") WHERE state <> 'succeeded';--> statement-breakpoint
-CREATE UNIQUE INDEX "saved_cards_user_id_card_type_last4_index" ON "saved_cards" USING btree ("user_id","card_type","last4");
+CREATE UNIQUE INDEX "saved_cards_user_id_card_type_last4_index" ON "saved_cards" USING btree ("user_id","card_type","last4");--> statement-breakpoint
+CREATE INDEX "photos_venue_id_index" ON "photos" USING btree ("venue_id");

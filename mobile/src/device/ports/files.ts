@@ -1,1 +1,20 @@
-export type Files = object;
+export interface PickedFile {
+  name: string;
+  /** The body for a route with `upload`. It can be sent more than once. */
+  form: FormData;
+}
+
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  /** Written as UTF-8, exactly as given. */
+  text: string;
+}
+
+/** The pickers resolve to null when the person cancels. All three reject when the device fails. */
+export interface Files {
+  pickPhoto(): Promise<PickedFile | null>;
+  pickDocument(): Promise<PickedFile | null>;
+  /** Lets the person save the file or send it on. */
+  share(file: TextFile): Promise<void>;
+}

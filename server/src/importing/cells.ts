@@ -1,0 +1,19 @@
+const YES = /^(true|yes|y|1|\+|да|д|истина|есть)$/i;
+const NO = /^(false|no|n|0|нет|н|ложь)$/i;
+
+/** Null, here and in every reader of a cell, means that the text could not be read. */
+export function parseYesNo(cell: string): boolean | null {
+  if (YES.test(cell)) return true;
+  return NO.test(cell) ? false : null;
+}
+
+/** With a decimal point or a decimal comma. Not for money, where `1,234` is ambiguous. */
+export function parseDecimal(cell: string): number | null {
+  const plain = cell.replace(',', '.').replace('−', '-');
+  return /^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(plain) ? Number(plain) : null;
+}
+
+/** A cell keeps its line breaks, which a name or an address should not have. */
+export function oneLine(cell: string): string {
+  return cell.replaceAll('\n', ' ');
+}
