@@ -1,3 +1,17 @@
+CREATE TABLE "email_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"user_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "phone_codes" (
+	"phone_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -12,11 +26,33 @@ CREATE TABLE "users" (
 	"email" text,
 	"city" text DEFAULT 'moscow' NOT NULL,
 	"language" text DEFAULT 'ru' NOT NULL,
+	"notifications" jsonb DEFAULT '{"bookings":true,"preorders":true,"payments":true,"posts":true,"work":true,"mailOrSms":true}'::jsonb NOT NULL,
 	"venue_id" uuid,
 	"is_manager" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"consented_at" timestamp (3) with time zone,
 	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "inbox" (
+	"user_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"type" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"venue_id" uuid,
+	"facts" jsonb NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"send_out_at" timestamp (3) with time zone,
+	CONSTRAINT "inbox_user_id_position_pk" PRIMARY KEY("user_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "loyalty_balances" (
@@ -145,8 +181,11 @@ CREATE TABLE "venues" (
 	"edited_fields" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "email_links" ADD CONSTRAINT "email_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox" ADD CONSTRAINT "inbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox" ADD CONSTRAINT "inbox_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_balances" ADD CONSTRAINT "loyalty_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_balances" ADD CONSTRAINT "loyalty_balances_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -160,8 +199,13 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_venue_id_venues_id_fk" FOREIGN KEY
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_made_by_users_id_fk" FOREIGN KEY ("made_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_cards" ADD CONSTRAINT "saved_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "email_links_email_index" ON "email_links" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "email_links_user_id_index" ON "email_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_venue_id_index" ON "users" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "inbox_unread" ON "inbox" USING btree ("user_id") WHERE not "inbox"."read";--> statement-breakpoint
+CREATE INDEX "inbox_send_out_at_index" ON "inbox" USING btree ("send_out_at") WHERE "inbox"."send_out_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "inbox_post_once" ON "inbox" USING btree ("subject_id","user_id") WHERE "inbox"."type" = 'post_published';--> statement-breakpoint
 CREATE INDEX "loyalty_entries_user_id_venue_id_position_index" ON "loyalty_entries" USING btree ("user_id","venue_id","position");--> statement-breakpoint
 CREATE INDEX "loyalty_entries_payment_id_index" ON "loyalty_entries" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "payments_target_id_index" ON "payments" USING btree ("target_id");--> statement-breakpoint

@@ -1,9 +1,10 @@
-import { DAY, HOUR } from '@samobranka/core/rules/time';
-import { eq, sql } from 'drizzle-orm';
+import { before, DAY, HOUR } from '@samobranka/core/rules/time';
+import { eq, lt, sql } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import { prepared, type Executor } from '../../db/connection';
 import { sessions, users } from '../../db/tables/accounts';
 import type { Caller } from '../../http/caller';
+import { signal } from '../../live/signal';
 import { hashToken, randomToken } from '../../tokens';
 
 const IDLE_LIMIT = 90 * DAY;
@@ -49,4 +50,19 @@ export async function findCaller(
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.tokenHash, tokenHash));
   }
   return { ...user, tokenHash };
+}
+
+export async function endSession(db: Executor, caller: Caller): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, caller.tokenHash));
+  await signal(db, 'me', { userIds: [caller.id] });
+}
+
+/** Revokes every token of a user whose row stays, such as a till that records still name. */
+export async function endSessionsOf(db: Executor, userId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.userId, userId));
+  await signal(db, 'me', { userIds: [userId] });
+}
+
+export async function forgetIdleSessions({ db, clock }: DataContext): Promise<void> {
+  await db.delete(sessions).where(lt(sessions.lastUsedAt, before(clock.now(), IDLE_LIMIT)));
 }

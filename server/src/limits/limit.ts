@@ -1,0 +1,61 @@
+import type { Localized } from '@samobranka/core/contract/common';
+import { SECOND } from '@samobranka/core/rules/time';
+import { getTableName, lt } from 'drizzle-orm';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Context } from '../context';
+import { rateLimits } from '../db/tables/limits';
+import { Refusal } from '../refusal';
+import { keyedHash } from './keyed-hash';
+
+/** So many tries in a period that starts with the first. Periods pass in real time. */
+export interface Limit {
+  name: string;
+  tries: number;
+  periodMs: number;
+  /** What the person is told once the tries are used up. */
+  reason?: Localized;
+}
+
+type LimitContext = Pick<Context, 'db' | 'settings'>;
+
+const TOO_OFTEN: Localized = {
+  ru: 'Слишком много попыток. Попробуйте позже',
+  en: 'Too many tries. Please try again later',
+};
+
+function limiterFor({ db }: LimitContext, limit: Limit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: db.$client,
+    storeType: 'pool',
+    tableName: getTableName(rateLimits),
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.tries,
+    duration: limit.periodMs / SECOND,
+  });
+}
+
+/**
+ * Counts a try by `who` (a user, phone or address), or refuses with 429. Call it outside a
+ * transaction: it takes a connection of its own, and the count must outlive a rollback.
+ */
+export async function spendTry(context: LimitContext, limit: Limit, who: string): Promise<void> {
+  try {
+    await limiterFor(context, limit).consume(keyedHash(context.settings, who));
+  } catch (outcome) {
+    if (!(outcome instanceof RateLimiterRes)) throw outcome;
+    await returnTry(context, limit, who);
+    const retryAfterSeconds = Math.ceil(outcome.msBeforeNext / SECOND);
+    throw new Refusal(429, 'too_many_tries', limit.reason ?? TOO_OFTEN, { retryAfterSeconds });
+  }
+}
+
+/** To count only wrong tries, spend first and return a right one: parallel guesses then count too. */
+export async function returnTry(context: LimitContext, limit: Limit, who: string): Promise<void> {
+  await limiterFor(context, limit).reward(keyedHash(context.settings, who));
+}
+
+export async function forgetEndedPeriods({ db }: LimitContext): Promise<void> {
+  await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+}
