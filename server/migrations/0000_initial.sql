@@ -35,6 +35,34 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"venue_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"party_size" smallint NOT NULL,
+	"wishes" text DEFAULT '' NOT NULL,
+	"state" text NOT NULL,
+	"ended_by" text,
+	"reason" text,
+	"change" jsonb,
+	"guest_name" text,
+	"guest_phone" text,
+	"remind_at" timestamp (3) with time zone,
+	"coming" boolean DEFAULT false NOT NULL,
+	"late_minutes" smallint,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "slot_watches" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"party_size" smallint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "inbox" (
 	"user_id" uuid NOT NULL,
 	"position" bigserial NOT NULL,
@@ -148,6 +176,53 @@ CREATE TABLE "photos" (
 	"large" "bytea" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"valid_until" date,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "hidden_authors" (
+	"user_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "hidden_authors_user_id_author_id_pk" PRIMARY KEY("user_id","author_id")
+);
+--> statement-breakpoint
+CREATE TABLE "review_reports" (
+	"review_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "review_reports_review_id_user_id_pk" PRIMARY KEY("review_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"visit_ref" text NOT NULL,
+	"stars" smallint NOT NULL,
+	"text" text DEFAULT '' NOT NULL,
+	"wish" text,
+	"reply" text,
+	"edited" boolean DEFAULT false NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "star_counts" (
+	"venue_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "star_counts_venue_id_stars_pk" PRIMARY KEY("venue_id","stars")
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -184,6 +259,10 @@ CREATE TABLE "venues" (
 ALTER TABLE "email_links" ADD CONSTRAINT "email_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slot_watches" ADD CONSTRAINT "slot_watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slot_watches" ADD CONSTRAINT "slot_watches_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox" ADD CONSTRAINT "inbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox" ADD CONSTRAINT "inbox_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_balances" ADD CONSTRAINT "loyalty_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -199,10 +278,26 @@ ALTER TABLE "refunds" ADD CONSTRAINT "refunds_venue_id_venues_id_fk" FOREIGN KEY
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_made_by_users_id_fk" FOREIGN KEY ("made_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_cards" ADD CONSTRAINT "saved_cards_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_authors" ADD CONSTRAINT "hidden_authors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hidden_authors" ADD CONSTRAINT "hidden_authors_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "star_counts" ADD CONSTRAINT "star_counts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_links_email_index" ON "email_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "email_links_user_id_index" ON "email_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_venue_id_index" ON "users" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "bookings_venue_id_start_at_id_index" ON "bookings" USING btree ("venue_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("user_id","start_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_one_active_index" ON "bookings" USING btree ("user_id","venue_id","start_at") WHERE state in ('requested', 'confirmed');--> statement-breakpoint
+CREATE INDEX "bookings_waiting_index" ON "bookings" USING btree ("venue_id","start_at") WHERE state = 'requested' or change is not null;--> statement-breakpoint
+CREATE INDEX "bookings_remind_at_index" ON "bookings" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
+CREATE INDEX "bookings_guest_phone_index" ON "bookings" USING btree ("guest_phone") WHERE guest_phone is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "slot_watches_user_id_venue_id_start_at_index" ON "slot_watches" USING btree ("user_id","venue_id","start_at");--> statement-breakpoint
+CREATE INDEX "slot_watches_venue_id_index" ON "slot_watches" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "inbox_unread" ON "inbox" USING btree ("user_id") WHERE not "inbox"."read";--> statement-breakpoint
 CREATE INDEX "inbox_send_out_at_index" ON "inbox" USING btree ("send_out_at") WHERE "inbox"."send_out_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "inbox_post_once" ON "inbox" USING btree ("subject_id","user_id") WHERE "inbox"."type" = 'post_published';--> statement-breakpoint
@@ -218,4 +313,11 @@ CREATE INDEX "refunds_venue_id_created_at_index" ON "refunds" USING btree ("venu
 CREATE INDEX "refunds_made_by_index" ON "refunds" USING btree ("made_by");--> statement-breakpoint
 CREATE INDEX "refunds_state_check_at_index" ON "refunds" USING btree ("state","check_at") WHERE state <> 'succeeded';--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_cards_user_id_card_type_last4_index" ON "saved_cards" USING btree ("user_id","card_type","last4");--> statement-breakpoint
-CREATE INDEX "photos_venue_id_index" ON "photos" USING btree ("venue_id");
+CREATE INDEX "photos_venue_id_index" ON "photos" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "posts_venue_id_created_at_id_index" ON "posts" USING btree ("venue_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_promotions_index" ON "posts" USING btree ("venue_id","ends_at") WHERE kind = 'promotion';--> statement-breakpoint
+CREATE INDEX "hidden_authors_author_id_index" ON "hidden_authors" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "review_reports_user_id_index" ON "review_reports" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_user_id_visit_ref_index" ON "reviews" USING btree ("user_id","visit_ref");--> statement-breakpoint
+CREATE INDEX "reviews_venue_id_created_at_id_index" ON "reviews" USING btree ("venue_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_wishes_index" ON "reviews" USING btree ("venue_id","created_at","id") WHERE wish is not null;
