@@ -12,6 +12,7 @@ import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
 import { i18n } from '../i18n';
 
 const TIMEOUT = 15 * SECOND;
+const UPLOAD_TIMEOUT = 90 * SECOND;
 
 /** A failed request. Its message is in the user's language and ready to show. */
 export class ApiError extends Error {
@@ -49,7 +50,6 @@ function toApiError({ response, code }: AxiosError): ApiError {
 export function createApi(apiUrl: string, credentials?: Credentials): Api {
   const http = axios.create({
     baseURL: apiUrl,
-    timeout: TIMEOUT,
     transitional: { clarifyTimeoutError: true },
   });
 
@@ -78,6 +78,7 @@ export function createApi(apiUrl: string, credentials?: Credentials): Api {
       method: route.method,
       url: addressOf(route, input),
       data: input.body,
+      timeout: route.upload ? UPLOAD_TIMEOUT : TIMEOUT,
       signal: credentials?.signal,
     });
     return response.data;
