@@ -25,6 +25,7 @@ export const purchase = z.object({
   adjustment: z.int(),
   subtotal: kopecks,
 });
+export type Purchase = z.output<typeof purchase>;
 
 const refund = z.object({
   state: z.enum(['pending', 'succeeded', 'failed']),

@@ -1,3 +1,12 @@
-import type { Endpoint } from '../../http/endpoint';
+import { loyaltyRoutes } from '@samobranka/core/contract/loyalty';
+import { endpoint, type Endpoint } from '../../http/endpoint';
+import { listBalances, listEntries } from './list-loyalty';
 
-export const loyaltyEndpoints: Endpoint[] = [];
+export const loyaltyEndpoints: Endpoint[] = [
+  endpoint(loyaltyRoutes.balances, (context, { caller, query }) =>
+    listBalances(context, caller.id, query),
+  ),
+  endpoint(loyaltyRoutes.entries, ({ db }, { caller, params, query }) =>
+    listEntries(db, { userId: caller.id, venueId: params.venueId }, query),
+  ),
+];

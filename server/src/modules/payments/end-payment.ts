@@ -1,8 +1,9 @@
 import type { Transaction } from '../../db/connection';
 import type { PaymentRow } from '../../db/tables/payments';
+import type { ServicePayment } from '../../gateways/payment-service';
 import { signal } from '../../live/signal';
 import { releaseHeldPoints } from '../loyalty/points';
-import { movePayment } from './move-payment';
+import { factsOf, movePayment, noteAnswer } from './move-payment';
 import type { Payable } from './payable';
 
 /** Why we failed a payment ourselves. Any other failure reason is the service's. */
@@ -34,6 +35,23 @@ export async function endPayment(
 ): Promise<PaymentRow | undefined> {
   const payment = await movePayment(tx, paymentId, 'end', { failureReason: reason, failedAt: now });
   if (payment) await freeReservation(tx, payable, payment, now);
+  return payment;
+}
+
+/** The service has cancelled the payment. The caller holds the target's lock. */
+export async function declinePayment(
+  tx: Transaction,
+  payable: Releasing,
+  { paymentId, answer }: { paymentId: string; answer: ServicePayment },
+  now: Date,
+): Promise<PaymentRow> {
+  const payment = await movePayment(tx, paymentId, 'decline', {
+    ...factsOf(answer),
+    failureReason: answer.declineReason ?? 'general_decline',
+    failedAt: now,
+  });
+  if (!payment) return noteAnswer(tx, paymentId, factsOf(answer));
+  await freeReservation(tx, payable, payment, now);
   return payment;
 }
 

@@ -1,10 +1,8 @@
 import { paymentSteps } from '@samobranka/core/rules/payments';
-import { and, eq, inArray } from 'drizzle-orm';
-import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import type { Executor } from '../../db/connection';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { only, type Executor } from '../../db/connection';
 import { payments, type PaymentRow } from '../../db/tables/payments';
-
-export type PaymentChanges = PgUpdateSetSource<typeof payments>;
+import type { ServicePayment } from '../../gateways/payment-service';
 
 /**
  * The only way in which a payment changes state. Of several who try one step at once, one gets
@@ -14,7 +12,7 @@ export async function movePayment(
   db: Executor,
   paymentId: string,
   step: keyof typeof paymentSteps,
-  changes: PaymentChanges = {},
+  changes: Partial<PaymentRow> = {},
 ): Promise<PaymentRow | undefined> {
   const { from, to } = paymentSteps[step];
   const [payment] = await db
@@ -23,4 +21,34 @@ export async function movePayment(
     .where(and(eq(payments.id, paymentId), inArray(payments.state, from)))
     .returning();
   return payment;
+}
+
+/** What a payment keeps of the service's answer. */
+export function factsOf({ ref, status, confirmationUrl }: ServicePayment): Partial<PaymentRow> {
+  const isFinal = status === 'succeeded' || status === 'canceled';
+  return {
+    charge: null,
+    providerRef: ref,
+    providerStatus: status,
+    confirmationUrl: confirmationUrl ?? null,
+    ...(isFinal && { checkAt: null }),
+  };
+}
+
+export async function reloadPayment(db: Executor, paymentId: string): Promise<PaymentRow> {
+  return only(await db.select().from(payments).where(eq(payments.id, paymentId)));
+}
+
+/** Keeps an answer that changes no state, unless a final one has overtaken it. */
+export async function noteAnswer(
+  db: Executor,
+  paymentId: string,
+  facts: Partial<PaymentRow>,
+): Promise<PaymentRow> {
+  const [payment] = await db
+    .update(payments)
+    .set(facts)
+    .where(and(eq(payments.id, paymentId), isNotNull(payments.checkAt)))
+    .returning();
+  return payment ?? reloadPayment(db, paymentId);
 }

@@ -1,5 +1,6 @@
 import type { ReceiptLine } from '@samobranka/core/contract/payments';
 import type { Kopecks } from '@samobranka/core/rules/money';
+import type { DataContext } from '../../context';
 import type { Executor, Transaction } from '../../db/connection';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Caller } from '../../http/caller';
@@ -36,4 +37,17 @@ export interface Payable<Target = never, Reservation = unknown> {
   release(tx: Transaction, payment: PaymentRow, now: Date): Promise<void>;
   /** The money of a captured payment is back on the card. */
   refunded(tx: Transaction, payment: PaymentRow, now: Date): Promise<void>;
+}
+
+/** Locks are always taken in one order: the bill or order, the payment, the points balance. */
+export function withTargetLocked<Result>(
+  { db, clock }: DataContext,
+  payable: Pick<Payable, 'lock'>,
+  targetId: string,
+  work: (tx: Transaction, now: Date) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await payable.lock(tx, targetId);
+    return work(tx, clock.now());
+  });
 }
