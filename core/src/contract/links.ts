@@ -1,6 +1,10 @@
+/** For pages that open the app when a browser has kept an https link to itself. */
+export const APP_SCHEME = 'samobranka';
+
 /** The https links that open the app. Each is `PUBLIC_URL`, a prefix and one value. */
 export const linkPrefixes = {
   signIn: '/link/sign-in/',
+  confirmEmail: '/link/email/',
   bill: '/b/',
   venue: '/v/',
   paymentReturn: '/link/payment/',
