@@ -35,6 +35,80 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "bill_changes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "bill_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"bill_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"line" jsonb,
+	"was" jsonb,
+	"amount" bigint,
+	"made_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bill_lines" (
+	"bill_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bill_lines_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"price" bigint NOT NULL,
+	"qty" integer NOT NULL,
+	CONSTRAINT "bill_lines_bill_id_id_pk" PRIMARY KEY("bill_id","id"),
+	CONSTRAINT "bill_lines_not_negative" CHECK (price >= 0 and qty > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "bill_members" (
+	"bill_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bill_members_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bill_members_bill_id_user_id_pk" PRIMARY KEY("bill_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "bills" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"table" text NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"code" text,
+	"token" text,
+	"even_parts" integer,
+	"written_off" bigint DEFAULT 0 NOT NULL,
+	"request_hash" text,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	CONSTRAINT "bills_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "claims_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"bill_id" uuid NOT NULL,
+	"line_id" uuid,
+	"user_id" uuid,
+	"share_fraction" text NOT NULL,
+	"payment_id" uuid,
+	"settlement_id" uuid,
+	CONSTRAINT "claims_covered_once" CHECK (payment_id is null or settlement_id is null),
+	CONSTRAINT "claims_exact" CHECK (share_fraction ~ '^[1-9][0-9]*(/[1-9][0-9]*)?$')
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"method" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"user_id" uuid,
+	"reduced_payment_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"request_hash" text,
+	"made_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"undone_at" timestamp (3) with time zone,
+	CONSTRAINT "settlements_positive" CHECK (amount > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -259,6 +333,22 @@ CREATE TABLE "venues" (
 ALTER TABLE "email_links" ADD CONSTRAINT "email_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_changes" ADD CONSTRAINT "bill_changes_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_changes" ADD CONSTRAINT "bill_changes_made_by_users_id_fk" FOREIGN KEY ("made_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_lines" ADD CONSTRAINT "bill_lines_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_members" ADD CONSTRAINT "bill_members_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bill_members" ADD CONSTRAINT "bill_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bills" ADD CONSTRAINT "bills_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_settlement_id_settlements_id_fk" FOREIGN KEY ("settlement_id") REFERENCES "public"."settlements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_line_fk" FOREIGN KEY ("bill_id","line_id") REFERENCES "public"."bill_lines"("bill_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_bill_id_bills_id_fk" FOREIGN KEY ("bill_id") REFERENCES "public"."bills"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_made_by_users_id_fk" FOREIGN KEY ("made_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slot_watches" ADD CONSTRAINT "slot_watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -290,6 +380,21 @@ CREATE INDEX "email_links_email_index" ON "email_links" USING btree ("email");--
 CREATE INDEX "email_links_user_id_index" ON "email_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_venue_id_index" ON "users" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "bill_changes_bill_id_id_index" ON "bill_changes" USING btree ("bill_id","id");--> statement-breakpoint
+CREATE INDEX "bill_changes_made_by_index" ON "bill_changes" USING btree ("made_by");--> statement-breakpoint
+CREATE INDEX "bill_members_user_id_joined_at_bill_id_index" ON "bill_members" USING btree ("user_id","joined_at","bill_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bills_venue_id_code_index" ON "bills" USING btree ("venue_id","code") WHERE code is not null;--> statement-breakpoint
+CREATE INDEX "bills_venue_id_created_at_id_index" ON "bills" USING btree ("venue_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bills_on_the_board" ON "bills" USING btree ("venue_id","created_at","id") WHERE state <> 'closed';--> statement-breakpoint
+CREATE INDEX "bills_created_by_created_at_id_index" ON "bills" USING btree ("created_by","created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_bill_id_line_id_index" ON "claims" USING btree ("bill_id","line_id");--> statement-breakpoint
+CREATE INDEX "claims_user_id_index" ON "claims" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "claims_payment_id_index" ON "claims" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "claims_settlement_id_index" ON "claims" USING btree ("settlement_id");--> statement-breakpoint
+CREATE INDEX "settlements_bill_id_index" ON "settlements" USING btree ("bill_id");--> statement-breakpoint
+CREATE INDEX "settlements_venue_id_created_at_index" ON "settlements" USING btree ("venue_id","created_at");--> statement-breakpoint
+CREATE INDEX "settlements_user_id_index" ON "settlements" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "settlements_made_by_index" ON "settlements" USING btree ("made_by");--> statement-breakpoint
 CREATE INDEX "bookings_venue_id_start_at_id_index" ON "bookings" USING btree ("venue_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("user_id","start_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active_index" ON "bookings" USING btree ("user_id","venue_id","start_at") WHERE state in ('requested', 'confirmed');--> statement-breakpoint
