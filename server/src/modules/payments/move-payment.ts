@@ -1,5 +1,5 @@
 import { paymentSteps } from '@samobranka/core/rules/payments';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import { only, type Executor } from '../../db/connection';
 import { payments, type PaymentRow } from '../../db/tables/payments';
 import type { ServicePayment } from '../../gateways/payment-service';
@@ -48,7 +48,12 @@ export async function noteAnswer(
   const [payment] = await db
     .update(payments)
     .set(facts)
-    .where(and(eq(payments.id, paymentId), isNotNull(payments.checkAt)))
+    .where(
+      and(
+        eq(payments.id, paymentId),
+        or(isNotNull(payments.checkAt), isNull(payments.providerRef)),
+      ),
+    )
     .returning();
   return payment ?? reloadPayment(db, paymentId);
 }
