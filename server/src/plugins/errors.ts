@@ -20,7 +20,7 @@ function isDatabaseUnavailable(error: Error): boolean {
   );
 }
 
-function refusalFor(error: FastifyError): Refusal | null {
+function knownRefusal(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) return error;
   if (error.validation) {
     const faults = error.validation.slice(0, MAX_FAULTS_NAMED).map((fault) => {
@@ -44,30 +44,27 @@ function refusalFor(error: FastifyError): Refusal | null {
   return isDatabaseUnavailable(error) ? busy() : null;
 }
 
-/** Turns whatever is thrown into `{code, message}` in the request's language. */
+/** What to tell the caller about whatever was thrown. Faults on our side are logged. */
+export function refusalOf(error: FastifyError, request: FastifyRequest): Refusal {
+  const refusal =
+    knownRefusal(error) ??
+    new Refusal(500, 'internal_error', {
+      ru: 'Что-то пошло не так. Попробуйте ещё раз',
+      en: 'Something went wrong. Try again',
+    });
+  if (refusal !== error && refusal.status >= 500)
+    request.log.error({ err: error, req: request }, 'A request failed');
+  return refusal;
+}
+
 export function answerErrors(app: FastifyInstance): void {
   app.setNotFoundHandler(() => {
     throw notFound();
   });
 
   app.setErrorHandler((error: FastifyError, request, reply) => {
-    const refusal = refusalFor(error) ?? {
-      status: 500,
-      code: 'internal_error',
-      reason: {
-        ru: 'Что-то пошло не так. Попробуйте ещё раз',
-        en: 'Something went wrong. Try again',
-      },
-      details: undefined,
-    };
-    if (refusal.status >= 500) request.log.error({ err: error, req: request }, 'A request failed');
-    return reply
-      .code(refusal.status)
-      .type('application/json')
-      .send({
-        code: refusal.code,
-        message: refusal.reason[languageOf(request)],
-        details: refusal.details,
-      });
+    const { status, code, reason, details } = refusalOf(error, request);
+    const message = reason[languageOf(request)];
+    return reply.code(status).type('application/json').send({ code, message, details });
   });
 }
