@@ -1,14 +1,15 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import formbody from '@fastify/formbody';
 import type { Clock } from '@samobranka/server/context';
-import { fastify } from 'fastify';
+import { fastify, type FastifyInstance } from 'fastify';
 import { serveApi } from './api';
 import { goodBehaviour, type Behaviour, type Notification, type PaymentMode } from './behaviour';
 import { serveCardPage } from './card-page';
-import { Ledger } from './ledger';
+import { Ledger, type LedgerPayment } from './ledger';
 import { present } from './present';
 import type { Service } from './service';
 
@@ -38,6 +39,14 @@ interface Options {
   publicUrl?: string;
   /** How long a call that is told to time out hangs. Tests do not wait. */
   timeoutMs?: number;
+  /** Where to keep the ledger, so that saved cards and refunds work after a restart. */
+  file?: string;
+}
+
+function keepInFile(app: FastifyInstance, ledger: Ledger, file: string): void {
+  const kept: LedgerPayment[] = existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : [];
+  for (const payment of kept) ledger.enter(payment);
+  app.addHook('onResponse', async () => writeFileSync(file, JSON.stringify(ledger.payments())));
 }
 
 export async function startPaymentStandIn(options: Options): Promise<PaymentStandIn> {
@@ -74,6 +83,7 @@ export async function startPaymentStandIn(options: Options): Promise<PaymentStan
   };
 
   const app = fastify({ forceCloseConnections: true });
+  if (options.file) keepInFile(app, ledger, options.file);
   await app.register(async (api) => serveApi(api, service));
   await app.register(async (page) => serveCardPage(page.register(formbody), service));
   await app.listen({ host, port: options.port });

@@ -89,10 +89,16 @@ export class Ledger {
       since: this.clock.now().getTime(),
       refunds: [],
     };
+    this.enter(payment);
+    return payment;
+  }
+
+  enter(payment: LedgerPayment): void {
     this.paymentsById.set(payment.id, payment);
     const earlier = this.paymentsByShopId.get(payment.shopId) ?? [];
     this.paymentsByShopId.set(payment.shopId, [...earlier, payment]);
-    return payment;
+    for (const refund of payment.refunds) this.refundsById.set(refund.id, refund);
+    if (payment.savedCardId) this.savedCardIds.add(payment.savedCardId);
   }
 
   approve(payment: LedgerPayment): void {

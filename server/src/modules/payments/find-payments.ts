@@ -1,6 +1,6 @@
 import type { Language, Page, PageQuery } from '@samobranka/core/contract/common';
 import type { Payment } from '@samobranka/core/contract/payments';
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Executor } from '../../db/connection';
 import { byTime, toPage } from '../../db/paging';
 import { payments, refunds } from '../../db/tables/payments';
@@ -32,6 +32,22 @@ export async function findOwnPayment(
   return found(record);
 }
 
+export async function findRecords(
+  db: Executor,
+  where: SQL | undefined,
+  orderBy: SQL[],
+  limit: number,
+): Promise<PaymentRecord[]> {
+  return db
+    .select(recordColumns)
+    .from(payments)
+    .innerJoin(venues, eq(venues.id, payments.venueId))
+    .leftJoin(refunds, eq(refunds.paymentId, payments.id))
+    .where(where)
+    .orderBy(...orderBy)
+    .limit(limit);
+}
+
 export async function listReceipts(
   db: Executor,
   userId: string,
@@ -39,21 +55,13 @@ export async function listReceipts(
   language: Language,
 ): Promise<Page<Payment>> {
   const paging = byTime('newest', [payments.createdAt, payments.id], cursor);
-  const records = await db
-    .select(recordColumns)
-    .from(payments)
-    .innerJoin(venues, eq(venues.id, payments.venueId))
-    .leftJoin(refunds, eq(refunds.paymentId, payments.id))
-    .where(
-      and(
-        eq(payments.userId, userId),
-        isNotNull(payments.capturedAt),
-        targetId ? eq(payments.targetId, targetId) : undefined,
-        paging.where,
-      ),
-    )
-    .orderBy(...paging.orderBy)
-    .limit(limit + 1);
+  const where = and(
+    eq(payments.userId, userId),
+    isNotNull(payments.capturedAt),
+    targetId ? eq(payments.targetId, targetId) : undefined,
+    paging.where,
+  );
+  const records = await findRecords(db, where, paging.orderBy, limit + 1);
   return toPage(records, limit, {
     item: (record) => toPayment(record, language),
     key: ({ payment }) => [payment.createdAt, payment.id],
