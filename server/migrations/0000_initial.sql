@@ -137,6 +137,13 @@ CREATE TABLE "slot_watches" (
 	"party_size" smallint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "favourites" (
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "favourites_venue_id_user_id_pk" PRIMARY KEY("venue_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "inbox" (
 	"user_id" uuid NOT NULL,
 	"position" bigserial NOT NULL,
@@ -353,6 +360,8 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slot_watches" ADD CONSTRAINT "slot_watches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slot_watches" ADD CONSTRAINT "slot_watches_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "favourites" ADD CONSTRAINT "favourites_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox" ADD CONSTRAINT "inbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox" ADD CONSTRAINT "inbox_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_balances" ADD CONSTRAINT "loyalty_balances_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -403,6 +412,7 @@ CREATE INDEX "bookings_remind_at_index" ON "bookings" USING btree ("remind_at") 
 CREATE INDEX "bookings_guest_phone_index" ON "bookings" USING btree ("guest_phone") WHERE guest_phone is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "slot_watches_user_id_venue_id_start_at_index" ON "slot_watches" USING btree ("user_id","venue_id","start_at");--> statement-breakpoint
 CREATE INDEX "slot_watches_venue_id_index" ON "slot_watches" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "favourites_user_id_created_at_venue_id_index" ON "favourites" USING btree ("user_id","created_at","venue_id");--> statement-breakpoint
 CREATE INDEX "inbox_unread" ON "inbox" USING btree ("user_id") WHERE not "inbox"."read";--> statement-breakpoint
 CREATE INDEX "inbox_send_out_at_index" ON "inbox" USING btree ("send_out_at") WHERE "inbox"."send_out_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "inbox_post_once" ON "inbox" USING btree ("subject_id","user_id") WHERE "inbox"."type" = 'post_published';--> statement-breakpoint
