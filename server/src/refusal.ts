@@ -1,6 +1,6 @@
 import type { Localized } from '@samobranka/core/contract/common';
 
-type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503;
+type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429 | 500 | 503;
 
 /** A "no" with a reason that can be shown to the person as it is. Throwing it rolls back. */
 export class Refusal extends Error {

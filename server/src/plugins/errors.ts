@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import type { DatabaseError } from 'pg';
 import { languageOf } from '../http/language';
 import { busy, invalidInput, notFound, Refusal } from '../refusal';
