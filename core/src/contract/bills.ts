@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { billStates } from '../rules/bills';
 import { id, idParams, instant, kopecks, pageOf, pageQuery } from './common';
+import { visitReview } from './reviews';
 import { defineRoutes } from './route';
 import { venueBrief } from './venue-brief';
 
@@ -65,6 +66,9 @@ export const bill = z.object({
 });
 export type Bill = z.output<typeof bill>;
 
+const myBill = bill.extend({ review: visitReview });
+export type MyBill = z.output<typeof myBill>;
+
 export const billToken = z.string().regex(/^[\w-]{1,128}$/);
 
 const invitation = z.union([
@@ -110,7 +114,7 @@ export const billRoutes = defineRoutes('bills', {
     summary: 'The bills that I have joined, newest first',
     access: 'user',
     query: pageQuery,
-    reply: pageOf(bill),
+    reply: pageOf(myBill),
   },
   get: {
     ...forMembers,

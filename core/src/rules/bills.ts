@@ -1,15 +1,10 @@
 import { MINIMUM_CHARGE, sum, totalOf, type Kopecks } from './money';
-import type { Steps } from './steps';
-import { DAY } from './time';
+import { DAY, type Moment } from './time';
 
 export const billStates = ['open', 'partially_paid', 'paid', 'closed'] as const;
 export type BillState = (typeof billStates)[number];
 
-/** The other states follow from the money: see `stateOf`. */
-export const billEndings = {
-  close: { from: ['paid'], to: 'closed' },
-  void: { from: ['open'], to: 'closed' },
-} as const satisfies Steps<BillState>;
+export type BillEnding = 'close' | 'void';
 
 /** How long a bill's code and QR admit guests. */
 export const INVITATION_LIFETIME = DAY;
@@ -84,6 +79,18 @@ export function stateOf({ settled, unpaid }: Balance): Exclude<BillState, 'close
 
 export function awaitsMoney(state: BillState): boolean {
   return state === 'open' || state === 'partially_paid';
+}
+
+/** Staff close a paid bill, or void one with nothing paid or reserved. Either is final. */
+export function endingOf(bill: { state: BillState; reserved: Kopecks }): BillEnding | null {
+  if (bill.state === 'paid') return 'close';
+  return bill.state === 'open' && bill.reserved === 0 ? 'void' : null;
+}
+
+/** Once a bill is paid, the members who paid or claimed may review the visit. */
+export function mayReview(bill: BillFacts & { paidAt: Moment | null }, userId: string): boolean {
+  const tookPart = [...bill.claims, ...bill.contributions].some((part) => part.userId === userId);
+  return bill.paidAt !== null && tookPart;
 }
 
 /** Staff may change or remove only a line of which nothing is paid or reserved. */

@@ -26,6 +26,7 @@ export function grantEvenParts(
   { parts, take }: EvenWish,
 ): Fraction | null {
   if ((fixedParts(standing, userId) ?? parts) !== parts) return null;
+  if (standing.lines.every((line) => line.unclaimed.equals(0))) return null;
   return grantClaim(standing.evenSplit, userId, { numerator: take, denominator: parts });
 }
 

@@ -1,4 +1,5 @@
 import type { Target } from '@samobranka/core/contract/checkout';
+import { billPayable } from '../bills/bill-payable';
 import type { Payable } from '../payments/payable';
 
-export const payables = {} as Record<Target['type'], Payable<Target>>;
+export const payables = { bill: billPayable } as Record<Target['type'], Payable<Target>>;
