@@ -1,0 +1,65 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardBones, ConfirmProvider, Loaded, Page } from '../../src/components';
+import { useSession } from '../../src/hooks/services';
+import { useMe } from '../../src/hooks/useMe';
+import { useTheme } from '../../src/theme';
+import { NameScreen } from '../account/name/NameScreen';
+import { SignInLinks } from '../account/sign-in/SignInLinks';
+import { SignInNavigator } from '../account/SignInNavigator';
+import { screens } from './screens';
+
+const Root = createNativeStackNavigator();
+
+function SignedIn(): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+
+  if (!me.data) {
+    return (
+      <Page title={t('common.appName')}>
+        <Loaded query={me} skeleton={<CardBones picture={92} lines={3} />}>
+          {() => null}
+        </Loaded>
+      </Page>
+    );
+  }
+  if (me.data.displayName === '') return <NameScreen />;
+
+  return (
+    <Root.Navigator screenOptions={{ headerShown: false }}>
+      {Object.entries(screens).map(([name, screen]) => (
+        <Root.Screen key={name} name={name} component={screen as ComponentType} />
+      ))}
+    </Root.Navigator>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { colors, scheme } = useTheme();
+  return useMemo(() => {
+    const { primary, page: background, card, text, border, accentFill: notification } = colors;
+    return {
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: { primary, background, card, text, border, notification },
+    };
+  }, [colors, scheme]);
+}
+
+export function Navigation(): ReactElement {
+  const { token } = useSession();
+  return (
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+      <ConfirmProvider>
+        <BottomSheetModalProvider>
+          {token ? <SignedIn /> : <SignInNavigator />}
+          <SignInLinks />
+        </BottomSheetModalProvider>
+      </ConfirmProvider>
+    </NavigationContainer>
+  );
+}

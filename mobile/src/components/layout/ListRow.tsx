@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, type ColorRole } from '../../theme';
+import { Tap } from '../controls/Tap';
+import { Icon, type IconName } from '../display/Icon';
+import { Text } from '../display/Text';
+import { Stack } from './Stack';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  /** Stands where the icon would: an avatar or a picture. */
+  leading?: ReactNode;
+  /** The current setting, in quiet text at the right. */
+  value?: string | null;
+  /** Replaces the chevron. It may be a control only when the row itself has no `onPress`. */
+  trailing?: ReactNode;
+  tone?: ColorRole;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, subtitle, icon, leading, value, trailing, tone, onPress, disabled } = props;
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
+      <Stack gap="none" grow>
+        <Text variant="label" tone={tone}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Stack>
+      {value ? (
+        <Text tone="quiet" lines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ?? (onPress && <Icon name="chevron-right" size={18} tone="quiet" />)}
+    </>
+  );
+
+  return onPress ? (
+    <Tap style={styles.row} onPress={onPress} disabled={disabled}>
+      {content}
+    </Tap>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const useStyles = makeStyles(({ space, size }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.touch },
+  value: { maxWidth: '55%' },
+}));

@@ -1,0 +1,105 @@
+import type { CuisineId } from '@samobranka/core/catalogue/cuisines';
+import type { GradientName } from '../../theme/colors';
+import type { IllustrationName } from './illustrations';
+
+/** What stands in for a photo: a dish on a gradient. */
+export type Drawing = readonly [IllustrationName, GradientName];
+
+const PLAIN: Drawing = ['plate', 'herb'];
+
+const BY_CUISINE: Record<string, Drawing> = {
+  russian: ['pie', 'honey'],
+  georgian: ['dumpling', 'berry'],
+  italian: ['pasta', 'sea'],
+  japanese: ['sushi', 'herb'],
+  european: ['plate', 'sea'],
+  coffee: ['coffee', 'honey'],
+  bakery: ['croissant', 'berry'],
+  pizza: ['pizza', 'sea'],
+  sushi: ['sushi', 'sea'],
+  burgers: ['burger', 'herb'],
+  breakfast: ['friedEgg', 'honey'],
+  desserts: ['cake', 'plum'],
+  dumplings: ['dumpling', 'honey'],
+  pancakes: ['pancakes', 'sea'],
+  noodles: ['noodles', 'herb'],
+  steak: ['steak', 'herb'],
+  grill: ['steak', 'honey'],
+  seafood: ['shrimp', 'sea'],
+  vegetarian: ['salad', 'herb'],
+  'fast-food': ['fries', 'sea'],
+  shawarma: ['shawarma', 'herb'],
+  canteen: ['soup', 'honey'],
+  bar: ['cocktail', 'plum'],
+  tea: ['teapot', 'herb'],
+  caucasian: ['flatbread', 'berry'],
+  armenian: ['pan', 'berry'],
+  azerbaijani: ['pan', 'plum'],
+  uzbek: ['curry', 'sea'],
+  tatar: ['pie', 'herb'],
+  ukrainian: ['soup', 'berry'],
+  asian: ['noodles', 'honey'],
+  chinese: ['takeaway', 'berry'],
+  korean: ['noodles', 'plum'],
+  vietnamese: ['noodles', 'sea'],
+  thai: ['shrimp', 'herb'],
+  indian: ['curry', 'plum'],
+  'middle-eastern': ['flatbread', 'plum'],
+  jewish: ['flatbread', 'sea'],
+  french: ['cheese', 'plum'],
+  mediterranean: ['fish', 'herb'],
+  balkan: ['pan', 'honey'],
+  german: ['beer', 'sea'],
+  czech: ['beer', 'herb'],
+  american: ['burger', 'sea'],
+  mexican: ['taco', 'berry'],
+  local: ['soup', 'herb'],
+  international: ['pan', 'sea'],
+  signature: ['wine', 'honey'],
+} satisfies Record<CuisineId, Drawing>;
+
+// The first match wins, so a kind of dish comes before what it is made of.
+const BY_DISH_NAME: [RegExp, ...Drawing][] = [
+  [/пицц|pizza/, 'pizza', 'sea'],
+  [/бургер|burger/, 'burger', 'honey'],
+  [/пельмен|вареник|хинкал|манты|гедза|димсам|dumpling/, 'dumpling', 'honey'],
+  [/блин|олад|сырник|вафл|панкейк|pancake/, 'pancakes', 'berry'],
+  [/салат|цезарь|оливье|винегрет|боул|salad/, 'salad', 'herb'],
+  [/рамен|лапш|удон|лагман|ramen|noodle/, 'noodles', 'herb'],
+  [/ суп |борщ| щи | уха |солянк|харчо|бульон|окрошк|том ям|soup/, 'soup', 'berry'],
+  [/ролл|суши|сашими|sushi/, 'sushi', 'sea'],
+  [/паста|спагетти|карбонар|лазань|pasta/, 'pasta', 'herb'],
+  [/шаурм|шаверм|буррито/, 'shawarma', 'berry'],
+  [/с[эе]ндвич|бутерброд| тост|брускет|sandwich/, 'sandwich', 'herb'],
+  [/торт|чизкейк|пирожн|медовик|наполеон|тирамису|десерт|эклер|cake/, 'cake', 'plum'],
+  [/пирог|пирож|хачапури|ватрушк|кулебяк|расстега| pie/, 'pie', 'honey'],
+  [/круассан|булоч|слойк|croissant/, 'croissant', 'berry'],
+  [/хлеб|лаваш|лепешк|фокачч|bread/, 'flatbread', 'honey'],
+  [/морожен|пломбир|сорбет|ice cream/, 'iceCream', 'plum'],
+  [/кофе|капучино|латте|эспрессо|американо| раф |какао|флэт|coffee/, 'coffee', 'honey'],
+  [/ чай|сбит[ен]|улун|матча| tea /, 'teapot', 'herb'],
+  [/морс | сок |лимонад|компот| квас | вода |смузи| кола |juice/, 'softDrink', 'sea'],
+  [/коктейл|cocktail/, 'cocktail', 'plum'],
+  [/омлет|яичниц|глазунь|завтрак|скр[эе]мбл/, 'friedEgg', 'sea'],
+  [/плов|ризотто| рис |карри| каша /, 'curry', 'honey'],
+  [/кревет|кальмар|мидии|краб/, 'shrimp', 'sea'],
+  [/рыб|лосос|судак|форел|сельд[ьи]|семг|треск|тун[ец]|fish/, 'fish', 'sea'],
+  [/куриц|курин|цыпл|крыл|утк|индейк|chicken/, 'chicken', 'honey'],
+  [/стейк|говя|свин|баран|шашлык|кебаб|котлет|бефстроган|мяс|steak/, 'steak', 'berry'],
+  [/карто| фри /, 'fries', 'honey'],
+  [/ сыр/, 'cheese', 'herb'],
+];
+
+export function drawingOfCuisines(cuisines: readonly string[]): Drawing {
+  return cuisines.map((cuisine) => BY_CUISINE[cuisine]).find(Boolean) ?? PLAIN;
+}
+
+export function drawingOfDish(name: string): Drawing {
+  // `\b` knows no Cyrillic, so the patterns find a word's edges by these spaces.
+  const words = ` ${name} `
+    .toLowerCase()
+    .replace(/ё/g, 'е')
+    .replace(/[^a-zа-я]+/g, ' ');
+  const match = BY_DISH_NAME.find(([pattern]) => pattern.test(words));
+  return match ? [match[1], match[2]] : PLAIN;
+}

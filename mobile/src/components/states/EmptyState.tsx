@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../../theme';
+import { Button, type Action } from '../controls/Button';
+import { Text } from '../display/Text';
+import { Stack } from '../layout/Stack';
+import { Illustration } from '../pictures/Illustration';
+import type { IllustrationName } from '../pictures/illustrations';
+
+export interface EmptyStateProps extends PropsWithChildren {
+  title: string;
+  /** What to do next. */
+  text?: string;
+  illustration?: IllustrationName;
+  action?: Action;
+}
+
+export function EmptyState(props: EmptyStateProps): ReactElement {
+  const { title, text, illustration = 'plate', action, children } = props;
+  const styles = useStyles();
+  return (
+    <Stack gap="l" align="center" justify="center" style={styles.state}>
+      <View style={styles.disc}>
+        <Illustration name={illustration} size={72} />
+      </View>
+      <Stack gap="s" align="center" style={styles.words}>
+        <Text variant="heading" align="center">
+          {title}
+        </Text>
+        {text ? (
+          <Text tone="quiet" align="center">
+            {text}
+          </Text>
+        ) : null}
+        {children}
+      </Stack>
+      {action && <Button {...action} />}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  state: { flexGrow: 1, paddingVertical: space.xl },
+  disc: { padding: space.xl, borderRadius: radius.pill, backgroundColor: colors.waitingTint },
+  words: { width: '100%', maxWidth: 300 },
+}));

@@ -1,0 +1,42 @@
+import { onlineManager, type UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { Scroll } from '../page/Scroll';
+import { Failure } from './Failure';
+import { CardBones, Skeleton } from './Skeleton';
+
+interface Awaited extends Pick<UseQueryResult, 'error' | 'fetchStatus'> {
+  refetch: () => Promise<unknown>;
+}
+
+interface NotLoadedProps {
+  query: Awaited;
+  /** Bones in the shape of what is coming. */
+  skeleton?: ReactNode;
+}
+
+export function NotLoaded({ query, skeleton = <CardBones /> }: NotLoadedProps): ReactElement {
+  const { error, fetchStatus } = query;
+  const stuck = fetchStatus === 'paused' || (error && fetchStatus === 'idle');
+  if (!stuck) return <Skeleton>{skeleton}</Skeleton>;
+
+  function retry(): void {
+    // Offline, React Query would hold the request back instead of trying it.
+    onlineManager.setOnline(true);
+    void query.refetch();
+  }
+  return <Failure message={error?.message} onRetry={retry} />;
+}
+
+interface LoadedProps<Data> extends NotLoadedProps {
+  query: Awaited & { data: Data | undefined };
+  /** For a part of a page or a sheet that already scrolls and has its margins. */
+  inline?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a query's data, however old; until there is any, its skeleton or why it failed. */
+export function Loaded<Data>({ query, skeleton, inline, children }: LoadedProps<Data>): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  const state = <NotLoaded query={query} skeleton={skeleton} />;
+  return inline ? state : <Scroll>{state}</Scroll>;
+}

@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import type { PagedQuery } from '../../hooks/requests';
+import { makeStyles, useTheme } from '../../theme';
+import { Button } from '../controls/Button';
+import { SectionTitle } from '../layout/SectionTitle';
+import { Stack } from '../layout/Stack';
+import { usePageMargins } from '../page/usePageMargins';
+import { usePullToRefresh } from '../page/usePullToRefresh';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { NotLoaded } from './Loaded';
+
+function NextPage({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />;
+  }
+  if (!query.isFetchNextPageError) return null;
+  return <Button variant="secondary" label={t('common.showMore')} onPress={query.fetchNextPage} />;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Shown in place of the query's own items, when the screen sorts or filters them. */
+  items?: readonly Item[];
+  row: (item: Item, index: number) => ReactNode;
+  /** A title stands above each run of items for which this gives the same words. */
+  sectionOf?: (item: Item) => string | null;
+  empty: EmptyStateProps | ReactElement;
+  skeleton?: ReactNode;
+  /** Scrolls with the list, and stays while it loads, fails or is empty. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+// Left on, it would hide a new booking or order that arrives at the top of a list.
+const KEEP_POSITION = { disabled: true };
+
+/** A page's body as a list that refreshes by pulling and loads as it scrolls. */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
+  const { query, items = query.data, row, sectionOf, empty, skeleton, header, footer } = props;
+  const styles = useStyles();
+  const emptyState = isValidElement(empty) ? empty : <EmptyState {...(empty as EmptyStateProps)} />;
+
+  function titleAbove(item: Item, index: number): string | null | undefined {
+    const previous = items?.[index - 1];
+    const title = sectionOf?.(item);
+    return previous && sectionOf?.(previous) === title ? null : title;
+  }
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => {
+        const title = titleAbove(item, index);
+        return (
+          // The key keeps a row's state, such as a pending write, from passing to another item.
+          <Stack key={item.id} style={styles.block}>
+            {title ? <SectionTitle title={title} /> : null}
+            {row(item, index)}
+          </Stack>
+        );
+      }}
+      ListHeaderComponent={header ? <Stack style={styles.block}>{header}</Stack> : null}
+      ListEmptyComponent={query.data ? emptyState : <NotLoaded query={query} skeleton={skeleton} />}
+      ListFooterComponent={
+        <Stack>
+          <NextPage query={query} />
+          {footer}
+        </Stack>
+      }
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReachedThreshold={1}
+      refreshControl={usePullToRefresh(query.refetch)}
+      maintainVisibleContentPosition={KEEP_POSITION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      tabIndex={0}
+      contentContainerStyle={usePageMargins()}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ block: { paddingBottom: space.m } }));
