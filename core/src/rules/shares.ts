@@ -11,6 +11,7 @@ import {
   type Standing,
 } from './bill-standing';
 import { contributed, type BillFacts, type Claim } from './bills';
+import { helpingOf, lineTitle } from './line-status';
 import { MINIMUM_CHARGE, type Kopecks } from './money';
 
 /** What a sum of money pays for: all of a member's share, whole lines, or both. */
@@ -96,12 +97,11 @@ export function sumsOf(bill: BillFacts, standing: Standing, userId: string): Mem
   };
 }
 
-/** Two of five beers read as 2 units; a third of a teapot, or half of three beers, as a part. */
 export function toReceiptLine(portion: Portion): ReceiptLine {
-  const { name, qty } = portion.line;
-  const units = portion.fraction.mul(qty);
+  const { line, fraction } = portion;
+  const helping = helpingOf(line, fraction);
   const amount = worthOf([portion]);
-  if (units.d === 1n) return { name, qty: units.valueOf(), part: null, amount };
-  const part = portion.fraction.toFraction();
-  return { name: qty > 1 ? `${name} × ${qty}` : name, qty: 1, part, amount };
+  return 'units' in helping
+    ? { name: line.name, qty: helping.units, part: null, amount }
+    : { name: lineTitle(line), qty: 1, part: helping.part, amount };
 }
