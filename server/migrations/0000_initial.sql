@@ -1,3 +1,5 @@
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+--> statement-breakpoint
 CREATE TABLE "email_links" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
@@ -304,6 +306,35 @@ CREATE TABLE "star_counts" (
 	CONSTRAINT "star_counts_venue_id_stars_pk" PRIMARY KEY("venue_id","stars")
 );
 --> statement-breakpoint
+CREATE TABLE "map_squares" (
+	"level" integer NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"count" integer NOT NULL,
+	"lat_sum" double precision NOT NULL,
+	"lng_sum" double precision NOT NULL,
+	"south" double precision NOT NULL,
+	"west" double precision NOT NULL,
+	"north" double precision NOT NULL,
+	"east" double precision NOT NULL,
+	"sample_id" text collate "C" NOT NULL,
+	CONSTRAINT "map_squares_level_x_y_pk" PRIMARY KEY("level","x","y")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_cuisines" (
+	"venue_id" uuid NOT NULL,
+	"term" text NOT NULL,
+	"point" "point" NOT NULL,
+	CONSTRAINT "venue_cuisines_venue_id_term_pk" PRIMARY KEY("venue_id","term")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_words" (
+	"city" text collate "C" NOT NULL,
+	"head" text collate "C" NOT NULL,
+	"tail" text collate "C" NOT NULL,
+	CONSTRAINT "venue_words_city_tail_head_pk" PRIMARY KEY("city","tail","head")
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -333,8 +364,12 @@ CREATE TABLE "venues" (
 	"vat_code" integer DEFAULT 1 NOT NULL,
 	"rating_sum" integer DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating_avg" numeric GENERATED ALWAYS AS (round(rating_sum::numeric / greatest(rating_count, 1), 2)) STORED NOT NULL,
 	"promoted_until" timestamp (3) with time zone,
-	"edited_fields" text[] DEFAULT '{}' NOT NULL
+	"edited_fields" text[] DEFAULT '{}' NOT NULL,
+	"point" "point" NOT NULL,
+	"open_minutes" "int4multirange" NOT NULL,
+	"search_terms" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "email_links" ADD CONSTRAINT "email_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -385,6 +420,7 @@ ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_user_id_users_id_fk"
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "star_counts" ADD CONSTRAINT "star_counts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_cuisines" ADD CONSTRAINT "venue_cuisines_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_links_email_index" ON "email_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "email_links_user_id_index" ON "email_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -435,4 +471,11 @@ CREATE INDEX "hidden_authors_author_id_index" ON "hidden_authors" USING btree ("
 CREATE INDEX "review_reports_user_id_index" ON "review_reports" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_user_id_visit_ref_index" ON "reviews" USING btree ("user_id","visit_ref");--> statement-breakpoint
 CREATE INDEX "reviews_venue_id_created_at_id_index" ON "reviews" USING btree ("venue_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "reviews_wishes_index" ON "reviews" USING btree ("venue_id","created_at","id") WHERE wish is not null;
+CREATE INDEX "reviews_wishes_index" ON "reviews" USING btree ("venue_id","created_at","id") WHERE wish is not null;--> statement-breakpoint
+CREATE INDEX "venue_cuisines_nearest" ON "venue_cuisines" USING gist ("term","point");--> statement-breakpoint
+CREATE INDEX "venues_nearest" ON "venues" USING gist ("city","point");--> statement-breakpoint
+CREATE INDEX "venues_nearest_staffed" ON "venues" USING gist ("city","point") WHERE has_staff;--> statement-breakpoint
+CREATE INDEX "venues_nearest_promoted" ON "venues" USING gist ("city","point") WHERE promoted_until is not null;--> statement-breakpoint
+CREATE INDEX "venues_best" ON "venues" USING btree ("city","rating_avg","rating_count");--> statement-breakpoint
+CREATE INDEX "venues_partners" ON "venues" USING btree ("city","bonus_rate_pct","id") WHERE loyalty_partner;--> statement-breakpoint
+CREATE INDEX "venues_search" ON "venues" USING gin ("search_terms") WITH (fastupdate=off);

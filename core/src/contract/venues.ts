@@ -48,9 +48,12 @@ export type VenueDetail = z.output<typeof venueDetail>;
 const latitude = z.coerce.number().min(-90).max(90);
 const longitude = z.coerce.number().min(-180).max(180);
 
+const viewport = z.object({ south: latitude, west: longitude, north: latitude, east: longitude });
+export type Viewport = z.output<typeof viewport>;
+
 /** A switch that is false filters nothing. */
 const venueFilters = z.object({
-  /** The caller's own city, unless a position or a viewport names a nearer one. */
+  /** By default the city nearest to the position or viewport, or else the caller's own. */
   city: cityId.optional(),
   q: text(0, MAX_SEARCH_LENGTH).optional(),
   cuisine: text(1, 40).optional(),
@@ -66,6 +69,8 @@ export type VenueFilters = z.output<typeof venueFilters>;
 
 const venueListQuery = venueFilters.extend({
   ...pageQuery.shape,
+  // With all four sides, the list covers this area instead of the city.
+  ...viewport.partial().shape,
   /** Where distance is measured from; the city's centre without both. */
   lat: latitude.optional(),
   lng: longitude.optional(),
@@ -73,14 +78,12 @@ const venueListQuery = venueFilters.extend({
 });
 export type VenueListQuery = z.output<typeof venueListQuery>;
 
-const viewport = z.object({ south: latitude, west: longitude, north: latitude, east: longitude });
-export type Viewport = z.output<typeof viewport>;
-
 /** All the venues of one square of the map, at their mean position. */
 const mapGroup = z.object({
   lat: z.number(),
   lng: z.number(),
   count: z.int(),
+  bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
   /** Named when it is alone in its square. */
   venue: z.object({ id, name: z.string() }).nullable(),
 });

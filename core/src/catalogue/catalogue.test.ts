@@ -1,0 +1,33 @@
+import { expect, test } from 'vitest';
+import { cities, cityById, cityByName, nearestCity } from './cities';
+import { cuisineByName, cuisineIds, cuisineName } from './cuisines';
+
+test('every city is found by its id and by both of its names', () => {
+  for (const city of cities) {
+    expect([city.id, city.name.ru, city.name.en].map(cityByName)).toEqual([city, city, city]);
+  }
+  expect(cityByName('г. Орел')?.id).toBe('oryol');
+});
+
+test('a city has its own time zone, also a small regional capital', () => {
+  const zones = ['saint-petersburg', 'perm', 'vladivostok', 'anadyr'].map(
+    (id) => cityById(id)?.timeZone,
+  );
+  expect(zones).toEqual(['Europe/Moscow', 'Asia/Yekaterinburg', 'Asia/Vladivostok', 'Asia/Anadyr']);
+});
+
+test('a position belongs to the city with the nearest centre', () => {
+  expect(nearestCity({ lat: 58.1, lng: 56.4 }).id).toBe('perm');
+});
+
+test('a cuisine is read by its id, its names and the tags of maps', () => {
+  for (const id of cuisineIds) {
+    expect([id, cuisineName(id, 'ru'), cuisineName(id, 'en')].map(cuisineByName)).toEqual([
+      id,
+      id,
+      id,
+    ]);
+  }
+  const names = ['coffee_shop', 'Японская кухня', 'steak_house', 'constructor'];
+  expect(names.map(cuisineByName)).toEqual(['coffee', 'japanese', 'steak', undefined]);
+});

@@ -1,0 +1,76 @@
+import { beginsAlmost } from '@samobranka/core/rules/spelling';
+import { sql } from 'drizzle-orm';
+import { only, prepared, type Executor } from '../../../db/connection';
+import { venueWords } from '../../../db/tables/venue-lookups';
+import { spellingsInName } from './terms';
+
+const SHORTEST_TAIL = 2;
+const SHORTEST_PART = 3;
+const SHORTEST_WITH_TYPO = 2 * SHORTEST_TAIL;
+const ANYWHERE = 100;
+
+/** Numbers, very short words and rare scripts are found by their beginning alone. */
+export function isDictionaryWord(spelling: string): boolean {
+  return spelling.length >= SHORTEST_PART && !/^\d+$|[\ud800-\udfff]/.test(spelling);
+}
+
+export function isTypoOf(typed: string, word: string): boolean {
+  return typed.length >= SHORTEST_WITH_TYPO && beginsAlmost(word, typed);
+}
+
+/** Words are never removed: one that no venue bears any more simply finds nothing. */
+export async function addToDictionary(
+  db: Executor,
+  named: { city: string; name: string }[],
+): Promise<void> {
+  const entries = named.flatMap(({ city, name }) =>
+    spellingsInName(name)
+      .filter(isDictionaryWord)
+      .map((word) => ({ city, word })),
+  );
+  await db.execute(sql`
+    insert into ${venueWords} (city, head, tail)
+    select distinct city, left(word, cut), substr(word, cut + 1)
+    from json_to_recordset(${JSON.stringify(entries)}) as entry (city text, word text),
+      generate_series(0, length(word) - ${SHORTEST_TAIL}::int) as cut
+    where (select 1 from ${venueWords} where (city, tail, head) = (entry.city, word, '')) is null
+    on conflict do nothing`);
+}
+
+/** Letters to look for, and how far into a word they may start. */
+type Probe = [letters: string, reach: number];
+
+/** One typo leaves one half of a word whole, unless it swaps the two letters in the middle. */
+function probesFor(typed: string): Probe[] {
+  if (typed.length < SHORTEST_WITH_TYPO) return [[typed, ANYWHERE]];
+  const middle = Math.floor(typed.length / 2);
+  return [
+    [typed, ANYWHERE],
+    [typed.slice(0, middle), 0],
+    [typed.slice(middle), middle + 1],
+    [typed.slice(0, middle - 1) + typed.charAt(middle) + typed.charAt(middle - 1), 0],
+  ];
+}
+
+const wordsByProbes = prepared((db) =>
+  db
+    .select({ words: sql<string | null>`string_agg(head || tail, ' ')` })
+    .from(
+      sql`json_array_elements(${sql.placeholder('probes')}) as probe, lateral (
+        select head, tail from ${venueWords}
+        where city = ${sql.placeholder('city')}
+          and tail between probe ->> 0 and (probe ->> 0) || chr(65535)
+          and length(head) <= (select (probe ->> 1)::int)
+        offset 0
+      ) as found`,
+    )
+    .prepare('words_by_probes'),
+);
+
+/** The city's words that hold a typed spelling or are a typo away from one, and some that are not. */
+export async function likelyWords(db: Executor, city: string, typed: string[]): Promise<string[]> {
+  const probes = typed.filter(isDictionaryWord).flatMap(probesFor);
+  if (probes.length === 0) return [];
+  const { words } = only(await wordsByProbes(db).execute({ city, probes: JSON.stringify(probes) }));
+  return [...new Set(words?.split(' '))];
+}

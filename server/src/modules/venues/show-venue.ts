@@ -1,0 +1,27 @@
+import type { VenueDetail } from '@samobranka/core/contract/venues';
+import { eq, sql } from 'drizzle-orm';
+import type { DataContext } from '../../context';
+import { prepared } from '../../db/connection';
+import { venues } from '../../db/tables/venues';
+import { found } from '../../refusal';
+import { toVenueCard, venueCardColumns } from './venue-card';
+
+const venueById = prepared((db) =>
+  db
+    .select({
+      ...venueCardColumns,
+      photos: venues.photos,
+      description: venues.description,
+      averageBill: venues.averageBill,
+      autoConfirm: venues.autoConfirm,
+    })
+    .from(venues)
+    .where(eq(venues.id, sql.placeholder('id')))
+    .prepare('venue_detail'),
+);
+
+export async function showVenue({ db, clock }: DataContext, id: string): Promise<VenueDetail> {
+  const venue = found((await venueById(db).execute({ id }))[0]);
+  const { photos, description, averageBill, autoConfirm } = venue;
+  return { ...toVenueCard(venue, clock.now()), photos, description, averageBill, autoConfirm };
+}
