@@ -119,6 +119,13 @@ form,
   background: var(--card);
 }
 
+.picture {
+  width: 100%;
+  aspect-ratio: 16 / 10;
+  border-radius: 16px;
+  object-fit: cover;
+}
+
 .quiet {
   color: var(--quiet);
   font-size: 13px;

@@ -3,6 +3,7 @@ import { id, instant, languages, text } from './common';
 import { emailAddress, mobilePhone } from './contacts';
 import { defineRoutes } from './route';
 import { venueBrief } from './venue-brief';
+import { cityId } from './venues';
 
 export const CODE_LENGTH = 6;
 export const RESEND_SECONDS = 60;
@@ -41,7 +42,7 @@ export type User = z.output<typeof user>;
 const profileChanges = z
   .object({
     displayName,
-    city: text(1, 60),
+    city: cityId,
     language: z.enum(languages),
     notifications: notificationSettings.partial(),
   })

@@ -1,7 +1,7 @@
 import type { Kopecks } from './money';
 import type { Moment } from './time';
 
-interface Table {
+export interface Table {
   startAt: Moment;
   partySize: number;
 }

@@ -24,7 +24,12 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
   });
   return {
     async send(letter) {
-      await transport.sendMail({ ...letter, from: settings.MAIL_FROM });
+      await transport
+        .sendMail({ ...letter, from: settings.MAIL_FROM })
+        .catch(({ code, responseCode }: { code?: string; responseCode?: number }) => {
+          // A mail server's own words quote the recipient, who must stay out of the log.
+          throw new Error(`The mail server did not take the letter (${responseCode ?? code})`);
+        });
     },
   };
 }

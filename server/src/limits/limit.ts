@@ -12,7 +12,8 @@ export interface Limit {
   name: string;
   tries: number;
   periodMs: number;
-  /** What the person is told once the tries are used up. */
+  /** What the refusal says once the tries are used up. */
+  code?: string;
   reason?: Localized;
 }
 
@@ -46,14 +47,38 @@ export async function spendTry(context: LimitContext, limit: Limit, who: string)
   } catch (outcome) {
     if (!(outcome instanceof RateLimiterRes)) throw outcome;
     await returnTry(context, limit, who);
+    const { code = 'too_many_tries', reason = TOO_OFTEN } = limit;
     const retryAfterSeconds = Math.ceil(outcome.msBeforeNext / SECOND);
-    throw new Refusal(429, 'too_many_tries', limit.reason ?? TOO_OFTEN, { retryAfterSeconds });
+    throw new Refusal(429, code, reason, { retryAfterSeconds });
   }
 }
 
 /** To count only wrong tries, spend first and return a right one: parallel guesses then count too. */
 export async function returnTry(context: LimitContext, limit: Limit, who: string): Promise<void> {
   await limiterFor(context, limit).reward(keyedHash(context.settings, who));
+}
+
+/** Spends a try of each limit on `action`. If one refuses or the action fails, none is spent. */
+export async function withinLimits(
+  context: LimitContext,
+  tries: [limit: Limit, who: string][],
+  action: () => Promise<void>,
+): Promise<void> {
+  const spent: typeof tries = [];
+  try {
+    for (const [limit, who] of tries) {
+      await spendTry(context, limit, who);
+      spent.push([limit, who]);
+    }
+    await action();
+  } catch (error) {
+    for (const [limit, who] of spent) await returnTry(context, limit, who);
+    throw error;
+  }
+}
+
+export async function forgetTries(context: LimitContext, limit: Limit, who: string): Promise<void> {
+  await limiterFor(context, limit).delete(keyedHash(context.settings, who));
 }
 
 export async function forgetEndedPeriods({ db }: LimitContext): Promise<void> {

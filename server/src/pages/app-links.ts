@@ -1,9 +1,7 @@
-import { linkTo, type AppLink } from '@samobranka/core/contract/links';
+import { APP_SCHEME, linkTo, type AppLink } from '@samobranka/core/contract/links';
 import type { FastifyRequest } from 'fastify';
 import { languageOf } from '../http/language';
 import type { Settings } from '../settings';
-
-const APP_SCHEME = 'samobranka';
 
 const labels = {
   ru: {

@@ -1,3 +1,5 @@
-import type { Job } from '../../jobs/job';
+import { SECOND } from '@samobranka/core/rules/time';
+import { sweep, type Job } from '../../jobs/job';
+import { sendOutUnread } from './send-out';
 
-export const inboxJobs: Job[] = [];
+export const inboxJobs: Job[] = [sweep('send-out-unread', 10 * SECOND, sendOutUnread)];

@@ -4,6 +4,7 @@ import type { Executor } from '../../db/connection';
 import { users } from '../../db/tables/accounts';
 import { inbox } from '../../db/tables/inbox';
 import { signal } from '../../live/signal';
+import { timeToSendOut } from './urgent';
 
 interface Recipients {
   /** Visitors, tills and people who have deleted their data are passed over. */
@@ -18,10 +19,11 @@ export async function notify(
   { userIds = [], staffOf }: Recipients,
   now: Date,
 ): Promise<void> {
+  const sendOutAt = timeToSendOut(type, now);
   // The lock waits for an erasure under way, whose person would otherwise break the foreign key.
   const { rows } = await db.execute<{ user_id: string }>(sql`
-    insert into ${inbox} (user_id, type, subject_id, venue_id, facts, created_at)
-    select id, ${type}, ${subjectId}, ${venueId}, ${JSON.stringify(facts)}, ${now}
+    insert into ${inbox} (user_id, type, subject_id, venue_id, facts, created_at, send_out_at)
+    select id, ${type}, ${subjectId}, ${venueId}, ${JSON.stringify(facts)}, ${now}, ${sendOutAt}
     from ${users}
     where kind = 'person' and (id = any(${sql.param(userIds)}) or venue_id = ${staffOf ?? null})
     for key share

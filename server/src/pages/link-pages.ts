@@ -1,0 +1,94 @@
+import { id, type Language } from '@samobranka/core/contract/common';
+import { linkPrefixes, type LinkKind } from '@samobranka/core/contract/links';
+import { photoPath } from '@samobranka/core/contract/venue-brief';
+import { formatPhone } from '@samobranka/core/rules/phone';
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { languageOf } from '../http/language';
+import { findVenue } from '../modules/venues/find-venue';
+import { found } from '../refusal';
+import { appLinks } from './app-links';
+import { sendPage } from './send-page';
+
+interface LinkRoute {
+  Params: { value: string };
+}
+
+const plainPages: [LinkKind, Record<Language, { title: string; text: string }>][] = [
+  [
+    'signIn',
+    {
+      ru: {
+        title: 'Вход по ссылке',
+        text: 'Откройте эту ссылку на телефоне, где установлена Самобранка. Она работает 15 минут.',
+      },
+      en: {
+        title: 'Sign in by link',
+        text: 'Open this link on the phone that has Samobranka. It works for 15 minutes.',
+      },
+    },
+  ],
+  [
+    'confirmEmail',
+    {
+      ru: {
+        title: 'Подтверждение почты',
+        text: 'Откройте эту ссылку на телефоне, где вы вошли в Самобранку. Она работает 15 минут.',
+      },
+      en: {
+        title: 'Confirm your e-mail',
+        text: 'Open this link on the phone where you are signed in to Samobranka. It works for 15 minutes.',
+      },
+    },
+  ],
+  [
+    // The payment service sends everyone here, so the page can say nothing of the outcome.
+    'paymentReturn',
+    {
+      ru: {
+        title: 'Вернитесь в Самобранку',
+        text: 'Результат оплаты появится там, где вы её начали. Эту страницу можно закрыть.',
+      },
+      en: {
+        title: 'Back to Samobranka',
+        text: 'The result will appear where you started paying. You can close this page.',
+      },
+    },
+  ],
+];
+
+const venueInvitation = {
+  ru: 'Часы работы, меню и отзывы — в приложении.',
+  en: 'Opening hours, the menu and reviews are in the app.',
+};
+
+/** What a link shows when it opens in a browser. Showing it spends and checks no token. */
+export function serveLinkPages(app: FastifyInstance, { db, settings }: Context): void {
+  for (const [kind, words] of plainPages) {
+    app.get<LinkRoute>(`${linkPrefixes[kind]}:value`, (request, reply) => {
+      const { title, text } = words[languageOf(request)];
+      return sendPage(reply, 'message', {
+        title,
+        paragraphs: [text],
+        appLinks: appLinks(request, settings, {
+          kind,
+          value: encodeURIComponent(request.params.value),
+        }),
+      });
+    });
+  }
+
+  app.get<LinkRoute>(`${linkPrefixes.venue}:value`, async (request, reply) => {
+    const venue = await findVenue(db, found(id.safeParse(request.params.value).data));
+    const invitation = venueInvitation[languageOf(request)];
+    return sendPage(reply, 'message', {
+      title: venue.name,
+      subtitle: [venue.address, venue.phone && formatPhone(venue.phone)]
+        .filter(Boolean)
+        .join(' · '),
+      picture: venue.photos[0] && photoPath(venue.photos[0].id, 'large'),
+      paragraphs: [venue.description, invitation].filter(Boolean),
+      appLinks: appLinks(request, settings, { kind: 'venue', value: venue.id }),
+    });
+  });
+}
