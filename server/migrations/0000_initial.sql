@@ -188,6 +188,14 @@ CREATE TABLE "loyalty_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "former_places" (
+	"venue_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "former_places_venue_id_name_lat_lng_pk" PRIMARY KEY("venue_id","name","lat","lng")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -306,6 +314,32 @@ CREATE TABLE "star_counts" (
 	CONSTRAINT "star_counts_venue_id_stars_pk" PRIMARY KEY("venue_id","stars")
 );
 --> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"venue_id" uuid,
+	"proposal" jsonb,
+	"venue_name" text NOT NULL,
+	"comment" text NOT NULL,
+	"state" text NOT NULL,
+	"reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"contact" text NOT NULL,
+	"is_manager" boolean NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "unmanaged_venues" (
+	"venue_id" uuid PRIMARY KEY NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "map_squares" (
 	"level" integer NOT NULL,
 	"x" integer NOT NULL,
@@ -404,6 +438,7 @@ ALTER TABLE "loyalty_balances" ADD CONSTRAINT "loyalty_balances_venue_id_venues_
 ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_places" ADD CONSTRAINT "former_places_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_tip_staff_id_users_id_fk" FOREIGN KEY ("tip_staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -420,6 +455,11 @@ ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_user_id_users_id_fk"
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "star_counts" ADD CONSTRAINT "star_counts_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unmanaged_venues" ADD CONSTRAINT "unmanaged_venues_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_cuisines" ADD CONSTRAINT "venue_cuisines_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "email_links_email_index" ON "email_links" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "email_links_user_id_index" ON "email_links" USING btree ("user_id");--> statement-breakpoint
@@ -472,6 +512,12 @@ CREATE INDEX "review_reports_user_id_index" ON "review_reports" USING btree ("us
 CREATE UNIQUE INDEX "reviews_user_id_visit_ref_index" ON "reviews" USING btree ("user_id","visit_ref");--> statement-breakpoint
 CREATE INDEX "reviews_venue_id_created_at_id_index" ON "reviews" USING btree ("venue_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_wishes_index" ON "reviews" USING btree ("venue_id","created_at","id") WHERE wish is not null;--> statement-breakpoint
+CREATE INDEX "applications_user_id_index" ON "applications" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "applications_venue_id_index" ON "applications" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "applications_state_index" ON "applications" USING btree ("state");--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_venue_id_contact_index" ON "invitations" USING btree ("venue_id","contact");--> statement-breakpoint
+CREATE INDEX "invitations_contact_index" ON "invitations" USING btree ("contact");--> statement-breakpoint
+CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invited_by");--> statement-breakpoint
 CREATE INDEX "venue_cuisines_nearest" ON "venue_cuisines" USING gist ("term","point");--> statement-breakpoint
 CREATE INDEX "venues_nearest" ON "venues" USING gist ("city","point");--> statement-breakpoint
 CREATE INDEX "venues_nearest_staffed" ON "venues" USING gist ("city","point") WHERE has_staff;--> statement-breakpoint

@@ -1,0 +1,45 @@
+import type { Member } from '@samobranka/core/contract/team';
+import { and, asc, desc, eq, sql } from 'drizzle-orm';
+import type { Executor, Transaction } from '../../db/connection';
+import { users, type UserRow } from '../../db/tables/accounts';
+import { found } from '../../refusal';
+
+export const contactOfUser = sql<string>`coalesce(${users.phone}, ${users.email}, '')`;
+
+export function contactsOf({ phone, email }: UserRow): string[] {
+  return [phone, email].filter((contact) => contact !== null);
+}
+
+export function listMembers(db: Executor, venueId: string): Promise<Member[]> {
+  return db
+    .select({
+      id: users.id,
+      displayName: users.displayName,
+      contact: contactOfUser,
+      isManager: users.isManager,
+    })
+    .from(users)
+    .where(and(eq(users.venueId, venueId), eq(users.kind, 'person')))
+    .orderBy(desc(users.isManager), asc(users.displayName), asc(users.id));
+}
+
+/** Lock order: the person, then the team. */
+export async function lockPerson(tx: Transaction, userId: string): Promise<UserRow> {
+  const [person] = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), eq(users.kind, 'person')))
+    .for('no key update');
+  return found(person);
+}
+
+/** Changes to one team take turns. The lock is not the venue's row, which bookings wait for. */
+export async function lockTeam(tx: Transaction, venueId: string): Promise<Member[]> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`team:${venueId}`}, 0))`);
+  return listMembers(tx, venueId);
+}
+
+export function isLastManager(team: Member[], userId: string): boolean {
+  const managers = team.filter((member) => member.isManager);
+  return managers.length === 1 && managers[0]?.id === userId;
+}
