@@ -6,6 +6,7 @@ import { checkoutJobs } from './modules/checkout/jobs';
 import { inboxJobs } from './modules/inbox/jobs';
 import { postJobs } from './modules/posts/jobs';
 import { preorderJobs } from './modules/preorders/jobs';
+import { teamJobs } from './modules/team/jobs';
 import { visitorJobs } from './modules/visitors/jobs';
 
 /** All background work. */
@@ -13,6 +14,7 @@ export const jobs: Job[] = [
   accountJobs,
   inboxJobs,
   postJobs,
+  teamJobs,
   bookingJobs,
   preorderJobs,
   billJobs,
