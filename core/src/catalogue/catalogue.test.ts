@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { venueTime } from '../rules/time';
 import { cities, cityById, cityByName, nearestCity } from './cities';
 import { cuisineByName, cuisineIds, cuisineName } from './cuisines';
 
@@ -14,6 +15,15 @@ test('a city has its own time zone, also a small regional capital', () => {
     (id) => cityById(id)?.timeZone,
   );
   expect(zones).toEqual(['Europe/Moscow', 'Asia/Yekaterinburg', 'Asia/Vladivostok', 'Asia/Anadyr']);
+});
+
+test("each city's offset is that of its time zone, in winter and in summer", () => {
+  for (const { timeZone, utcOffsetMinutes } of cities) {
+    const clock = new Intl.DateTimeFormat('ru', { timeZone, timeStyle: 'short' });
+    for (const moment of [new Date('2027-01-15'), new Date('2027-07-15')]) {
+      expect(venueTime(moment, utcOffsetMinutes)).toBe(clock.format(moment));
+    }
+  }
 });
 
 test('a position belongs to the city with the nearest centre', () => {

@@ -9,11 +9,13 @@ export interface City {
   name: Localized;
   centre: Position;
   timeZone: string;
+  /** For the app, which has no time zone data. Russia keeps one offset all year. */
+  utcOffsetMinutes: number;
 }
 
-function toCity([en, ru, lat, lng, timeZone]: CityRow): City {
+function toCity([en, ru, lat, lng, timeZone, hours]: CityRow): City {
   const id = en.toLowerCase().replace(/ /g, '-');
-  return { id, name: { ru, en }, centre: { lat, lng }, timeZone };
+  return { id, name: { ru, en }, centre: { lat, lng }, timeZone, utcOffsetMinutes: hours * 60 };
 }
 
 /** Largest first. */
@@ -48,4 +50,9 @@ const CITY_REACH_METRES = 60_000;
 /** In the city or its suburbs. */
 export function isNearCity(position: Position, city: City): boolean {
   return distanceMetres(position, city.centre) <= CITY_REACH_METRES;
+}
+
+export function cityAt(position: Position): City | undefined {
+  const city = nearestCity(position);
+  return isNearCity(position, city) ? city : undefined;
 }

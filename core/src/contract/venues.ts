@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { cityById } from '../catalogue/cities';
 import { cuisineIds } from '../catalogue/cuisines';
 import { partySizeInQuery } from './bookings';
-import { calendarDate, id, idParams, instant, kopecks, pageOf, pageQuery, text } from './common';
+import { calendarDate, idParams, instant, kopecks, pageOf, pageQuery, text } from './common';
 import { openingHours } from './hours';
 import { defineRoutes } from './route';
 import { photo, venueBrief } from './venue-brief';
@@ -85,7 +85,7 @@ const mapGroup = z.object({
   count: z.int(),
   bounds: z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() }),
   /** Named when it is alone in its square. */
-  venue: z.object({ id, name: z.string() }).nullable(),
+  venue: venueBrief.pick({ id: true, name: true, cuisines: true }).nullable(),
 });
 export type MapGroup = z.output<typeof mapGroup>;
 

@@ -1,5 +1,5 @@
 import type { Viewport } from '../contract/venues';
-import { radians, type Position } from './distance';
+import { distanceMetres, radians, type Position } from './distance';
 import { toMapPoint, toPosition } from './mercator';
 
 /** A viewport on the flat map. */
@@ -35,4 +35,8 @@ export function viewportAround(centre: Position, metres: number): Viewport {
 export function centreOf(viewport: Viewport): Position {
   const { left, top, right, bottom } = toMapBox(viewport);
   return toPosition({ x: (left + right) / 2, y: (top + bottom) / 2 });
+}
+
+export function diagonalMetres({ south, west, north, east }: Viewport): number {
+  return distanceMetres({ lat: south, lng: west }, { lat: north, lng: east });
 }

@@ -1,3 +1,6 @@
+import type { Seating } from '@samobranka/core/contract/bookings';
+
 export type DiscoveryParams = {
-  Venue: { venueId: string };
+  /** `wanted` is the table that the guest searched for. */
+  Venue: { venueId: string; wanted?: Seating };
 };

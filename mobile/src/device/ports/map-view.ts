@@ -9,7 +9,7 @@ export interface MapMarker {
   label: string;
   /** Drawn centred on the position. */
   look: ReactElement;
-  onPress(): void;
+  onPress?(): void;
 }
 
 export interface MapHandle {

@@ -10,9 +10,7 @@ import { venues } from '../../../db/tables/venues';
 import { matching, within } from '../filters';
 import { COUNTED_LEVELS, squaresOf } from './squares';
 
-type GroupRow = Omit<MapGroup, 'bounds' | 'venue'> &
-  Viewport &
-  ({ id: string; name: string } | { id: null; name: null });
+type GroupRow = Omit<MapGroup, 'bounds'> & Viewport;
 
 function fromCounts(grid: Grid, countedLevel: number): SQL {
   const finer = countedLevel - grid.level;
@@ -49,8 +47,10 @@ export async function showMap(
 
   const { rows } = await context.db.execute<GroupRow>(sql`
     select lat_sum / count as lat, lng_sum / count as lng, count, south, west, north, east,
-      case when count = 1 then sample_id end as id,
-      case when count = 1 then (select name from ${venues} where id = sample_id::uuid) end as name
+      case when count = 1 then (
+        select json_build_object('id', id, 'name', name, 'cuisines', cuisines)
+        from ${venues} where id = sample_id::uuid
+      ) end as venue
     from (${squares}) as square order by x, y`);
 
   const items = rows.map((row) => ({
@@ -58,7 +58,7 @@ export async function showMap(
     lng: row.lng,
     count: row.count,
     bounds: { south: row.south, west: row.west, north: row.north, east: row.east },
-    venue: row.id === null ? null : { id: row.id, name: row.name },
+    venue: row.venue,
   }));
   return { items, nextCursor: null };
 }
