@@ -52,10 +52,11 @@ export type ProfileChanges = z.output<typeof profileChanges>;
 const signedIn = z.object({ token: z.string(), user });
 export type SignedIn = z.output<typeof signedIn>;
 
+export const nameForm = z.object({ displayName });
 export const phoneForm = z.object({ phone: mobilePhone });
 export const emailForm = z.object({ email: emailAddress });
 export const codeForm = phoneForm.extend({ code: z.string().length(CODE_LENGTH).regex(/^\d+$/) });
-export const linkForm = z.object({ token: text(1, 200) });
+const linkForm = z.object({ token: text(1, 200) });
 
 export const authRoutes = defineRoutes('auth', {
   startPhone: {

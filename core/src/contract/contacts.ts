@@ -10,6 +10,9 @@ export const mobilePhone = z
 
 export const emailAddress = z.string().trim().toLowerCase().max(254).check(z.email());
 
+export const contactKinds = ['phone', 'email'] as const;
+export type ContactKind = (typeof contactKinds)[number];
+
 export type Contact = { phone: string } | { email: string };
 
 /** For a field or an argument that takes either. */

@@ -9,10 +9,13 @@ export const inboxEntry = z.object({
   /** The booking, order, bill, payment or post that the entry is about. */
   subjectId: id,
   venueId: id.nullable(),
+  venueName: z.string().nullable(),
+  /** The table that came free. */
+  seating: z.object({ startAt: instant, partySize: z.int() }).optional(),
   title: z.string(),
   body: z.string(),
   read: z.boolean(),
-  /** The person's settings want no push for it. */
+  /** No push should be shown for it. */
   muted: z.boolean(),
   createdAt: instant,
 });

@@ -20,6 +20,12 @@ test("a venue's landline is a number all the same", () => {
   expect(readPhone('8 (495) 123-45-67')).toBe('+74951234567');
 });
 
-test('a number is shown as Russians write it', () => {
-  expect(formatPhone('+79000000001')).toBe('+7 900 000-00-01');
-});
+test.each([
+  ['+79000000001', '+7 900 000-00-01'],
+  ['8 (900) 000-00-01', '+7 900 000-00-01'],
+  ['+7 900 000-', '+7 900 000'],
+  ['9001', '+7 900 1'],
+  ['8', '+7'],
+  ['+', '+'],
+  ['', ''],
+])('"%s" is shown as "%s"', (typed, shown) => expect(formatPhone(typed)).toBe(shown));

@@ -1,5 +1,10 @@
 // The default metadata accepts a number that is a digit short.
-import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
+import {
+  formatIncompletePhoneNumber,
+  parseIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
 
 function parse(typed: string): PhoneNumber | undefined {
   const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry: 'RU', extract: false });
@@ -17,8 +22,10 @@ export function readRussianMobile(typed: string): string | null {
   return phone?.country === 'RU' && phone.getType() === 'MOBILE' ? phone.number : null;
 }
 
-/** `+7 900 000-00-01` */
+/** `+7 900 000-00-01`, from a stored number or from as much of one as has been typed. */
 export function formatPhone(phone: string): string {
-  const spaced = parse(phone)?.formatInternational() ?? phone;
-  return spaced.replace(/ (\d\d) (\d\d)$/, '-$1-$2');
+  const international = parseIncompletePhoneNumber(phone).replace(/^([78]|(?=\d))/, '+7');
+  return formatIncompletePhoneNumber(international)
+    .replace(/^(\+7 \d+ \d+) /, '$1-')
+    .replace(/(-\d+) /, '$1-');
 }

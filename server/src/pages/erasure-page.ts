@@ -38,7 +38,7 @@ function sendForm(reply: FastifyReply, form: Form): Promise<string> {
     ...form,
     title: words.title,
     words,
-    effects: erasureEffects,
+    effects: Object.values(erasureEffects),
     start: START,
   });
 }

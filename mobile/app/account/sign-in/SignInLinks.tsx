@@ -1,3 +1,47 @@
+import { authRoutes, meRoutes } from '@samobranka/core/contract/accounts';
+import { readLink } from '@samobranka/core/contract/links';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import { showSuccess } from '../../../src/components';
+import type { Links } from '../../../src/device/ports/device';
+import { useWrite } from '../../../src/hooks/requests';
+import { useDevice, useSession, useSessionKeeper } from '../../../src/hooks/services';
+
+// Signing in or out mounts this again, and the link that started the app must not act twice.
+const startedDevices = new WeakSet<Links>();
+
+/** Acts on the two links that come by e-mail. */
 export function SignInLinks(): null {
+  const { t } = useTranslation();
+  const { links } = useDevice();
+  const keeper = useSessionKeeper();
+  const signedIn = useSession().token !== null;
+  const signIn = useWrite(authRoutes.verifyLink, {
+    onSuccess: ({ token }) => keeper.signIn(token),
+  });
+  const attach = useWrite(meRoutes.verifyLink, {
+    onSuccess: () => showSuccess(t('account.email.saved')),
+  });
+
+  const follow = useEffectEvent((url: string | null) => {
+    const link = url ? readLink(url) : null;
+    if (link?.kind === 'signIn') {
+      // Otherwise a stranger's link could slip somebody into the stranger's account.
+      if (signedIn) toast.info(t('account.link.signOutFirst'));
+      else signIn.mutate({ body: { token: link.value } });
+    }
+    if (link?.kind === 'confirmEmail') {
+      if (signedIn) attach.mutate({ body: { token: link.value } });
+      else toast.info(t('account.link.signInFirst'));
+    }
+  });
+
+  useEffect(() => {
+    if (!startedDevices.has(links)) void links.initial().then((url) => follow(url));
+    startedDevices.add(links);
+    return links.watch((url) => follow(url));
+  }, [links]);
+
   return null;
 }

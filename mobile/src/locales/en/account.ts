@@ -1,1 +1,86 @@
-export const account = {};
+export const account = {
+  signIn: {
+    motto: 'A table, an order and the bill, without the wait',
+    title: 'Sign in',
+    way: 'How to sign in',
+  },
+  consent: {
+    title: 'Personal data',
+    lead: 'I',
+    link: 'consent to the processing of my personal data',
+    needed: 'Tick the box to sign in',
+  },
+  phone: {
+    way: 'By phone',
+    row: 'Phone',
+    label: 'Phone number',
+    invalid: 'We need a Russian mobile number: +7 and 10 more digits',
+    send: 'Get a code',
+    change: 'New number',
+    changeHint:
+      'You will sign in with this number, and a venue can call it about your booking. We will send a code to it.',
+    saved: 'Number confirmed',
+  },
+  email: {
+    way: 'By e-mail',
+    row: 'E-mail',
+    label: 'E-mail address',
+    invalid: 'Check the address. For example: anna@example.com',
+    send: 'Get a link',
+    change: 'New e-mail',
+    changeHint:
+      'You can sign in with this address, and important notifications will reach it. We will send a link to confirm it.',
+    saved: 'E-mail confirmed',
+  },
+  code: {
+    title: 'Enter the code',
+    sentTo: 'We sent an SMS to',
+    label: 'Code from the SMS',
+    hint: 'The code works for 5 minutes',
+    checking: 'Checking the code…',
+  },
+  link: {
+    title: 'Check your mail',
+    hint: 'We sent a link to this address. Open it on this phone within 15 minutes. If it is not there, look in Spam.',
+    signOutFirst: 'You are already signed in. To switch accounts, sign out in Profile first',
+    signInFirst: 'Sign in first, then open the link again',
+  },
+  resend: {
+    action: 'Send again',
+    wait: 'You can ask again in {{seconds}}\u00a0s',
+    done: 'Sent again',
+  },
+  name: {
+    title: 'Nice to meet you',
+    question: 'What is your name?',
+    label: 'Name',
+    hint: 'You collect orders under this name. People who share your bill or read your reviews see it.',
+    next: 'Continue',
+  },
+  profile: {
+    add: 'Add',
+    city: 'City',
+    cards: 'Saved cards',
+    language: 'Language',
+    theme: 'Theme',
+    hiddenAuthors: 'Hidden authors',
+  },
+  themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  signOut: {
+    title: 'Sign out?',
+    text: 'Your bookings, orders and points will be here when you come back.',
+    confirmLabel: 'Sign out',
+  },
+  erase: {
+    title: 'Delete my data',
+    effects: 'What will happen',
+    lastManager: 'If you are its only manager, your venue stops taking bookings and pre-orders.',
+    action: 'Delete everything',
+    confirm: {
+      title: 'Delete all your data?',
+      text: 'It happens at once, and nothing can be brought back.',
+      confirmLabel: 'Delete for good',
+    },
+    done: 'Your data is deleted',
+  },
+};

@@ -8,6 +8,7 @@ import { forgetLinksTo } from '../accounts/email-links';
 import { deleteUsers } from '../accounts/users';
 import { eraseBills } from '../bills/erase-bills';
 import { erasePayments } from '../payments/erase-payments';
+import { eraseMembership } from '../team/erase-membership';
 
 const LOCK_CONFLICTS = ['55P03', '40P01'];
 const MAX_ATTEMPTS = 40;
@@ -19,6 +20,7 @@ async function erase(tx: Transaction, userId: string, now: Date): Promise<void> 
   if (!person) return;
   await tx.execute(sql`set local lock_timeout = '200ms'`);
 
+  await eraseMembership(tx, person, now);
   await eraseBills(tx, person);
   await erasePayments(tx, person);
   if (person.email) await forgetLinksTo(tx, person.email);

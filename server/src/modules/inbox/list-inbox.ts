@@ -38,6 +38,8 @@ export async function listInbox(
       type: entry.type,
       subjectId: entry.subjectId,
       venueId: entry.venueId,
+      venueName: venue?.name ?? null,
+      seating: entry.type === 'slot_freed' ? (entry.facts as InboxEntry['seating']) : undefined,
       ...wordEntry({ entry, venue }, language),
       read: entry.read,
       muted: isMuted(entry.type, settings),

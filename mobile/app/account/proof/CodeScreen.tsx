@@ -1,0 +1,58 @@
+import { authRoutes, CODE_LENGTH, meRoutes } from '@samobranka/core/contract/accounts';
+import { formatPhone } from '@samobranka/core/rules/phone';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { OtpInputRef } from 'react-native-otp-entry';
+import { CodeInput, Page, Scroll, showSuccess, Stack, Text } from '../../../src/components';
+import { useWrite } from '../../../src/hooks/requests';
+import { useSession, useSessionKeeper } from '../../../src/hooks/services';
+import { haptics } from '../../../src/services/haptics';
+import type { ScreenProps } from '../../navigation/params';
+import { ResendAction } from './ResendAction';
+
+export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactElement {
+  const { phone, waitSeconds } = route.params;
+  const { t } = useTranslation();
+  const keeper = useSessionKeeper();
+  const input = useRef<OtpInputRef>(null);
+
+  function onError(): void {
+    haptics.failure();
+    input.current?.clear();
+  }
+  const signIn = useWrite(authRoutes.verifyPhone, {
+    onError,
+    onSuccess: ({ token }) => keeper.signIn(token),
+  });
+  const attach = useWrite(meRoutes.verifyPhone, {
+    onError,
+    onSuccess() {
+      showSuccess(t('account.phone.saved'));
+      navigation.popToTop();
+    },
+  });
+  const verify = useSession().token ? attach : signIn;
+
+  return (
+    <Page title={t('account.code.title')}>
+      <Scroll>
+        <Stack gap="xs">
+          <Text tone="quiet">{t('account.code.sentTo')}</Text>
+          <Text variant="headline">{formatPhone(phone)}</Text>
+        </Stack>
+        <CodeInput
+          ref={input}
+          label={t('account.code.label')}
+          length={CODE_LENGTH}
+          error={verify.error?.message}
+          onTextChange={() => verify.isError && verify.reset()}
+          onFilled={(code) => verify.isPending || verify.mutate({ body: { phone, code } })}
+        />
+        <Text variant="caption" aria-live="polite">
+          {t(verify.isPending ? 'account.code.checking' : 'account.code.hint')}
+        </Text>
+      </Scroll>
+      <ResendAction contact={{ phone }} waitSeconds={waitSeconds} />
+    </Page>
+  );
+}
