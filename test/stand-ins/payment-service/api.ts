@@ -62,7 +62,8 @@ export function serveApi(app: FastifyInstance, service: Service): void {
       if (request.headers.authorization !== credentials) {
         throw new ProtocolError(401, 'invalid_credentials', 'Wrong shop id or secret');
       }
-      const fault = await service.behaviour.fault(kind);
+      const isRepeat = remembered.has(String(request.headers['idempotence-key']));
+      const fault = await service.behaviour.fault({ kind, isRepeat });
       if (fault && !fault.acts) return goWrong(reply, fault.answer);
       const { answer, timesOut } = actOnce(request, action);
       if (fault) return goWrong(reply, fault.answer);

@@ -20,13 +20,16 @@ export interface Fault {
 export interface Notification {
   type: 'notification';
   event: string;
-  object: object;
+  object: { id: string };
 }
 
 /** The parts that tests replace to make the service misbehave. */
 export interface Behaviour {
   /** Asked before each call. A slow answer holds the call up. */
-  fault(kind: CallKind): Fault | undefined | Promise<Fault | undefined>;
+  fault(call: {
+    kind: CallKind;
+    isRepeat: boolean;
+  }): Fault | undefined | Promise<Fault | undefined>;
   /** The bank's answer, at once, to a new payment. By default the mode gives it. */
   verdict?(payment: LedgerPayment): 'approve' | 'decline' | 'wait';
   /** Asked whenever a pending refund is made or read. */

@@ -8,7 +8,7 @@ export function cardPagePath(id: string): string {
 }
 
 /** A ledger entry as the protocol writes it. */
-export function present(entry: LedgerPayment | LedgerRefund, publicUrl: string): object {
+export function present(entry: LedgerPayment | LedgerRefund, publicUrl: string) {
   const { id, status } = entry;
   if ('paymentId' in entry) {
     return { id, status, payment_id: entry.paymentId, amount: toAmount(entry.amount) };

@@ -1,4 +1,3 @@
-import { createHmac } from 'node:crypto';
 import type { PaymentRequest, Target } from '@samobranka/core/contract/checkout';
 import { MAXIMUM_CHARGE, type Kopecks } from '@samobranka/core/rules/money';
 import { RESERVATION_TIME } from '@samobranka/core/rules/payments';
@@ -8,6 +7,7 @@ import type { Transaction } from '../../db/connection';
 import { payments } from '../../db/tables/payments';
 import { SERVICE_TIME } from '../../gateways/payment-service';
 import type { Caller } from '../../http/caller';
+import { keyedHash } from '../../limits/keyed-hash';
 import type { Settings } from '../../settings';
 import { holdPoints } from '../loyalty/points';
 import type { Payable, Price } from './payable';
@@ -28,13 +28,6 @@ export interface Attempt {
   request: PaymentRequest;
 }
 
-/** Keyed, because the request may hold a name or a contact. */
-function hashOf({ payer, request }: Attempt, secret: string): string {
-  return createHmac('sha256', secret)
-    .update(JSON.stringify([payer.id, request]))
-    .digest('base64url');
-}
-
 /** The card charge, once it is certain to be allowed and to be the one that the guest saw. */
 function agreedCharge(request: PaymentRequest, { subtotal }: Price, { maxPoints }: Terms): Kopecks {
   const total = cardCharge({ ...request, subtotal });
@@ -52,13 +45,13 @@ function agreedCharge(request: PaymentRequest, { subtotal }: Price, { maxPoints 
 export async function reservePayment(
   tx: Transaction,
   settings: Settings,
-  attempt: Attempt,
+  { payable, payer, request }: Attempt,
   now: Date,
 ): Promise<PaymentRecord | undefined> {
-  const { payable, payer, request } = attempt;
   const { id, target, pointsUsed, tip, method } = request;
 
-  const requestHash = hashOf(attempt, settings.APP_SECRET);
+  // Keyed, because the request may hold a name or a contact.
+  const requestHash = keyedHash(settings, payer.id, JSON.stringify(request));
   const earlier = await findEarlierPayment(tx, { id, targetId: target.id, userId: payer.id });
   if (earlier?.requestHash === requestHash) return undefined;
   if (earlier) throw paymentIdTaken();
