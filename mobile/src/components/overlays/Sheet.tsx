@@ -51,6 +51,7 @@ function OpenSheet(props: PropsWithChildren<SheetProps>): ReactElement {
       enableDynamicSizing={!tall}
       topInset={top + space.xl}
       maxDynamicContentSize={height - top - space.xl}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       containerComponent={Layer}

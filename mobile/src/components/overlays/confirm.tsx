@@ -1,7 +1,7 @@
 import { createContext, use, useCallback, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Button } from '../controls/Button';
 import { Text } from '../display/Text';
@@ -36,7 +36,8 @@ function Dialog({ title, text, confirmLabel, cancelLabel, danger, answer }: Aske
       aria-label={title}
       onRequestClose={() => answer(false)}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
+      <View style={styles.backdrop} />
+      <ScrollView contentContainerStyle={styles.centre}>
         <Appear style={styles.dialog}>
           <Stack gap="s">
             <Text variant="heading" role="heading">
@@ -78,7 +79,7 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   dialog: {
     width: '100%',

@@ -40,7 +40,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  state: { flexGrow: 1, paddingVertical: space.xl },
+  state: { flexGrow: 1, paddingVertical: space.xxl + space.l },
   disc: { padding: space.xl, borderRadius: radius.pill, backgroundColor: colors.waitingTint },
   words: { width: '100%', maxWidth: 300 },
 }));

@@ -1,0 +1,89 @@
+import type { Locator, Page, ViewportSize } from '@playwright/test';
+import type { OpenPhone } from '../browser/support/fixtures';
+import type { World } from '../support/world';
+import type { Scene, Step } from './scene';
+import { Wire } from './wire';
+
+export interface Phone {
+  page: Page;
+  wire: Wire;
+}
+
+export interface Walker {
+  walk(viewport?: ViewportSize): Promise<Phone>;
+  /** Leaves the last step's requests unanswered. Null when that step might wait for them. */
+  walkAndStall(viewport: ViewportSize): Promise<Phone | null>;
+}
+
+interface Setting<Stage> {
+  scene: Scene<Stage>;
+  stage: Stage;
+  world: World;
+  openPhone: OpenPhone;
+}
+
+const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'switch', 'link'] as const;
+
+/** A string must begin the label. Of several, the last is on top: a sheet follows its screen. */
+function control(page: Page, label: string | RegExp): Locator {
+  const name =
+    typeof label === 'string'
+      ? new RegExp(`^${label.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&')}(?![а-яё])`)
+      : label;
+  return CONTROLS.map((role) => page.getByRole(role, { name }))
+    .reduce((any, next) => any.or(next))
+    .last();
+}
+
+export async function setTheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.emulateMedia({ colorScheme });
+  // One frame brings the change to the app, and by the end of the next it has drawn.
+  await page.evaluate(
+    'new Promise((done) => requestAnimationFrame(() => setTimeout(() => requestAnimationFrame(done))))',
+  );
+}
+
+export function walker<Stage>({ scene, stage, world, openPhone }: Setting<Stage>): Walker {
+  const { steps = [] } = scene;
+
+  async function open(viewport?: ViewportSize, stalled = false): Promise<Phone> {
+    const wire = new Wire(world.url);
+    const page = await openPhone(await scene.as(stage, world), {
+      ...scene.phone,
+      ...(viewport && { viewport }),
+      link: scene.link?.(stage, world),
+      async prepare(blank) {
+        wire.attach(blank);
+        if (stalled) await wire.stall();
+        await scene.phone?.prepare?.(blank);
+      },
+    });
+    await page.locator('#root [dir]').first().waitFor({ state: 'attached' });
+    return { page, wire };
+  }
+
+  async function take(path: Step<Stage>[], { page }: Phone): Promise<void> {
+    for (const step of path) {
+      await (typeof step === 'function' ? step(page, stage, world) : control(page, step).click());
+    }
+  }
+
+  return {
+    async walk(viewport) {
+      const phone = await open(viewport);
+      await take(steps, phone);
+      await phone.wire.settled();
+      return phone;
+    },
+    async walkAndStall(viewport) {
+      if (typeof steps.at(-1) === 'function') return null;
+      if (steps.length === 0) return open(viewport, true);
+      const phone = await open(viewport);
+      await take(steps.slice(0, -1), phone);
+      await phone.wire.settled();
+      await phone.wire.stall();
+      await take(steps.slice(-1), phone);
+      return phone;
+    },
+  };
+}
