@@ -483,7 +483,7 @@ CREATE INDEX "settlements_made_by_index" ON "settlements" USING btree ("made_by"
 CREATE INDEX "bookings_venue_id_start_at_id_index" ON "bookings" USING btree ("venue_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_start_at_id_index" ON "bookings" USING btree ("user_id","start_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_active_index" ON "bookings" USING btree ("user_id","venue_id","start_at") WHERE state in ('requested', 'confirmed');--> statement-breakpoint
-CREATE INDEX "bookings_waiting_index" ON "bookings" USING btree ("venue_id","start_at") WHERE state = 'requested' or change is not null;--> statement-breakpoint
+CREATE INDEX "bookings_waiting_index" ON "bookings" USING btree ("venue_id","start_at") WHERE (state = 'requested' or change is not null);--> statement-breakpoint
 CREATE INDEX "bookings_remind_at_index" ON "bookings" USING btree ("remind_at") WHERE remind_at is not null;--> statement-breakpoint
 CREATE INDEX "bookings_guest_phone_index" ON "bookings" USING btree ("guest_phone") WHERE guest_phone is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "slot_watches_user_id_venue_id_start_at_index" ON "slot_watches" USING btree ("user_id","venue_id","start_at");--> statement-breakpoint

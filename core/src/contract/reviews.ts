@@ -33,7 +33,12 @@ const review = z.object({
 export type Review = z.output<typeof review>;
 
 /** As its author and the venue's staff see it. */
-const fullReview = review.extend({ visitRef: z.string(), wish: z.string().nullable() });
+const fullReview = review.extend({
+  visitRef: z.string(),
+  wish: z.string().nullable(),
+  /** Taken down by the operator; only its author still finds it. */
+  removed: z.boolean(),
+});
 export type FullReview = z.output<typeof fullReview>;
 
 export const reviewContent = z.object({
@@ -44,7 +49,7 @@ export const reviewContent = z.object({
 export type ReviewContent = z.output<typeof reviewContent>;
 
 const rating = z.object({
-  ratingAvg: z.number().nullable(),
+  ratingAvg: z.number(),
   ratingCount: z.int(),
   /** From five stars down to one. */
   breakdown: z.array(z.object({ stars: z.int(), count: z.int() })),

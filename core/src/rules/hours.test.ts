@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { isOpenAt, openStatus, openTimesOn, weekMinutesAt, weekRanges } from './hours';
-import { addDays, after, before, MINUTE, venueTime } from './time';
+import { isOpenAt, isoWeekday, openStatus, openTimesOn, weekRanges } from './hours';
+import { addDays, after, before, MINUTE, startOfVenueDay, venueDate, venueTime } from './time';
 
 const MOSCOW = 180;
 const [FRIDAY, SATURDAY, SUNDAY] = ['2027-03-12', '2027-03-13', '2027-03-14'];
@@ -73,12 +73,13 @@ test('week ranges and the next change agree with being open, for any hours', () 
   fc.assert(
     fc.property(venues, moments, (venue, now) => {
       const open = isOpenAt(venue, now);
-      const inRanges = weekMinutesAt(now, venue.utcOffsetMinutes).some(
-        ({ minute, openedOn }) =>
-          !venue.closedDates.includes(openedOn) &&
-          weekRanges(venue.hours).some(([start, end]) => start <= minute && minute < end),
-      );
-      expect(inRanges).toBe(open);
+      const date = venueDate(now, venue.utcOffsetMinutes);
+      const sinceMidnight = (now - startOfVenueDay(date, venue.utcOffsetMinutes)) / MINUTE;
+      const minute = (isoWeekday(date) - 1) * 1440 + sinceMidnight;
+      const inRanges = (point, openedOn) =>
+        !venue.closedDates.includes(openedOn) &&
+        weekRanges(venue.hours).some(([start, end]) => start <= point && point < end);
+      expect(inRanges(minute, date) || inRanges(minute + 10_080, addDays(date, -1))).toBe(open);
 
       const { closesAt, opensAt } = openStatus(venue, now);
       const change = closesAt ?? opensAt;

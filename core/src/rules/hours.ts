@@ -1,5 +1,5 @@
 import type { OpeningHours, OpeningInterval } from '../contract/hours';
-import { addDays, DAY, MINUTE, startOfVenueDay, venueDate, venueTime, type Moment } from './time';
+import { addDays, DAY, MINUTE, startOfVenueDay, venueDate, type Moment } from './time';
 
 const DAY_MINUTES = DAY / MINUTE;
 const WEEK_MINUTES = 7 * DAY_MINUTES;
@@ -114,18 +114,4 @@ export function weekRanges(hours: OpeningHours): Range[] {
     const night = WEEK_MINUTES + (interval.day % 7) * DAY_MINUTES;
     return end > DAY_MINUTES ? [sameDay, [night, night + end - DAY_MINUTES]] : [sameDay];
   });
-}
-
-/** A venue is open when one of these is in its `weekRanges` and `openedOn` is no closed date. */
-export function weekMinutesAt(
-  moment: Moment,
-  utcOffsetMinutes: number,
-): { minute: number; openedOn: string }[] {
-  const date = venueDate(moment, utcOffsetMinutes);
-  const minute =
-    (isoWeekday(date) - 1) * DAY_MINUTES + minuteOfDay(venueTime(moment, utcOffsetMinutes));
-  return [
-    { minute, openedOn: date },
-    { minute: WEEK_MINUTES + minute, openedOn: addDays(date, -1) },
-  ];
 }

@@ -14,6 +14,8 @@ import { instant } from '../columns';
 import { users } from './accounts';
 import { venues } from './venues';
 
+export const awaitsStaff = sql`(state = 'requested' or change is not null)`;
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -49,9 +51,7 @@ export const bookings = pgTable(
     uniqueIndex('bookings_one_active_index')
       .on(table.userId, table.venueId, table.startAt)
       .where(sql`state in ('requested', 'confirmed')`),
-    index('bookings_waiting_index')
-      .on(table.venueId, table.startAt)
-      .where(sql`state = 'requested' or change is not null`),
+    index('bookings_waiting_index').on(table.venueId, table.startAt).where(awaitsStaff),
     index()
       .on(table.remindAt)
       .where(sql`remind_at is not null`),

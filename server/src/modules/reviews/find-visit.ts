@@ -1,0 +1,27 @@
+import type { VisitKind } from '@samobranka/core/contract/reviews';
+import type { Database } from '../../db/connection';
+import { bookings } from '../../db/tables/bookings';
+import { found } from '../../refusal';
+import { reviewableBill } from '../bills/read-bills';
+import { isBooking } from '../bookings/booking-rows';
+
+interface Visit {
+  venueId: string;
+  finished: boolean;
+}
+
+type Finder = (db: Database, id: string, userId: string) => Promise<Visit | undefined>;
+
+const finders: Record<VisitKind, Finder> = {
+  async booking(db, id, userId) {
+    const [booking] = await db.select().from(bookings).where(isBooking({ id, userId }));
+    return booking && { venueId: booking.venueId, finished: booking.state === 'completed' };
+  },
+  preorder: () => Promise.resolve(undefined),
+  bill: reviewableBill,
+};
+
+export async function findVisit(db: Database, visitRef: string, userId: string): Promise<Visit> {
+  const [kind, id] = visitRef.split(':') as [VisitKind, string];
+  return found(await finders[kind](db, id, userId));
+}
