@@ -92,6 +92,7 @@ CREATE TABLE "claims" (
 	"share_fraction" text NOT NULL,
 	"payment_id" uuid,
 	"settlement_id" uuid,
+	CONSTRAINT "claims_held" CHECK (coalesce(user_id, payment_id, settlement_id) is not null),
 	CONSTRAINT "claims_covered_once" CHECK (payment_id is null or settlement_id is null),
 	CONSTRAINT "claims_exact" CHECK (share_fraction ~ '^[1-9][0-9]*(/[1-9][0-9]*)?$')
 );

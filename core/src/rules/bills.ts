@@ -98,6 +98,11 @@ export function isUntouchedByMoney({ claims }: Pick<BillFacts, 'claims'>, lineId
   return claims.every((claim) => claim.lineId !== lineId || claim.state === 'unpaid');
 }
 
+/** `7` is shown as «Стол 7», while «Веранда» stays as the waiter typed it. */
+export function isTableNumber(table: string): boolean {
+  return /^\d/.test(table);
+}
+
 /** `004 512` */
 export function formatBillCode(code: string): string {
   return `${code.slice(0, 3)}\u00a0${code.slice(3)}`;

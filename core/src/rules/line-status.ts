@@ -70,3 +70,16 @@ export function lineStatuses(bill: BillFacts, standing: Standing, userId: string
 export function lineTitle({ name, qty }: Pick<BillLine, 'name' | 'qty'>): string {
   return qty > 1 ? `${name} × ${qty}` : name;
 }
+
+const PART_SIGNS: Record<string, string> = {
+  '1/2': '½',
+  '1/3': '⅓',
+  '2/3': '⅔',
+  '1/4': '¼',
+  '3/4': '¾',
+};
+
+/** `⅓`, or `2/7` where there is no such sign. */
+export function formatPart(part: string): string {
+  return PART_SIGNS[part] ?? part;
+}

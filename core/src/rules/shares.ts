@@ -91,7 +91,8 @@ export interface MemberSums {
 export function sumsOf(bill: BillFacts, standing: Standing, userId: string): MemberSums {
   const own = bill.contributions.filter((money) => money.userId === userId);
   return {
-    share: shareOf(standing, userId),
+    // Cash may pay a bill without naming anyone, and then nobody owes their claims.
+    share: standing.unpaid > 0 ? shareOf(standing, userId) : 0,
     reserved: contributed(own, 'reserved'),
     paid: contributed(own, 'paid'),
   };

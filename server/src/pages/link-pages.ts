@@ -8,6 +8,7 @@ import { languageOf } from '../http/language';
 import { findVenue } from '../modules/venues/find-venue';
 import { found } from '../refusal';
 import { appLinks } from './app-links';
+import { visitorReturnPath } from './bill-page';
 import { sendPage } from './send-page';
 
 interface LinkRoute {
@@ -65,7 +66,11 @@ const venueInvitation = {
 /** What a link shows when it opens in a browser. Showing it spends and checks no token. */
 export function serveLinkPages(app: FastifyInstance, { db, settings }: Context): void {
   for (const [kind, words] of plainPages) {
-    app.get<LinkRoute>(`${linkPrefixes[kind]}:value`, (request, reply) => {
+    app.get<LinkRoute>(`${linkPrefixes[kind]}:value`, async (request, reply) => {
+      const billPage =
+        kind === 'paymentReturn' && (await visitorReturnPath(db, request.params.value));
+      if (billPage) return reply.redirect(billPage);
+
       const { title, text } = words[languageOf(request)];
       return sendPage(reply, 'message', {
         title,

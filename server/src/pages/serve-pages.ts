@@ -43,5 +43,5 @@ export async function servePages(app: FastifyInstance, context: Context): Promis
   serveLinkPages(app, context);
   serveConsentPage(app, context);
   serveErasurePage(app, context);
-  await app.register((billPage) => serveBillPage(billPage, context));
+  serveBillPage(app, context);
 }

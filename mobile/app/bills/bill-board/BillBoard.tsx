@@ -1,3 +1,36 @@
-export function BillBoard(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { staffBillRoutes } from '@samobranka/core/contract/staff-bills';
+import { awaitsMoney } from '@samobranka/core/rules/bills';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomAction, CardBones, PagedList } from '../../../src/components';
+import { usePages } from '../../../src/hooks/requests';
+import { BoardCard } from './BoardCard';
+
+export function BillBoard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bills = usePages(staffBillRoutes.list, { query: { closed: false } }, { keepOffline: true });
+  const newest = bills.data?.find(({ state }) => awaitsMoney(state));
+  return (
+    <>
+      <PagedList
+        query={bills}
+        row={(bill) => (
+          <BoardCard bill={bill} inFull={bill === newest || bill.state === 'partially_paid'} />
+        )}
+        skeleton={<CardBones count={3} picture={84} button />}
+        empty={{
+          illustration: 'receipt',
+          title: t('bills.board.empty'),
+          text: t('bills.board.emptyHint'),
+        }}
+      />
+      <BottomAction
+        icon="plus"
+        label={t('bills.board.open')}
+        onPress={() => navigation.navigate('BillLines')}
+      />
+    </>
+  );
 }

@@ -1,1 +1,26 @@
-export const tills = {};
+export const tills = {
+  title: 'Till keys',
+  subtitle: 'Bills without retyping',
+  empty: 'No till is connected yet',
+  emptyHint:
+    'With a key, your till opens and updates bills by itself. Make one and give it to whoever sets the till up.',
+  newKey: 'New key',
+  name: 'Name of the till',
+  nameHint: 'This name will appear in the history of its bills',
+  create: 'Make the key',
+  tooMany: 'To make another key, revoke one that you do not need',
+  shownOnce: 'Save the key now: we cannot show it again.',
+  address: 'Server address',
+  key: 'Key',
+  share: 'Send as a file',
+  shareFailed: 'The file could not be sent. Select the key and copy it',
+  lastBill: 'Last bill: {{when}}',
+  unused: 'Made {{when}} · no bills yet',
+  revoke: 'Revoke',
+  revoked: 'The key is revoked',
+  revokeQuestion: {
+    title: 'Revoke this key?',
+    text: 'The till loses access at once. Its open bills stay with your staff.',
+    confirmLabel: 'Revoke the key',
+  },
+};

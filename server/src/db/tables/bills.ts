@@ -123,7 +123,7 @@ export const settlements = pgTable(
 
 /**
  * A claim with a payment or a settlement is that money's record of what it covers, and outlives
- * its member. One with neither, and no member, counts for nothing.
+ * its member.
  */
 export const claims = pgTable(
   'claims',
@@ -150,6 +150,7 @@ export const claims = pgTable(
     index().on(table.userId),
     index().on(table.paymentId),
     index().on(table.settlementId),
+    check('claims_held', sql`coalesce(user_id, payment_id, settlement_id) is not null`),
     check('claims_covered_once', sql`payment_id is null or settlement_id is null`),
     check('claims_exact', sql`share_fraction ~ '^[1-9][0-9]*(/[1-9][0-9]*)?$'`),
   ],

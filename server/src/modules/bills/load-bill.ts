@@ -47,7 +47,7 @@ const claims = sql`
       else 'paid'
     end as state
   from claims c
-  where bill_id = ${bills.id} and coalesce(c.user_id, payment_id, settlement_id) is not null
+  where bill_id = ${bills.id}
   order by c.id`;
 
 // A refund is the venue's loss, so a refunded payment still counts as paid.

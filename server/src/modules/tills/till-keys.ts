@@ -6,10 +6,10 @@ import type { Database } from '../../db/connection';
 import { byTime, toPage } from '../../db/paging';
 import { users } from '../../db/tables/accounts';
 import { bills } from '../../db/tables/bills';
-import { venues } from '../../db/tables/venues';
 import { notFound, Refusal } from '../../refusal';
 import { endSessionsOf } from '../accounts/sessions';
 import { createTokenHolder, setMembership } from '../accounts/users';
+import { lockVenue } from '../venues/lock-venue';
 
 const tillsOf = (venueId: string): SQL | undefined =>
   and(eq(users.kind, 'till'), eq(users.venueId, venueId));
@@ -49,11 +49,7 @@ export function createTillKey(
 ): Promise<NewTillKey> {
   const now = clock.now();
   return db.transaction(async (tx) => {
-    await tx
-      .select({ id: venues.id })
-      .from(venues)
-      .where(eq(venues.id, venueId))
-      .for('no key update');
+    await lockVenue(tx, venueId);
     if ((await tx.$count(users, tillsOf(venueId))) >= MAX_TILL_KEYS) {
       throw new Refusal(409, 'too_many_keys', {
         ru: `У заведения может быть до ${MAX_TILL_KEYS} ключей. Отзовите ненужный`,

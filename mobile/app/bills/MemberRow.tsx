@@ -1,0 +1,43 @@
+import type { MemberSums } from '@samobranka/core/rules/shares';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Appear, Avatar, Badge, Money, Row, Stack, Text } from '../../src/components';
+
+interface MemberRowProps extends MemberSums {
+  displayName: string;
+  /** Their place in the order of joining, which picks their colour. */
+  place: number;
+  isMe?: boolean;
+}
+
+export function MemberRow(props: MemberRowProps): ReactElement {
+  const { displayName, place, isMe, paid, reserved, share } = props;
+  const { t } = useTranslation();
+  const name = displayName || t('bills.guest');
+  return (
+    <Row accessible role="listitem">
+      <Appear by="pop">
+        <Avatar name={name} seat={place} />
+      </Appear>
+      <Text grow lines={2}>
+        {isMe ? t('bills.you') : name}
+      </Text>
+      <Stack gap="xs" align="flex-end">
+        {paid > 0 && (
+          <Row>
+            <Badge tone="good" label={t('bills.paid')} />
+            <Money amount={paid} />
+          </Row>
+        )}
+        {reserved > 0 && (
+          <Row>
+            <Badge tone="waiting" label={t(isMe ? 'bills.youArePaying' : 'bills.paying')} />
+            <Money amount={reserved} />
+          </Row>
+        )}
+        {share > 0 && <Money amount={share} />}
+        {paid + reserved + share === 0 && <Money amount={0} variant="body" tone="quiet" />}
+      </Stack>
+    </Row>
+  );
+}

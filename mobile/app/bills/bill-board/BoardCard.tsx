@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StaffBill } from '@samobranka/core/contract/staff-bills';
+import { formatRoubles } from '@samobranka/core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Icon, Row, Tap, Text } from '../../../src/components';
+import { useFormat } from '../../../src/hooks/useFormat';
+import { makeStyles } from '../../../src/theme';
+import { BillBadge } from '../BillBadge';
+import { PaidBar, Remainder } from '../BillProgress';
+import { AddDishButton, CloseButton, SettleButton } from '../staff-bill/buttons';
+import { CodeAndQr } from '../staff-bill/CodeAndQr';
+import { tableTitle } from '../wording';
+
+function Summary({ bill }: { bill: StaffBill }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const detail =
+    bill.tips > 0
+      ? t('bills.board.tips', { amount: formatRoubles(bill.tips) })
+      : format.ago(bill.createdAt, bill.venue.utcOffsetMinutes);
+  const parts = [formatRoubles(bill.total), detail, bill.reserved > 0 && t('bills.board.underWay')];
+  return (
+    <Text variant="caption" tabular>
+      {parts.filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+/** In full, it has all that a waiter needs at the table: the QR, the code and the next steps. */
+export function BoardCard({ bill, inFull }: { bill: StaffBill; inFull: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const title = tableTitle(t, bill.table);
+  return (
+    <Card aria-label={title}>
+      <Tap
+        onPress={() => navigation.navigate('StaffBill', { billId: bill.id })}
+        style={styles.head}
+      >
+        <Row gap="xs">
+          <Text variant="heading" grow lines={1}>
+            {title}
+          </Text>
+          <BillBadge bill={bill} />
+          <Icon name="chevron-right" size={18} tone="quiet" />
+        </Row>
+        {!inFull && <Summary bill={bill} />}
+      </Tap>
+      {inFull && (
+        <>
+          <CodeAndQr bill={bill}>
+            <PaidBar bill={bill} />
+            <Remainder bill={bill} />
+          </CodeAndQr>
+          <Row wrap>
+            <AddDishButton bill={bill} />
+            <SettleButton bill={bill} />
+          </Row>
+        </>
+      )}
+      {bill.state === 'paid' && <CloseButton bill={bill} />}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  // Reaches into the card's padding, to be a thumb high without pushing the rest down.
+  head: {
+    gap: space.xs,
+    paddingTop: space.card,
+    marginTop: -space.card,
+    paddingBottom: space.s,
+    marginBottom: -space.s,
+  },
+}));

@@ -1,0 +1,62 @@
+import type { NewSettlement, StaffBill } from '@samobranka/core/contract/staff-bills';
+import { standingOf, worthOf } from '@samobranka/core/rules/bill-standing';
+import { lineTitle } from '@samobranka/core/rules/line-status';
+import { formatRoubles } from '@samobranka/core/rules/money';
+import { portionsFor } from '@samobranka/core/rules/shares';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Checkbox, ChoiceGrid, SectionTitle } from '../../../src/components';
+
+export type NamedPurpose = Pick<NewSettlement, 'userId' | 'lineIds'>;
+
+const PURPOSES: Record<string, NamedPurpose> = { table: {}, dishes: { lineIds: [] } };
+
+interface PurposeChoiceProps {
+  bill: StaffBill;
+  value: NamedPurpose;
+  onChange: (purpose: NamedPurpose) => void;
+}
+
+/** What cash pays for: the table as a whole, one member's share, or some dishes. */
+export function PurposeChoice({
+  bill,
+  value: { userId, lineIds },
+  onChange,
+}: PurposeChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const debtors = bill.members.filter(({ share }) => share > 0);
+  return (
+    <>
+      <SectionTitle title={t('bills.settle.purpose')} />
+      <ChoiceGrid
+        label={t('bills.settle.purpose')}
+        options={[
+          { value: 'table', label: t('bills.settle.forTable') },
+          { value: 'dishes', label: t('bills.settle.forDishes') },
+          ...debtors.map((member) => ({
+            value: member.userId,
+            label: `${member.displayName} · ${formatRoubles(member.share)}`,
+          })),
+        ]}
+        value={userId ?? (lineIds ? 'dishes' : 'table')}
+        onChange={(chosen) => onChange(PURPOSES[chosen] ?? { userId: chosen })}
+      />
+      {lineIds && (
+        <Card gap="none">
+          {portionsFor(standingOf(bill), { everything: true }).map((unpaid) => {
+            const { id } = unpaid.line;
+            const others = lineIds.filter((lineId) => lineId !== id);
+            return (
+              <Checkbox
+                key={id}
+                label={`${lineTitle(unpaid.line)} · ${formatRoubles(worthOf([unpaid]))}`}
+                value={lineIds.includes(id)}
+                onChange={(checked) => onChange({ lineIds: checked ? [...others, id] : others })}
+              />
+            );
+          })}
+        </Card>
+      )}
+    </>
+  );
+}
