@@ -22,6 +22,8 @@ export interface Format {
   dayTime(moment: Moment, offset?: number): string;
   /** «9 марта», with the year unless it is this one */
   date(date: string): string;
+  /** «6–12 марта», «28 февраля – 12 марта» */
+  period(from: string, to: string): string;
   /** «Пт» */
   weekday(date: string): string;
   /** «Март» */
@@ -60,6 +62,13 @@ export function createFormat(language: Language, now: Date): Format {
     },
     dayTime: (moment, offset) => `${format.day(moment, offset)}, ${format.time(moment, offset)}`,
     date: (date) => spell(date, dayjs(date).isSame(now, 'year') ? 'D MMMM' : 'D MMMM YYYY'),
+    period(from, to) {
+      if (from === to) return format.date(to);
+      const start = dayjs(from).isSame(to, 'month')
+        ? `${spell(from, 'D')}–`
+        : `${format.date(from)} – `;
+      return start + format.date(to);
+    },
     weekday: (date) => capitalise(spell(date, t('common.format.weekday'))),
     month: (date) => capitalise(spell(date, 'MMMM')),
     ago(moment, offset) {

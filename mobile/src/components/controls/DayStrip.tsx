@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles } from '../../theme';
 import { Text } from '../display/Text';
@@ -12,23 +13,37 @@ interface DayStripProps {
   value: string | null | undefined;
   onChange: (date: string) => void;
   isDisabled?: (date: string) => boolean;
+  /** A small line under the day's number, and how a screen reader says it. */
+  noteOf?: (date: string) => { text: string; label: string } | null;
 }
 
-export function DayStrip({ dates, value, onChange, isDisabled }: DayStripProps): ReactElement {
+export function DayStrip(props: DayStripProps): ReactElement {
+  const { dates, value, onChange, isDisabled, noteOf } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
+  const strip = useRef<ScrollView>(null);
+
+  // Some of the day before stays in sight, to show that the strip scrolls both ways.
+  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    strip.current?.scrollTo({ x: Math.max(layout.x - 2 * layout.width, 0), animated: false });
+  }
+
   return (
-    <Strip role="radiogroup" aria-label={t('common.date')}>
+    <Strip ref={strip} role="radiogroup" aria-label={t('common.date')}>
       {dates.map((date) => {
         const selected = date === value;
         const tone = selected ? 'onSelected' : 'text';
+        const note = noteOf?.(date);
         return (
           <Tap
             key={date}
             role="radio"
             aria-checked={selected}
-            aria-label={`${format.weekday(date)}, ${format.date(date)}`}
+            aria-label={[format.weekday(date), format.date(date), note?.label]
+              .filter(Boolean)
+              .join(', ')}
+            onLayout={(event) => selected && reveal(event)}
             disabled={isDisabled?.(date)}
             haptic
             onPress={() => onChange(date)}
@@ -40,6 +55,11 @@ export function DayStrip({ dates, value, onChange, isDisabled }: DayStripProps):
             <Text variant="heading" tone={tone}>
               {Number(date.slice(-2))}
             </Text>
+            {noteOf && (
+              <Text variant="tab" tone={selected ? tone : 'accent'}>
+                {note?.text ?? ' '}
+              </Text>
+            )}
           </Tap>
         );
       })}

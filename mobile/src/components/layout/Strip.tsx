@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { makeStyles } from '../../theme';
 
 /** A row that scrolls sideways, through the page's side margins to the edges of the screen. */
-export function Strip(props: ScrollViewProps): ReactElement {
+export function Strip(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { isValidElement, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { isValidElement, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { PagedQuery } from '../../hooks/requests';
@@ -34,6 +34,8 @@ interface PagedListProps<Item> {
   /** Scrolls with the list, and stays while it loads, fails or is empty. */
   header?: ReactNode;
   footer?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
+  onScroll?: FlashListProps<Item>['onScroll'];
 }
 
 // Left on, it would hide a new booking or order that arrives at the top of a list.
@@ -41,7 +43,17 @@ const KEEP_POSITION = { disabled: true };
 
 /** A page's body as a list that refreshes by pulling and loads as it scrolls. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
-  const { query, items = query.data, row, sectionOf, empty, skeleton, header, footer } = props;
+  const {
+    query,
+    items = query.data,
+    row,
+    sectionOf,
+    empty,
+    skeleton,
+    header,
+    footer,
+    ...list
+  } = props;
   const styles = useStyles();
   const emptyState = isValidElement(empty) ? empty : <EmptyState {...(empty as EmptyStateProps)} />;
 
@@ -53,6 +65,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 
   return (
     <FlashList
+      {...list}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => {
