@@ -46,10 +46,10 @@ export const venueFields = z.object({
   lat: z.number().min(-85).max(85),
   lng: z.number().min(-180).max(180),
   description: text(0, venueLimits.descriptionLength),
-  phone: text(1, 32)
-    .refine((typed) => readPhone(typed) !== null)
-    .overwrite((typed) => readPhone(typed) ?? typed)
-    .nullable(),
+  phone: text(0, 32)
+    .refine((typed) => typed === '' || readPhone(typed) !== null)
+    .nullable()
+    .overwrite((typed) => readPhone(typed ?? '')),
   cuisines: z
     .array(cuisineId)
     .max(venueLimits.cuisines)

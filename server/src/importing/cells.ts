@@ -9,7 +9,7 @@ export function parseYesNo(cell: string): boolean | null {
 
 /** With a decimal point or a decimal comma. Not for money, where `1,234` is ambiguous. */
 export function parseDecimal(cell: string): number | null {
-  const plain = cell.replace(',', '.').replace('−', '-');
+  const plain = cell.normalize('NFKC').replace(',', '.').replace('−', '-');
   return /^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(plain) ? Number(plain) : null;
 }
 

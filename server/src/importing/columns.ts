@@ -14,6 +14,10 @@ export interface TableLayout<Field extends string> {
 /** For each field that the header has, its columns, best first. */
 export type ColumnPlaces<Field extends string> = Map<Field, number[]>;
 
+const MAX_HEADER_LENGTH = 80;
+// Only units that leave a value as it is: `Цена, коп.` is not a price in roubles.
+const UNIT = /[\s,(]+(в\s)?(руб\p{L}*|р|rub|мин\p{L}*|min|г|гр|g|deg|град\p{L}*)[\s.)]*$/iu;
+
 function fold(header: string): string {
   return header
     .normalize('NFKC')
@@ -24,7 +28,7 @@ function fold(header: string): string {
 
 /** Drops the unit from `Цена, руб.` and the number that a join gives to `name_2`. */
 function stem(header: string): string {
-  return fold(header.replace(/[,(].*$|_\d$/s, ''));
+  return fold(header.slice(0, MAX_HEADER_LENGTH).replace(UNIT, '').replace(/_\d$/, ''));
 }
 
 function placesOf(names: readonly string[], headers: string[]): number[] {

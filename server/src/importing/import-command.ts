@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { SingleBar } from 'cli-progress';
 import { Command, InvalidArgumentError } from 'commander';
+import { Refusal } from '../refusal';
 import type { ColumnNames, TableLayout } from './columns';
 import type { Progress } from './formats/source-row';
 import { printReport } from './print-report';
@@ -65,7 +66,12 @@ export async function runImport<Field extends string>(
   // npm runs scripts from the project's root, and keeps the operator's own folder in INIT_CWD.
   const file = await fileOnDisk(resolve(process.env.INIT_CWD ?? '', path));
   const report = new ImportReport();
-  await load(withProgress(readTable(file, layout, report, column)), report);
+  try {
+    await load(withProgress(readTable(file, layout, report, column)), report);
+  } catch (error) {
+    if (!(error instanceof Refusal && error.code === 'missing_column')) throw error;
+    throw new Error(`${error.message}. Name a field's column with --column FIELD=NAME`);
+  }
   printReport(report, dryRun);
 
   const { added, updated, unchanged } = report.counts;

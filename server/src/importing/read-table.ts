@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import {
   hasColumn,
   placeColumns,
@@ -20,7 +21,7 @@ const SPILLS_OVER = {
 const INVISIBLE = /[\u200b\ufeff\u00ad\ud800-\udfff]/gu;
 
 function tidy(value = ''): string {
-  return value
+  return stripVTControlCharacters(value)
     .replace(INVISIBLE, '')
     .replace(/[\s\p{Cc}]+/gu, (gap) => (gap.includes('\n') ? '\n' : ' '))
     .trim()

@@ -4,6 +4,7 @@ import { brokenQuotes } from '../refusals';
 import { findHeader, MAX_TITLE_ROWS, type HeaderScore, type SourceRow } from './source-row';
 
 const DELIMITERS = [';', '\t', ',', '|'];
+const LINE_END = /\r\n?/g;
 
 /** A title and decimal commas mislead counting, so the delimiter is the one that yields a header. */
 function findLayout(
@@ -17,11 +18,20 @@ function findLayout(
   }).reduce((best, next) => (next.score > best.score ? next : best));
 }
 
+/** A file pasted together from several may end its lines in more than one way. */
+async function* withOneLineEnd(text: AsyncIterable<string>): AsyncGenerator<string> {
+  let afterReturn = false;
+  for await (const chunk of text) {
+    yield (afterReturn ? chunk.replace(/^\n/, '') : chunk).replace(LINE_END, '\n');
+    afterReturn = chunk.endsWith('\r');
+  }
+}
+
 function parseInChunks(
   text: AsyncIterable<string>,
   delimiter: string,
 ): AsyncIterable<ParseResult<string[]>> {
-  const source = Readable.from(text, { highWaterMark: 1 });
+  const source = Readable.from(withOneLineEnd(text), { highWaterMark: 1 });
   const chunks = new Readable({ objectMode: true, highWaterMark: 1, read: () => source.resume() });
   chunks.once('close', () => source.destroy());
   Papa.parse<string[]>(source, {
@@ -38,7 +48,7 @@ export async function* csvRows(
   beginning: string,
   scoreOf: HeaderScore,
 ): AsyncGenerator<SourceRow> {
-  const { delimiter, headers, at } = findLayout(beginning, scoreOf);
+  const { delimiter, headers, at } = findLayout(beginning.replace(LINE_END, '\n'), scoreOf);
   let number = 0;
   for await (const { data, errors } of parseInChunks(text, delimiter)) {
     // A fault in the unfinished last row is judged again with the next chunk.

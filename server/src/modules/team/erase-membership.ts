@@ -1,10 +1,11 @@
+import { isLastManager } from '@samobranka/core/rules/team';
 import { inArray } from 'drizzle-orm';
 import type { Transaction } from '../../db/connection';
 import type { UserRow } from '../../db/tables/accounts';
 import { invitations, unmanagedVenues } from '../../db/tables/team';
 import { signal } from '../../live/signal';
 import { updateVenue } from '../venues/save-venues';
-import { contactsOf, isLastManager, lockTeam } from './members';
+import { contactsOf, lockTeam } from './members';
 
 /** Deletion is never refused, so a venue that loses its last manager this way pauses instead. */
 export async function eraseMembership(tx: Transaction, user: UserRow, now: Date): Promise<void> {

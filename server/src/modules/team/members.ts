@@ -38,8 +38,3 @@ export async function lockTeam(tx: Transaction, venueId: string): Promise<Member
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`team:${venueId}`}, 0))`);
   return listMembers(tx, venueId);
 }
-
-export function isLastManager(team: Member[], userId: string): boolean {
-  const managers = team.filter((member) => member.isManager);
-  return managers.length === 1 && managers[0]?.id === userId;
-}

@@ -1,4 +1,5 @@
 import { MAX_TEAM_SIZE, type Member } from '@samobranka/core/contract/team';
+import { isLastManager } from '@samobranka/core/rules/team';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -8,7 +9,7 @@ import { notFound } from '../../refusal';
 import { setMembership } from '../accounts/users';
 import { notify } from '../inbox/notify';
 import { updateVenue } from '../venues/save-venues';
-import { contactsOf, isLastManager, lockPerson, lockTeam } from './members';
+import { contactsOf, lockPerson, lockTeam } from './members';
 import { alreadyStaff, lastManager, teamFull } from './refusals';
 
 interface Seat {

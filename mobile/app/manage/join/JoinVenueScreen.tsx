@@ -1,0 +1,100 @@
+import { MAX_SEARCH_LENGTH, venueRoutes, type VenueCard } from '@samobranka/core/contract/venues';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BottomAction,
+  Card,
+  CardBones,
+  Chip,
+  ListRow,
+  Page,
+  PagedList,
+  Row,
+  SearchInput,
+  Sheet,
+  Text,
+  VenuePicture,
+} from '../../../src/components';
+import { usePages } from '../../../src/hooks/requests';
+import { useLanguage } from '../../../src/hooks/useLanguage';
+import { CityPicker } from '../../discovery/CityPicker';
+import { useCity } from '../../discovery/useCity';
+import type { ScreenProps } from '../../navigation/params';
+import { ClaimForm } from './ClaimForm';
+
+export function JoinVenueScreen({ navigation }: ScreenProps<'JoinVenue'>): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { city } = useCity();
+  const [typed, setTyped] = useState('');
+  const [choosingCity, setChoosingCity] = useState(false);
+  const [claimed, setClaimed] = useState<VenueCard | null>(null);
+  const q = typed.trim();
+  const venues = usePages(
+    venueRoutes.list,
+    { query: { city: city.id, q } },
+    { keepPrevious: true },
+  );
+
+  return (
+    <Page
+      title={t('team.join.title')}
+      header={
+        <SearchInput
+          label={t('team.join.search')}
+          maxLength={MAX_SEARCH_LENGTH}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      }
+    >
+      <PagedList
+        query={venues}
+        header={
+          <Row wrap justify="space-between">
+            <Text tone="quiet">{t('team.join.lookFirst')}</Text>
+            <Chip
+              role="button"
+              icon="chevron-down"
+              label={city.name[language]}
+              onPress={() => setChoosingCity(true)}
+            />
+          </Row>
+        }
+        row={(venue) => (
+          <Card>
+            <ListRow
+              leading={<VenuePicture venue={venue} />}
+              title={venue.name}
+              subtitle={venue.address}
+              onPress={() => setClaimed(venue)}
+            />
+          </Card>
+        )}
+        skeleton={<CardBones picture={52} lines={2} />}
+        empty={{
+          illustration: 'magnifier',
+          title: t('team.join.notListed'),
+          text: t('team.join.notListedText'),
+        }}
+      />
+      <BottomAction
+        icon="plus"
+        label={t('team.join.propose')}
+        needsNetwork={false}
+        onPress={() => navigation.navigate('ProposeVenue', { name: typed.trim() })}
+      />
+      <CityPicker open={choosingCity} onClose={() => setChoosingCity(false)} />
+      {claimed && (
+        <Sheet
+          open
+          title={claimed.name}
+          subtitle={claimed.address}
+          onClose={() => setClaimed(null)}
+        >
+          <ClaimForm venueId={claimed.id} />
+        </Sheet>
+      )}
+    </Page>
+  );
+}

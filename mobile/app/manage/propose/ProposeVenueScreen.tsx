@@ -1,0 +1,81 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
+import { BottomAction, Page, StepTrack, useLeaveGuard } from '../../../src/components';
+import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
+import { useCity } from '../../discovery/useCity';
+import type { ScreenProps } from '../../navigation/params';
+import { useApply } from '../join/useApply';
+import { proposalDraft } from './draft';
+import { ContactStep, HoursStep, NameStep, PlaceStep } from './steps';
+import { usePin } from './usePin';
+
+const STEPS = [
+  { name: 'name', Body: NameStep, fields: ['name', 'cuisines'] },
+  { name: 'place', Body: PlaceStep, fields: ['address', 'pin'] },
+  { name: 'hours', Body: HoursStep, fields: ['hours'] },
+  { name: 'contact', Body: ContactStep, fields: ['phone', 'comment'] },
+] as const;
+
+export function ProposeVenueScreen({ route }: ScreenProps<'ProposeVenue'>): ReactElement {
+  const { t } = useTranslation();
+  const { city } = useCity();
+  const [current, setCurrent] = useState(0);
+  const { control, formState, handleSubmit, trigger } = useSchemaForm(proposalDraft, {
+    defaultValues: {
+      name: route.params.name,
+      cuisines: [],
+      address: '',
+      hours: null,
+      phone: '',
+      comment: '',
+    },
+    mode: 'onTouched',
+  });
+  const pin = usePin(control);
+  const { send, sending } = useApply(useLeaveGuard(formState.isDirty));
+  const { name, Body, fields } = STEPS[current] ?? STEPS[0];
+
+  useEffect(() => {
+    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (current > 0) setCurrent(current - 1);
+      return current > 0;
+    });
+    return () => backButton.remove();
+  }, [current]);
+
+  async function goOn(): Promise<void> {
+    if (await trigger(fields, { shouldFocus: true })) setCurrent(current + 1);
+  }
+
+  const submit = handleSubmit(({ pin: position, comment, ...venue }) =>
+    send({ comment, proposal: { ...venue, ...position, city: city.id } }),
+  );
+
+  return (
+    <Page
+      title={t('team.proposal.title')}
+      subtitle={t(`team.proposal.questions.${name}`)}
+      onBack={current > 0 ? () => setCurrent(current - 1) : undefined}
+      header={
+        <StepTrack
+          steps={STEPS.map((step) => t(`team.proposal.steps.${step.name}`))}
+          current={current}
+        />
+      }
+    >
+      <Body control={control} />
+      {current < STEPS.length - 1 ? (
+        <BottomAction
+          label={t('team.proposal.next')}
+          needsNetwork={false}
+          blockedBy={name === 'place' && !pin && t('manage.place.putPin')}
+          note={name === 'place' ? t('manage.place.movePin') : null}
+          onPress={goOn}
+        />
+      ) : (
+        <BottomAction label={t('team.application.send')} loading={sending} onPress={submit} />
+      )}
+    </Page>
+  );
+}
