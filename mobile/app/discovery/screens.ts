@@ -1,4 +1,5 @@
 import type { Screens } from '../navigation/params';
 import type { DiscoveryParams } from './params';
+import { VenueScreen } from './venue/VenueScreen';
 
-export const discoveryScreens: Partial<Screens<DiscoveryParams>> = {};
+export const discoveryScreens: Screens<DiscoveryParams> = { Venue: VenueScreen };

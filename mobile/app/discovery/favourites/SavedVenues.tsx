@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { favouriteRoutes } from '@samobranka/core/contract/favourites';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Heart, PagedList, Row, Text } from '../../../src/components';
-import { usePages } from '../../../src/hooks/requests';
 import { usePosition } from '../usePosition';
 import { VenueTile, VenueTileBones } from '../venue-card/VenueTile';
+import { useSavedVenues } from './useSavedVenues';
 
 function NoFavourites(): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ function NoFavourites(): ReactElement {
 }
 
 export function SavedVenues(): ReactElement {
-  const saved = usePages(favouriteRoutes.list, {}, { keepOffline: true });
+  const saved = useSavedVenues();
   const position = usePosition();
   return (
     <PagedList

@@ -1,0 +1,41 @@
+import { venueRoutes, type MapGroup } from '@samobranka/core/contract/venues';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Loaded } from '../../../src/components';
+import { usePages } from '../../../src/hooks/requests';
+import { toQuery, type Search } from '../discover/filters';
+import { usePosition } from '../usePosition';
+import { VenueTile, VenueTileBones } from '../venue-card/VenueTile';
+
+/** The card of a tapped pin, or the cards of all the venues that share it. */
+export function VenuesAtPin({ pin, search }: { pin: MapGroup; search: Search }): ReactElement {
+  const { t } = useTranslation();
+  const position = usePosition();
+  const venues = usePages(venueRoutes.list, {
+    query: { ...toQuery(search), ...pin.bounds, sort: 'rating' },
+  });
+  return (
+    <>
+      <Loaded inline query={venues} skeleton={<VenueTileBones count={Math.min(pin.count, 4)} />}>
+        {(found) =>
+          found.map((venue) => (
+            <VenueTile
+              key={venue.id}
+              venue={venue}
+              position={position}
+              wanted={search.filters.table}
+            />
+          ))
+        }
+      </Loaded>
+      {venues.hasNextPage && (
+        <Button
+          variant="secondary"
+          label={t('common.showMore')}
+          loading={venues.isFetchingNextPage}
+          onPress={venues.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { groupDigits } from '@samobranka/core/rules/money';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text, VenuePicture } from '../../../src/components';
+import { makeStyles } from '../../../src/theme';
+
+export function VenuePin({
+  cuisines,
+  selected,
+}: {
+  cuisines: string[];
+  selected: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.pin, selected && styles.selected]}>
+      <VenuePicture venue={{ cuisines, cover: null }} size={selected ? 48 : 38} />
+    </View>
+  );
+}
+
+export function ClusterPin({ count }: { count: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.pin, styles.cluster]}>
+      <Text variant="action" tone="onSelected" allowFontScaling={false}>
+        {groupDigits(count)}
+      </Text>
+    </View>
+  );
+}
+
+export function GuestDot(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.halo}>
+      <View style={styles.dot} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => {
+  const ringed = { borderRadius: radius.pill, borderWidth: 3, borderColor: colors.card };
+  return {
+    pin: {
+      ...ringed,
+      minWidth: size.touch,
+      minHeight: size.touch,
+      alignItems: 'center',
+      justifyContent: 'center',
+      overflow: 'hidden',
+      backgroundColor: colors.card,
+    },
+    selected: { borderColor: colors.selected },
+    cluster: { paddingHorizontal: space.xs, backgroundColor: colors.selected },
+    halo: { padding: space.s, borderRadius: radius.pill, backgroundColor: `${colors.heart}33` },
+    dot: { ...ringed, width: space.side, height: space.side, backgroundColor: colors.heart },
+  };
+});

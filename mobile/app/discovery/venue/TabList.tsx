@@ -1,0 +1,68 @@
+import type { VenueDetail } from '@samobranka/core/contract/venues';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
+import { Card, PagedList, Text } from '../../../src/components';
+import { Overview } from './Overview';
+import type { VenueTabs } from './useVenueTabs';
+
+interface TabListProps extends Pick<ScrollViewProps, 'onScroll'> {
+  venue: VenueDetail;
+  tabs: VenueTabs;
+  /** The photos, the heading and the tabs themselves. */
+  header: ReactElement;
+}
+
+/** The whole screen is one list, so that a long menu or years of reviews draw only what shows. */
+export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
+  const { t } = useTranslation();
+  const nothing = (what: 'noMenu' | 'noNews' | 'noReviews'): { title: string; text: string } => ({
+    title: t(`discovery.venue.${what}.title`),
+    text: t(`discovery.venue.${what}.text`),
+  });
+
+  switch (tabs.current) {
+    case 'menu':
+    case 'overview':
+      return (
+        <PagedList
+          {...list}
+          query={tabs.promotions}
+          row={(post) => (
+            <Card>
+              <Text>{post.title}</Text>
+            </Card>
+          )}
+          empty={<></>}
+          skeleton={null}
+          footer={<Overview venue={venue} tabs={tabs} />}
+        />
+      );
+    case 'news':
+      return (
+        <PagedList
+          {...list}
+          query={tabs.news}
+          row={(post) => (
+            <Card>
+              <Text>{post.title}</Text>
+            </Card>
+          )}
+          empty={{ ...nothing('noNews'), illustration: 'megaphone' }}
+        />
+      );
+    case 'reviews':
+      return (
+        <PagedList
+          {...list}
+          query={tabs.reviews}
+          row={(review) => (
+            <Card>
+              <Text>{review.text}</Text>
+            </Card>
+          )}
+          empty={{ ...nothing('noReviews'), illustration: 'star' }}
+        />
+      );
+  }
+}

@@ -1,0 +1,26 @@
+import { loyaltyRoutes } from '@samobranka/core/contract/loyalty';
+import { postRoutes, type Post } from '@samobranka/core/contract/posts';
+import { reviewRoutes, type Review } from '@samobranka/core/contract/reviews';
+import { usePages, useRead, type PagedQuery } from '../../../src/hooks/requests';
+import type { VenueTab } from '../params';
+
+export interface VenueTabs {
+  current: VenueTab;
+  promotions: PagedQuery<Post>;
+  news: PagedQuery<Post>;
+  reviews: PagedQuery<Review>;
+  points: number;
+}
+
+/** What the first tab shows is asked for at once, beside the venue itself. The rest waits for its tab. */
+export function useVenueTabs(venueId: string, current: VenueTab): VenueTabs {
+  const params = { id: venueId };
+  const balances = useRead(loyaltyRoutes.balances, { query: { venueId } });
+  return {
+    current,
+    promotions: usePages(postRoutes.ofVenue, { params, query: { kind: 'promotion' } }),
+    news: usePages(postRoutes.ofVenue, { params }, { enabled: current === 'news' }),
+    reviews: usePages(reviewRoutes.ofVenue, { params }),
+    points: balances.data?.items[0]?.balance ?? 0,
+  };
+}
