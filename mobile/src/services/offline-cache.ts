@@ -30,6 +30,8 @@ export async function keepOfflineCache(
     // Another release may expect replies of another shape.
     buster: version,
     dehydrateOptions: {
+      // A write is never kept to go out later.
+      shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: ({ meta, state }) =>
         meta?.keepOffline === true && state.data !== undefined,
     },

@@ -27,6 +27,15 @@ export function createPool(url: string, options: ConnectionOptions = {}): pg.Poo
   return pool;
 }
 
+const lastSteps = new WeakMap<Executor, (() => Promise<void>)[]>();
+
+/** Makes `step` the transaction's last work before it commits. Outside one, runs it at once. */
+export async function beforeCommit(db: Executor, step: () => Promise<void>): Promise<void> {
+  const steps = lastSteps.get(db);
+  if (steps) steps.push(step);
+  else await step();
+}
+
 export function connect(url: string, options?: ConnectionOptions): Database {
   const pool = createPool(url, options);
   const db = drizzle({ client: pool, casing: 'snake_case' });
@@ -38,7 +47,13 @@ export function connect(url: string, options?: ConnectionOptions): Database {
     try {
       const onClient = byClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
       byClient.set(client, onClient);
-      return await onClient.transaction(work, config);
+      return await onClient.transaction(async (tx) => {
+        const steps: (() => Promise<void>)[] = [];
+        lastSteps.set(tx, steps);
+        const result = await work(tx);
+        for (const step of steps) await step();
+        return result;
+      }, config);
     } finally {
       client.release();
     }

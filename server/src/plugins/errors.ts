@@ -9,15 +9,20 @@ const MAX_FAULTS_NAMED = 10;
 // Lost connection, deadlock, no resources, timeout or shutdown: a retry may well succeed.
 const PASSING_SQLSTATE = /^(08|40|53|57)/;
 const LOST_CONNECTION = /ECONN|EPIPE|connection (terminated|error)|trying to connect/i;
+const FOREIGN_KEY_VIOLATION = '23503';
 
-function isDatabaseUnavailable(error: Error): boolean {
+function databaseRefusal(error: Error): Refusal | null {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  const { code = '', message = '', severity } = (cause ?? {}) as Partial<DatabaseError>;
-  return (
-    severity === 'FATAL' ||
-    PASSING_SQLSTATE.test(code) ||
-    LOST_CONNECTION.test(`${code} ${message}`)
-  );
+  const { code = '', message = '', severity, constraint } = (cause ?? {}) as Partial<DatabaseError>;
+  // Deletion is immediate, so it can fall in the middle of a request that names that person.
+  if (code === FOREIGN_KEY_VIOLATION && constraint?.endsWith('_users_id_fk')) {
+    return new Refusal(409, 'account_deleted', {
+      ru: 'Этот аккаунт только что удалён',
+      en: 'That account has just been deleted',
+    });
+  }
+  const passing = severity === 'FATAL' || PASSING_SQLSTATE.test(code);
+  return passing || LOST_CONNECTION.test(`${code} ${message}`) ? busy() : null;
 }
 
 function knownRefusal(error: FastifyError): Refusal | null {
@@ -41,7 +46,7 @@ function knownRefusal(error: FastifyError): Refusal | null {
       en: 'The request could not be read',
     });
   }
-  return isDatabaseUnavailable(error) ? busy() : null;
+  return databaseRefusal(error);
 }
 
 /** What to tell the caller about whatever was thrown. Faults on our side are logged. */
