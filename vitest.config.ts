@@ -14,7 +14,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'api',
-          include: ['test/{api,simulation}/**/*.test.ts'],
+          include: ['test/{api,phones,simulation}/**/*.test.ts'],
           globalSetup: 'test/support/template-database.ts',
           testTimeout: 60_000,
           hookTimeout: 60_000,
