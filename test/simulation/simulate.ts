@@ -33,7 +33,7 @@ const progress = new SingleBar({
 const failures = () => reports.filter(({ problems }) => problems.length > 0);
 
 async function work(): Promise<void> {
-  const worker = execaNode(new URL('worker.ts', import.meta.url), { stdio: 'inherit' });
+  const worker = execaNode(new URL('worker.ts', import.meta.url), { stdio: 'inherit', ipc: true });
   for (let seed = seeds.shift(); seed !== undefined; seed = seeds.shift()) {
     await worker.sendMessage({ seed, attempts });
     const report = await worker.getOneMessage().catch((cause: unknown) => {

@@ -2,7 +2,8 @@ import type { LoyaltyEntry } from '@samobranka/core/contract/loyalty';
 import { sum } from '@samobranka/core/rules/money';
 import { and, sql, type SQL } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
-import type { Transaction } from '../../db/connection';
+import { prepared, type Transaction } from '../../db/connection';
+import { given } from '../../db/given';
 import { loyaltyBalances, loyaltyEntries } from '../../db/tables/loyalty';
 import type { PaymentRow } from '../../db/tables/payments';
 import { signal } from '../../live/signal';
@@ -46,30 +47,45 @@ interface Posting {
 }
 
 /** The ledger and the balance change in one statement, so they cannot part. */
+const posting = prepared((db) => {
+  const [userId, venueId, now] = [given('userId'), given('venueId'), given('now')];
+  const entries = db.$with('entries', {}).as(sql`
+    insert into ${loyaltyEntries} (user_id, venue_id, payment_id, created_at, reason, delta)
+    select ${userId}, ${venueId}, ${given('paymentId')}, ${now}, reason, delta
+    from json_to_recordset(${given('entries')}) as entry(reason text, delta int)`);
+  return db
+    .with(entries)
+    .insert(loyaltyBalances)
+    .values({
+      userId,
+      venueId,
+      balance: given('delta'),
+      pending: sql`greatest(0, ${given('pendingDelta')})`,
+      changedAt: now,
+    })
+    .onConflictDoUpdate({
+      target: [loyaltyBalances.userId, loyaltyBalances.venueId],
+      set: {
+        balance: sql`${balance} + ${given('delta')}`,
+        held: sql`${held} + ${given('heldDelta')}`,
+        pending: sql`${pending} + ${given('pendingDelta')}`,
+        changedAt: now,
+      },
+    })
+    .prepare('post_points');
+});
+
 async function post(
   tx: Transaction,
   { id: paymentId, userId, venueId }: PaymentRow,
-  { entries, heldDelta, pendingDelta }: Posting,
   now: Date,
+  { entries, ...setAside }: Posting,
 ): Promise<void> {
   const moves = entries.filter((entry) => entry.delta !== 0);
   if (userId === null || moves.length === 0) return;
 
-  const delta = sum(moves.map((entry) => entry.delta));
-  const rows = moves.map((entry) => ({ ...entry, userId, venueId, paymentId, createdAt: now }));
-  await tx
-    .with(tx.$with('entries').as(tx.insert(loyaltyEntries).values(rows)))
-    .insert(loyaltyBalances)
-    .values({ userId, venueId, balance: delta, pending: Math.max(0, pendingDelta), changedAt: now })
-    .onConflictDoUpdate({
-      target: [loyaltyBalances.userId, loyaltyBalances.venueId],
-      set: {
-        balance: sql`${balance} + ${delta}`,
-        held: sql`${held} + ${heldDelta}`,
-        pending: sql`${pending} + ${pendingDelta}`,
-        changedAt: now,
-      },
-    });
+  const ledger = { entries: JSON.stringify(moves), delta: sum(moves.map(({ delta }) => delta)) };
+  await posting(tx).execute({ paymentId, userId, venueId, now, ...ledger, ...setAside });
   await signal(tx, 'loyalty', { userIds: [userId] });
 }
 
@@ -79,26 +95,24 @@ function pendingPointsOf(payment: PaymentRow): number {
 
 /** At capture: the held points are spent, and the earned ones credited. */
 export function settlePoints(tx: Transaction, payment: PaymentRow, now: Date): Promise<void> {
-  const posting: Posting = {
+  return post(tx, payment, now, {
     entries: [
       { reason: 'spend', delta: -payment.pointsUsed },
       { reason: 'earn', delta: payment.pointsEarned },
     ],
     heldDelta: -payment.pointsUsed,
     pendingDelta: pendingPointsOf(payment),
-  };
-  return post(tx, payment, posting, now);
+  });
 }
 
 /** At a refund: undoes exactly what `settlePoints` wrote, even if that leaves a debt. */
 export function reversePoints(tx: Transaction, payment: PaymentRow, now: Date): Promise<void> {
-  const posting: Posting = {
+  return post(tx, payment, now, {
     entries: [
       { reason: 'refund', delta: payment.pointsUsed },
       { reason: 'refund', delta: -payment.pointsEarned },
     ],
     heldDelta: 0,
     pendingDelta: -pendingPointsOf(payment),
-  };
-  return post(tx, payment, posting, now);
+  });
 }

@@ -1,10 +1,9 @@
 import type { Transaction } from '../../db/connection';
 import type { PaymentRow } from '../../db/tables/payments';
-import type { ServicePayment } from '../../gateways/payment-service';
 import { signal } from '../../live/signal';
 import { notify } from '../inbox/notify';
 import { settlePoints } from '../loyalty/points';
-import { factsOf, movePayment, noteAnswer } from './move-payment';
+import { movePayment, noteAnswer, type Happening } from './store-payment';
 import type { Payable } from './payable';
 import { requestRefund } from './request-refund';
 import { saveCard } from './saved-cards';
@@ -17,15 +16,16 @@ import { saveCard } from './saved-cards';
 export async function capturePayment(
   tx: Transaction,
   payable: Pick<Payable, 'settle'>,
-  { paymentId, answer }: { paymentId: string; answer?: ServicePayment },
+  happening: Happening,
   now: Date,
 ): Promise<PaymentRow> {
-  const facts = answer ? factsOf(answer) : {};
-  const payment = await movePayment(tx, paymentId, 'capture', { ...facts, capturedAt: now });
+  const { paymentId, answer } = happening;
+  const payment = await movePayment.capture(tx, happening, now);
   if (!payment) {
-    const resolved = await noteAnswer(tx, paymentId, facts);
-    if (resolved.state === 'failed')
+    const resolved = await noteAnswer(tx, happening);
+    if (resolved.state === 'failed') {
       await requestRefund(tx, { paymentId, cause: 'late_money' }, now);
+    }
     return resolved;
   }
 

@@ -1,9 +1,8 @@
 import type { Transaction } from '../../db/connection';
 import type { PaymentRow } from '../../db/tables/payments';
-import type { ServicePayment } from '../../gateways/payment-service';
 import { signal } from '../../live/signal';
 import { releaseHeldPoints } from '../loyalty/points';
-import { factsOf, movePayment, noteAnswer } from './move-payment';
+import { movePayment, noteAnswer, type Happening } from './store-payment';
 import type { Payable } from './payable';
 
 /** Why we failed a payment ourselves. Any other failure reason is the service's. */
@@ -30,10 +29,10 @@ async function freeReservation(
 export async function endPayment(
   tx: Transaction,
   payable: Releasing,
-  { paymentId, reason }: { paymentId: string; reason: EndReason },
+  happening: { paymentId: string; reason: EndReason },
   now: Date,
 ): Promise<PaymentRow | undefined> {
-  const payment = await movePayment(tx, paymentId, 'end', { failureReason: reason, failedAt: now });
+  const payment = await movePayment.end(tx, happening, now);
   if (payment) await freeReservation(tx, payable, payment, now);
   return payment;
 }
@@ -42,15 +41,12 @@ export async function endPayment(
 export async function declinePayment(
   tx: Transaction,
   payable: Releasing,
-  { paymentId, answer }: { paymentId: string; answer: ServicePayment },
+  happening: Happening,
   now: Date,
 ): Promise<PaymentRow> {
-  const payment = await movePayment(tx, paymentId, 'decline', {
-    ...factsOf(answer),
-    failureReason: answer.declineReason ?? 'general_decline',
-    failedAt: now,
-  });
-  if (!payment) return noteAnswer(tx, paymentId, factsOf(answer));
+  const reason = happening.answer?.declineReason ?? 'general_decline';
+  const payment = await movePayment.decline(tx, { ...happening, reason }, now);
+  if (!payment) return noteAnswer(tx, happening);
   await freeReservation(tx, payable, payment, now);
   return payment;
 }

@@ -6,7 +6,7 @@ import { payments, type PaymentRow } from '../../db/tables/payments';
 import { serviceDeadline, type Answer, type ServicePayment } from '../../gateways/payment-service';
 import { capturePayment } from './capture-payment';
 import { declinePayment, endPayment, type EndReason } from './end-payment';
-import { factsOf, movePayment, noteAnswer, reloadPayment } from './move-payment';
+import { movePayment, noteAnswer, reloadPayment } from './store-payment';
 import { withTargetLocked, type Payable } from './payable';
 
 // The service remembers a key for 24 hours. After that, a repeat would be a second payment.
@@ -40,12 +40,9 @@ async function endHold(
   hold: ServicePayment,
 ): Promise<PaymentRow> {
   const { context, deadline } = following;
-  const facts = factsOf(hold);
-  const payment =
-    (await movePayment(context.db, id, 'authorise', {
-      ...facts,
-      authorisedAt: context.clock.now(),
-    })) ?? (await noteAnswer(context.db, id, facts));
+  const held = { paymentId: id, answer: hold };
+  const authorised = await movePayment.authorise(context.db, held, context.clock.now());
+  const payment = authorised ?? (await noteAnswer(context.db, held));
   if (!payment.checkAt) return payment;
 
   const action = payment.state === 'authorised' ? 'capture' : 'cancel';
@@ -68,12 +65,14 @@ export async function applyAnswer(
 ): Promise<PaymentRow> {
   const { context, payable } = following;
   if (answer.status === 'waiting_for_capture') return endHold(following, payment, answer);
+
+  const happening = { paymentId: payment.id, answer };
   if (answer.status === 'pending') {
-    return payment.confirmationUrl ? payment : noteAnswer(context.db, payment.id, factsOf(answer));
+    return payment.confirmationUrl ? payment : noteAnswer(context.db, happening);
   }
   const resolve = answer.status === 'succeeded' ? capturePayment : declinePayment;
   return withTargetLocked(context, payable, payment.targetId, (tx, now) =>
-    resolve(tx, payable, { paymentId: payment.id, answer }, now),
+    resolve(tx, payable, happening, now),
   );
 }
 

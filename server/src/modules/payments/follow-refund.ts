@@ -8,7 +8,7 @@ import { enqueue } from '../../jobs/job';
 import { signal } from '../../live/signal';
 import { notify } from '../inbox/notify';
 import { valueOf } from './follow-payment';
-import { movePayment } from './move-payment';
+import { movePayment } from './store-payment';
 import { withTargetLocked, type Payable } from './payable';
 import { SEND_REFUND } from './request-refund';
 
@@ -45,7 +45,7 @@ function confirm(
     if (!(await changeAttempt(tx, refund, { ...done, state: 'succeeded' }))) return;
 
     // Late money was never the target's, and its payment stays failed.
-    const refunded = await movePayment(tx, payment.id, 'refund');
+    const refunded = await movePayment.refund(tx, { paymentId: payment.id });
     if (refunded) await payable.refunded(tx, refunded, now);
 
     const { id: subjectId, userId, venueId } = payment;

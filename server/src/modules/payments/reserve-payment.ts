@@ -4,7 +4,6 @@ import { RESERVATION_TIME } from '@samobranka/core/rules/payments';
 import { cardCharge, isTooSmallToCharge, pointsEarned } from '@samobranka/core/rules/points';
 import { after } from '@samobranka/core/rules/time';
 import type { Transaction } from '../../db/connection';
-import { payments } from '../../db/tables/payments';
 import { SERVICE_TIME } from '../../gateways/payment-service';
 import type { Caller } from '../../http/caller';
 import { keyedHash } from '../../limits/keyed-hash';
@@ -21,6 +20,7 @@ import {
   tooManyPoints,
   totalChanged,
 } from './refusals';
+import { insertPayment } from './store-payment';
 
 export interface Attempt {
   payable: Payable<Target>;
@@ -61,35 +61,30 @@ export async function reservePayment(
   const total = agreedCharge(request, price, terms);
   const sale = { payer, request, price, venue: terms.venue, amount: total - tip };
 
-  const [payment] = await tx
-    .insert(payments)
-    .values({
-      id,
-      userId: payer.id,
-      venueId: price.venueId,
-      targetType: target.type,
-      targetId: target.id,
-      requestHash,
-      state: 'created',
-      table: price.table,
-      lines: price.lines,
-      subtotal: price.subtotal,
-      amount: sale.amount,
-      tip,
-      tipStaffId: price.tipStaffId,
-      pointsUsed,
-      pointsEarned: pointsEarned(sale.amount, terms.bonusRatePct),
-      pointsPending: payable.earnsPendingPoints,
-      method: method.type,
-      savesCard: method.type === 'card' && method.save === true,
-      charge: total > 0 ? await prepareCharge(tx, settings, sale) : null,
-      // The sweep keeps away while this request has its turn with the service.
-      checkAt: total > 0 ? after(now, SERVICE_TIME) : null,
-      createdAt: now,
-      expiresAt: after(now, price.reservedForMs ?? RESERVATION_TIME),
-    })
-    .onConflictDoNothing({ target: payments.id })
-    .returning();
+  const payment = await insertPayment(tx, {
+    id,
+    userId: payer.id,
+    venueId: price.venueId,
+    targetType: target.type,
+    targetId: target.id,
+    requestHash,
+    table: price.table,
+    lines: price.lines,
+    subtotal: price.subtotal,
+    amount: sale.amount,
+    tip,
+    tipStaffId: price.tipStaffId,
+    pointsUsed,
+    pointsEarned: pointsEarned(sale.amount, terms.bonusRatePct),
+    pointsPending: payable.earnsPendingPoints,
+    method: method.type,
+    savesCard: method.type === 'card' && method.save === true,
+    charge: total > 0 ? await prepareCharge(tx, settings, sale) : null,
+    // The sweep keeps away while this request has its turn with the service.
+    checkAt: total > 0 ? after(now, SERVICE_TIME) : null,
+    createdAt: now,
+    expiresAt: after(now, price.reservedForMs ?? RESERVATION_TIME),
+  });
   // Requests for other targets hold other locks, so they may have taken the id or the points.
   if (!payment) throw paymentIdTaken();
   if (!(await holdPoints(tx, payment))) {

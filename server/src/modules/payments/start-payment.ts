@@ -11,7 +11,7 @@ import {
   valueOf,
   type Following,
 } from './follow-payment';
-import { reloadPayment } from './move-payment';
+import { reloadPayment } from './store-payment';
 import { withTargetLocked } from './payable';
 import type { PaymentRecord } from './payment-view';
 import { serviceUnavailable } from './refusals';
