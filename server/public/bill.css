@@ -244,8 +244,9 @@ progress {
 }
 
 .dish > :disabled::before {
-  border-color: var(--border);
-  background: var(--border);
+  border-radius: 0;
+  background: var(--quiet);
+  mask: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='black' stroke-width='2'><rect x='3' y='11' width='18' height='11' rx='2'/><path d='M7 11V7a5 5 0 0 1 10 0v4'/></svg>");
 }
 
 .dish .quiet {

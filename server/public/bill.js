@@ -1,4 +1,4 @@
-import { billId, call, listen, paymentId, Refusal, token } from './visitor.js';
+import { billId, call, lastChoices, listen, paymentId, Refusal, token } from './visitor.js';
 
 const POLL_MS = 2000;
 
@@ -7,7 +7,8 @@ const table = document.getElementById('table');
 const problem = document.getElementById('problem');
 
 const drawn = new Map();
-let latestView = 0;
+let viewsAsked = 0;
+let viewDrawn = 0;
 let queue = Promise.resolve();
 let isPaying = false;
 
@@ -34,13 +35,26 @@ function draw(html) {
   if (focusedId) document.getElementById(focusedId)?.focus({ preventScroll: true });
 }
 
-async function refresh() {
-  const view = ++latestView;
+/** Without the contact, which belongs in no address and no storage. */
+function readChoices() {
   const choices = new URLSearchParams(new FormData(table));
-  // Proxies log addresses.
   choices.delete('contact');
-  const html = await call('GET', `/table/${billId}/view?${choices}`);
-  if (view === latestView) draw(html);
+  return choices;
+}
+
+/** After a failed payment, the tip and the way of paying are as the visitor left them. */
+function restoreChoices() {
+  for (const [name, value] of new URLSearchParams(lastChoices.read())) {
+    table.elements[name].value = value;
+  }
+}
+
+async function refresh() {
+  const view = ++viewsAsked;
+  const html = await call('GET', `/table/${billId}/view?${readChoices()}`);
+  if (view < viewDrawn) return;
+  viewDrawn = view;
+  draw(html);
 }
 
 const refreshQuietly = () => refresh().catch(() => undefined);
@@ -60,6 +74,7 @@ async function watchPayment() {
     const { state, failureMessage } = await call('GET', `/payments/${id}`);
     if (state === 'created' || state === 'authorised' || id !== paymentId.read()) return;
     paymentId.forget();
+    if (state === 'failed') restoreChoices();
     tell(failureMessage);
     await refresh();
   } catch (error) {
@@ -75,6 +90,7 @@ async function pay(request) {
   const { payWith = 'card', contact } = Object.fromEntries(new FormData(table));
   const id = crypto.randomUUID();
   paymentId.write(id);
+  lastChoices.write(readChoices());
   openCardPage(
     await call('POST', '/payments', { ...request, id, contact, method: { type: payWith } }),
   );

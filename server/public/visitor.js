@@ -16,6 +16,7 @@ function kept(name) {
 
 export const token = kept('token');
 export const paymentId = kept('payment');
+export const lastChoices = kept('choices');
 
 /** The server's "no", in words that can be shown. */
 export class Refusal extends Error {}

@@ -15,10 +15,14 @@ interface DinnerParty {
 }
 
 /** A venue, its waiter, and three friends who have joined one bill. */
-export async function dinnerParty(world: World, dishes?: Dish[]): Promise<DinnerParty> {
+export async function dinnerParty(
+  world: World,
+  dishes?: Dish[],
+  table?: string,
+): Promise<DinnerParty> {
   const venue = await addVenue(world);
   const waiter = await addStaff(world, venue);
-  const bill = await openBill(waiter, dishes);
+  const bill = await openBill(waiter, dishes, table);
   const seat = async (displayName: string): Promise<Person> => {
     const guest = await addGuest(world, { displayName });
     await joinBill(guest, bill);

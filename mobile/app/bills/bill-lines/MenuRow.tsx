@@ -1,0 +1,51 @@
+import type { MenuItem } from '@samobranka/core/contract/menus';
+import { MAX_LINE_QTY } from '@samobranka/core/contract/staff-bills';
+import { formatRoubles } from '@samobranka/core/rules/money';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, DishPicture, Icon, ListRow, Row, Stack, Stepper } from '../../../src/components';
+import { haptics } from '../../../src/services/haptics';
+import type { PutLine } from './useDraft';
+
+interface MenuRowProps {
+  item: MenuItem;
+  qty: number;
+  onChange: PutLine;
+}
+
+export const MenuRow = memo(function MenuRow({ item, qty, onChange }: MenuRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { id: key, name, price } = item;
+  const setQty = (count: number): void =>
+    onChange({ key, name, price, qty: count, isTyped: false });
+
+  function addOne(): void {
+    haptics.choice();
+    setQty(Math.min(qty + 1, MAX_LINE_QTY));
+  }
+
+  return (
+    <Card padding="s">
+      <Row>
+        <Stack grow>
+          <ListRow
+            leading={qty === 0 && <DishPicture name={name} photo={item.photo} size={44} />}
+            title={name}
+            subtitle={[formatRoubles(price), !item.available && t('bills.draft.soldOut')]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={
+              qty === 0 && (
+                <Stack padding="m">
+                  <Icon name="plus" tone="primary" />
+                </Stack>
+              )
+            }
+            onPress={addOne}
+          />
+        </Stack>
+        {qty > 0 && <Stepper label={name} value={qty} max={MAX_LINE_QTY} onChange={setQty} />}
+      </Row>
+    </Card>
+  );
+});

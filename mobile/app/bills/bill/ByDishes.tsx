@@ -1,0 +1,58 @@
+import { lineStatuses, type LineStatus } from '@samobranka/core/rules/line-status';
+import { shareOf } from '@samobranka/core/rules/shares';
+import { Fragment, useCallback, useState, type ReactElement } from 'react';
+import { Card, Divider, Scroll } from '../../../src/components';
+import { useOnline } from '../../../src/hooks/useOnline';
+import { makeStyles } from '../../../src/theme';
+import type { BodyProps } from './body';
+import { DishRow } from './DishRow';
+import { DishSheet } from './DishSheet';
+import { Members } from './Members';
+import { PayAction } from './PayAction';
+
+export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
+  const { bill, standing, userId, choose } = seat;
+  const styles = useStyles();
+  const online = useOnline();
+  const [dividedId, setDividedId] = useState<string>();
+  const people = bill.members.map(({ userId: id, displayName: name }, place) => ({
+    id,
+    name,
+    place,
+  }));
+
+  const toggle = useCallback(
+    ({ id: lineId, mark, note }: LineStatus) => {
+      // Whoever taps a dish that others are sharing rarely means all that is left of it.
+      if (note.kind === 'partly_left') setDividedId(lineId);
+      else choose({ lineId, wish: mark === 'mine' ? null : { rest: true } });
+    },
+    [choose],
+  );
+
+  return (
+    <>
+      <Scroll onRefresh={onRefresh}>
+        <Card gap="none" style={styles.dishes}>
+          {lineStatuses(bill, standing, userId).map((line, index) => (
+            <Fragment key={line.id}>
+              {index > 0 && <Divider />}
+              <DishRow
+                line={line}
+                holders={people.filter(({ id }) => line.userIds.includes(id))}
+                locked={!online || line.mark === 'taken'}
+                onToggle={toggle}
+                onDivide={setDividedId}
+              />
+            </Fragment>
+          ))}
+        </Card>
+        <Members seat={seat} />
+      </Scroll>
+      <PayAction seat={seat} scope={shareOf(standing, userId) > 0 ? 'share' : 'all'} />
+      <DishSheet seat={seat} lineId={dividedId} onClose={() => setDividedId(undefined)} />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ dishes: { paddingVertical: space.xs } }));

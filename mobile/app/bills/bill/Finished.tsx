@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Appear, Card, Illustration, MoneyRow, Scroll, Stack, Text } from '../../../src/components';
+import { Receipts } from '../Receipts';
+import type { BodyProps } from './body';
+import { Members } from './Members';
+import { PrintedLines } from './WholeBill';
+
+export function Finished({ seat, onRefresh }: BodyProps): ReactElement {
+  const { t } = useTranslation();
+  const { bill, userId } = seat;
+  const ending = bill.paidAt ? 'paid' : 'voided';
+  return (
+    <Scroll onRefresh={onRefresh}>
+      <Card>
+        <Stack gap="xs" align="center" padding="s" role="status">
+          <Appear by="pop">
+            <Illustration name={bill.paidAt ? 'party' : 'receipt'} size={72} />
+          </Appear>
+          <Text variant="headline" align="center">
+            {t(`bills.finished.${ending}.title`)}
+          </Text>
+          <Text tone="quiet" align="center">
+            {t(`bills.finished.${ending}.text`)}
+          </Text>
+        </Stack>
+        <Receipts bill={bill} userId={userId} />
+      </Card>
+      {bill.paidAt && <Members seat={seat} />}
+      <Card>
+        <PrintedLines bill={bill} />
+        {bill.writtenOff > 0 && (
+          <MoneyRow tone="quiet" label={t('bills.sum.rounding')} amount={-bill.writtenOff} />
+        )}
+      </Card>
+    </Scroll>
+  );
+}

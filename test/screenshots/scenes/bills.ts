@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { staffBillRoutes } from '@samobranka/core/contract/staff-bills';
+import { tillRoutes } from '@samobranka/core/contract/tills';
+import { MINUTE } from '@samobranka/core/rules/time';
+import { showQr, withCamera } from '../../browser/support/camera';
+import { claim, DINNER, joinBill, openBill, share, takeCash, wholeBill } from '../../support/bills';
+import { dinnerParty } from '../../support/dinner-party';
+import { pay, startPayment } from '../../support/payments';
+import { addManager } from '../../support/people';
+import type { World } from '../../support/world';
+import type { Scene, Step } from '../scene';
+import { scenes } from '../scenes';
+
+async function busyEvening(world: World) {
+  world.clock.advance(-40 * MINUTE);
+  const {
+    venue,
+    waiter,
+    bill: paid,
+    anna,
+    boris,
+    vera,
+  } = await dinnerParty(world, [['Гусь с яблоками', 5420]], '11');
+  await pay(world, anna, wholeBill(paid), { tip: 54_000 });
+  world.clock.advance(28 * MINUTE);
+  await openBill(waiter, [['Уха', 620, 3]], '3');
+  world.clock.advance(12 * MINUTE);
+
+  const bill = await openBill(waiter, DINNER);
+  for (const [friend, dish] of [
+    [anna, 0],
+    [boris, 2],
+    [vera, 3],
+  ] as const) {
+    await joinBill(friend, bill);
+    await claim(friend, bill, dish);
+    await claim(friend, bill, 1, 1, 3);
+  }
+  await pay(world, boris, share(bill), { tip: 10_000 });
+  await startPayment(vera, share(bill));
+  const settlementId = randomUUID();
+  await takeCash(waiter, bill, 40_000, { id: settlementId });
+  await waiter.call(staffBillRoutes.undoSettlement, { params: { id: bill.id, settlementId } });
+
+  const manager = await addManager(world, venue);
+  await manager.call(tillRoutes.create, { body: { name: 'Касса у бара' } });
+  return { waiter, manager, anna, bill, paid };
+}
+
+type Stage = Awaited<ReturnType<typeof busyEvening>>;
+
+const atTheTable = (...steps: Step<Stage>[]): Scene<Stage> => ({
+  as: ({ anna }) => anna,
+  link: ({ bill }) => bill.qrUrl ?? '',
+  steps,
+});
+const inTheHall = (...steps: Step<Stage>[]): Scene<Stage> => ({
+  as: ({ waiter }) => waiter,
+  steps: ['Зал', 'Счета', ...steps],
+});
+const findingABill = (...steps: Step<Stage>[]): Scene<Stage> => ({
+  as: ({ manager }) => manager,
+  steps: ['Визиты', 'Счета', 'Оплатить счёт', ...steps],
+});
+
+scenes(busyEvening, {
+  'pay-bill': findingABill(),
+  'pay-bill-venue': findingABill(/Не здесь/),
+  'pay-bill-wrong-qr': {
+    ...findingABill(async (page) => {
+      await showQr(page, 'WIFI:S:Testo;;');
+      await page.getByRole('alert').waitFor();
+    }),
+    phone: withCamera,
+  },
+  'by-dishes': atTheTable(),
+  'divide-a-dish': atTheTable('Поделить: Морс'),
+  'my-sum': atTheTable('Из чего сложилась сумма'),
+  evenly: atTheTable('Поровну'),
+  'whole-bill': atTheTable('Весь счёт'),
+  invitation: atTheTable('Позвать друга'),
+  paid: { ...atTheTable(), link: ({ paid }) => paid.qrUrl ?? '' },
+  'my-bills': { as: ({ anna }) => anna, steps: ['Визиты', 'Счета'] },
+  board: inTheHall(),
+  'new-bill': inTheHall('Открыть счёт'),
+  'own-line': inTheHall('Открыть счёт', 'Своя позиция'),
+  settlement: inTheHall('Внести оплату', 'За блюда', 'Морс'),
+  'staff-bill': inTheHall('Стол 7'),
+  'correct-a-line': inTheHall('Стол 7', 'Пельмени'),
+  history: inTheHall('Стол 7', 'История счёта'),
+});
