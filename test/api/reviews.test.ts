@@ -107,7 +107,7 @@ test('a hidden author disappears for that reader alone, until shown again', asyn
   const neverWrote = await reader.refusal(reviewRoutes.hideAuthor, { params: { id: staff.id } });
   expect(neverWrote.status).toBe(404);
   const { items } = await reader.call(reviewRoutes.hiddenAuthors);
-  expect(items).toEqual([{ userId: guest.id, name: 'Анна' }]);
+  expect(items).toEqual([{ id: guest.id, name: 'Анна' }]);
 
   await reader.call(reviewRoutes.showAuthor, { params: { id: guest.id } });
   expect(await shownTo(reader)).toHaveLength(1);

@@ -61,6 +61,8 @@ export type BookingFacts = z.output<typeof bookingFacts>;
 
 const booking = bookingFacts.extend({
   venue: venueBrief.extend({ phone: z.string().nullable() }),
+  /** Active, and not yet an hour past its start. */
+  upcoming: z.boolean(),
   review: visitReview,
 });
 export type Booking = z.output<typeof booking>;
@@ -111,9 +113,6 @@ export type PhoneBooking = z.output<typeof phoneBooking>;
 
 export const bookingReason = z.object({ reason: text(1, MAX_REASON_LENGTH) });
 
-const bookingsQuery = pageQuery.extend({ when: z.enum(['upcoming', 'past']).optional() });
-export type BookingsQuery = z.output<typeof bookingsQuery>;
-
 const staffBookingsQuery = longPageQuery.extend({
   date: calendarDate.optional(),
   /** Only requests and changes that wait for an answer. */
@@ -151,9 +150,9 @@ export const bookingRoutes = defineRoutes('bookings', {
   list: {
     method: 'GET',
     path: '/bookings',
-    summary: "The guest's bookings, latest first; upcoming ones soonest first",
+    summary: "The guest's upcoming bookings, soonest first, then the others, latest first",
     access: 'user',
-    query: bookingsQuery,
+    query: pageQuery,
     reply: pageOf(booking),
   },
   request: {

@@ -6,7 +6,8 @@ import { venueBrief } from './venue-brief';
 export const MAX_POST_TITLE_LENGTH = 100;
 export const MAX_POST_BODY_LENGTH = 2000;
 
-const postKind = z.enum(['news', 'promotion']);
+export const postKinds = ['news', 'promotion'] as const;
+const postKind = z.enum(postKinds);
 export type PostKind = z.output<typeof postKind>;
 
 const post = z.object({
@@ -30,12 +31,8 @@ export const postContent = z.object({
 });
 export type PostContent = z.output<typeof postContent>;
 
-/** What a partner gives at all times. */
-const privilege = z.object({
-  venue: venueBrief,
-  bonusRatePct: z.number(),
-  maxPointsPct: z.number(),
-});
+/** A partner, with what it gives at all times. */
+const privilege = venueBrief.extend({ bonusRatePct: z.number(), maxPointsPct: z.number() });
 export type Privilege = z.output<typeof privilege>;
 
 const offerCounts = z.object({ promotions: z.int(), privileges: z.int() });

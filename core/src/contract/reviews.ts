@@ -61,7 +61,7 @@ export type ReportReason = (typeof reportReasons)[number];
 
 export const reviewReply = z.object({ text: text(1, MAX_REVIEW_LENGTH) });
 
-const hiddenAuthor = z.object({ userId: id, name: z.string() });
+const hiddenAuthor = z.object({ id, name: z.string() });
 export type HiddenAuthor = z.output<typeof hiddenAuthor>;
 
 export const reviewRoutes = defineRoutes('reviews', {

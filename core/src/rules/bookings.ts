@@ -1,4 +1,4 @@
-import type { BookingState, Slot } from '../contract/bookings';
+import type { BookingFacts, BookingState, Slot } from '../contract/bookings';
 import { openTimesOn, type Schedule } from './hours';
 import { allows, type Steps } from './steps';
 import { addDays, after, before, HOUR, MINUTE, venueDate, type Moment } from './time';
@@ -42,6 +42,14 @@ export function isActive({ state }: Pick<Timed, 'state'>): boolean {
   return activeStates.some((active) => active === state);
 }
 
+export function awaitsAnswer({ state, change }: Pick<BookingFacts, 'state' | 'change'>): boolean {
+  return state === 'requested' || change !== null;
+}
+
+export function takesBookings(venue: { hasStaff: boolean; bookingsPaused: boolean }): boolean {
+  return venue.hasStaff && !venue.bookingsPaused;
+}
+
 export function sameMoment(a: Moment, b: Moment): boolean {
   return new Date(a).getTime() === new Date(b).getTime();
 }
@@ -60,9 +68,19 @@ export function asksForMore(booking: Seated, wanted: Seated): boolean {
   return !sameMoment(booking.startAt, wanted.startAt) || wanted.partySize > booking.partySize;
 }
 
-export function bookableDates(utcOffsetMinutes: number, now: Date): string[] {
-  const today = venueDate(now, utcOffsetMinutes);
-  return Array.from({ length: BOOKING_DAYS_AHEAD + 1 }, (_, days) => addDays(today, days));
+/** Such a change waits beside the confirmed booking, which stands until staff agree. */
+export function changeNeedsAnswer(
+  booking: Seated & Timed,
+  wanted: Seated,
+  { autoConfirm }: { autoConfirm: boolean },
+): boolean {
+  return booking.state === 'confirmed' && !autoConfirm && asksForMore(booking, wanted);
+}
+
+/** From today, or from some days before it, to the last date that can be booked. */
+export function bookingDates(today: string, daysBack = 0): string[] {
+  const length = daysBack + BOOKING_DAYS_AHEAD + 1;
+  return Array.from({ length }, (_, index) => addDays(today, index - daysBack));
 }
 
 export type SlotFault = 'too_soon' | 'too_far' | 'outside_hours';

@@ -1,4 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { VisitKind, VisitReview } from '@samobranka/core/contract/reviews';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Divider, Icon, ListRow, Row, StarPicker, Stars, Text } from '../../src/components';
+import { useMe } from '../../src/hooks/useMe';
 
 interface RatePromptProps {
   visitRef: `${VisitKind}:${string}`;
@@ -6,6 +11,37 @@ interface RatePromptProps {
   review: VisitReview;
 }
 
-export function RatePrompt(_props: RatePromptProps): null {
-  return null;
+/** The foot of a finished visit's card: five stars to tap, or the way to the review given. */
+export function RatePrompt({ visitRef, venue, review }: RatePromptProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const worksThere = useMe().data?.venueId === venue.id;
+  const venueName = venue.name;
+  if (worksThere) return null;
+
+  return (
+    <>
+      <Divider />
+      {review ? (
+        <ListRow
+          title={t('reviews.yours')}
+          trailing={
+            <Row gap="xs">
+              <Stars value={review.stars} size={18} />
+              <Icon name="chevron-right" tone="quiet" />
+            </Row>
+          }
+          onPress={() => navigation.navigate('OwnReview', { reviewId: review.id, venueName })}
+        />
+      ) : (
+        <Row gap="none" justify="space-between" wrap>
+          <Text variant="action">{t('reviews.rate')}</Text>
+          <StarPicker
+            value={0}
+            onChange={(stars) => navigation.navigate('Review', { visitRef, venueName, stars })}
+          />
+        </Row>
+      )}
+    </>
+  );
 }

@@ -1,3 +1,61 @@
-export function StaffBookings(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { staffBookingRoutes } from '@samobranka/core/contract/bookings';
+import type { VenueBrief } from '@samobranka/core/contract/venue-brief';
+import { awaitsAnswer } from '@samobranka/core/rules/bookings';
+import { venueDate } from '@samobranka/core/rules/time';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomAction, CardBones, PagedList, SectionTitle } from '../../../src/components';
+import { usePages, useRead } from '../../../src/hooks/requests';
+import { useMe } from '../../../src/hooks/useMe';
+import { useNow } from '../../../src/hooks/useNow';
+import { DiaryDays } from './DiaryDays';
+import { StaffBookingCard } from './StaffBookingCard';
+import { useWaitingBookings } from './useWaitingBookings';
+
+function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = venueDate(useNow(), venue.utcOffsetMinutes);
+  const [date = today, setDate] = useState<string>();
+
+  const waiting = useWaitingBookings();
+  const diary = useRead(staffBookingRoutes.diary, {}).data;
+  const day = usePages(staffBookingRoutes.list, { query: { date } });
+  const seats = diary?.seats ?? null;
+
+  return (
+    <>
+      <PagedList
+        query={day}
+        items={day.data?.filter((booking) => !awaitsAnswer(booking))}
+        header={
+          <>
+            {waiting.length > 0 && <SectionTitle title={t('bookings.staff.waiting')} />}
+            {waiting.map((booking) => (
+              <StaffBookingCard key={booking.id} booking={booking} seats={seats} />
+            ))}
+            <DiaryDays diary={diary} today={today} value={date} onChange={setDate} />
+          </>
+        }
+        row={(booking) => <StaffBookingCard booking={booking} seats={seats} />}
+        skeleton={<CardBones count={3} button />}
+        empty={{
+          illustration: 'calendar',
+          title: t('bookings.staff.empty'),
+          text: t('bookings.staff.emptyText'),
+        }}
+      />
+      <BottomAction
+        icon="plus"
+        label={t('bookings.staff.phone.open')}
+        onPress={() => navigation.navigate('PhoneBooking', { venueId: venue.id, date })}
+      />
+    </>
+  );
+}
+
+export function StaffBookings(): ReactElement | null {
+  const venue = useMe().data?.venue;
+  return venue ? <VenueBookings venue={venue} /> : null;
 }

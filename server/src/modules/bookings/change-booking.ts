@@ -1,5 +1,10 @@
 import type { BookingChange, Seating } from '@samobranka/core/contract/bookings';
-import { asksForMore, sameMoment, sameSeating } from '@samobranka/core/rules/bookings';
+import {
+  asksForMore,
+  changeNeedsAnswer,
+  sameMoment,
+  sameSeating,
+} from '@samobranka/core/rules/bookings';
 import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { bookings, type BookingRow } from '../../db/tables/bookings';
@@ -57,15 +62,14 @@ export async function changeBooking(
     }
 
     const moved = { ...booking, ...wanted };
-    const needsRoom = asksForMore(booking, wanted);
-    if (needsRoom) {
+    if (asksForMore(booking, wanted)) {
       checkSlot(venue, wanted.startAt, now, 'guest');
       await checkNotBookedTwice(tx, moved);
       await checkRoom(tx, venue, moved, now);
       await forgetWatch(tx, moved);
     }
 
-    const needsAnswer = needsRoom && booking.state === 'confirmed' && !venue.autoConfirm;
+    const needsAnswer = changeNeedsAnswer(booking, wanted, venue);
     const changes = needsAnswer
       ? { change: { startAt: wanted.startAt.toISOString(), partySize }, reason: null }
       : movedTo(booking, wanted, now);

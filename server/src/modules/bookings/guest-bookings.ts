@@ -1,5 +1,5 @@
-import type { Booking, BookingsQuery } from '@samobranka/core/contract/bookings';
-import type { Page } from '@samobranka/core/contract/common';
+import type { Booking } from '@samobranka/core/contract/bookings';
+import type { Page, PageQuery } from '@samobranka/core/contract/common';
 import { activeStates, GRACE } from '@samobranka/core/rules/bookings';
 import { before } from '@samobranka/core/rules/time';
 import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
@@ -13,14 +13,20 @@ import { toVenueBrief, venueBriefColumns } from '../venues/venue-brief';
 import { toBookingFacts } from './booking-facts';
 import { isBooking, type BookingKey } from './booking-rows';
 
+function isUpcoming(now: Date): SQL<boolean> {
+  const notOver = gt(bookings.startAt, before(now, GRACE));
+  return sql`(${inArray(bookings.state, activeStates)} and ${notOver})`;
+}
+
 async function selectBookings(
-  { db }: DataContext,
+  { db, clock }: DataContext,
   { where, orderBy = [], limit }: { where?: SQL; orderBy?: SQL[]; limit: number },
 ): Promise<Booking[]> {
   const rows = await db
     .select({
       booking: bookings,
       venue: { ...venueBriefColumns, phone: venues.phone },
+      upcoming: isUpcoming(clock.now()),
       review: reviewOfVisit('booking', bookings.id, bookings.userId),
     })
     .from(bookings)
@@ -28,10 +34,10 @@ async function selectBookings(
     .where(where)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map(({ booking, venue, review }) => ({
+  return rows.map(({ booking, venue, ...rest }) => ({
     ...toBookingFacts(booking),
-    venue: { ...toVenueBrief(venue, booking.startAt), phone: venue.phone },
-    review,
+    venue: { ...toVenueBrief(venue, clock.now()), phone: venue.phone },
+    ...rest,
   }));
 }
 
@@ -40,21 +46,30 @@ export async function readBooking(context: DataContext, key: BookingKey): Promis
   return found(booking);
 }
 
+/** Starts the cursor of a page that ends among upcoming bookings. */
+const AMONG_UPCOMING = 'upcoming.';
+
+/** Upcoming bookings, soonest first, and after them all the others, latest first. */
 export async function listBookings(
   context: DataContext,
   userId: string,
-  { when, cursor, limit }: BookingsQuery,
+  { cursor = AMONG_UPCOMING, limit }: PageQuery,
 ): Promise<Page<Booking>> {
-  const notOver = gt(bookings.startAt, before(context.clock.now(), GRACE));
-  const upcoming = sql`(${inArray(bookings.state, activeStates)} and ${notOver})`;
-  const parts = { upcoming, past: not(upcoming) };
-  const direction = when === 'upcoming' ? 'oldest' : 'newest';
-  const page = byTime(direction, [bookings.startAt, bookings.id], cursor);
+  const upcoming = isUpcoming(context.clock.now());
+  function part(which: SQL, direction: 'oldest' | 'newest', from?: string): Promise<Booking[]> {
+    const { where, orderBy } = byTime(direction, [bookings.startAt, bookings.id], from);
+    const own = and(eq(bookings.userId, userId), which, where);
+    return selectBookings(context, { where: own, orderBy, limit: limit + 1 });
+  }
 
-  const items = await selectBookings(context, {
-    where: and(eq(bookings.userId, userId), when && parts[when], page.where),
-    orderBy: page.orderBy,
-    limit: limit + 1,
-  });
-  return toPage(items, limit, { item: (item) => item, key: ({ startAt, id }) => [startAt, id] });
+  const items = cursor.startsWith(AMONG_UPCOMING)
+    ? [
+        ...(await part(upcoming, 'oldest', cursor.slice(AMONG_UPCOMING.length))),
+        ...(await part(not(upcoming), 'newest')),
+      ]
+    : await part(not(upcoming), 'newest', cursor);
+
+  const page = toPage(items, limit, { item: (it) => it, key: ({ startAt, id }) => [startAt, id] });
+  const prefix = page.items.at(-1)?.upcoming ? AMONG_UPCOMING : '';
+  return { ...page, nextCursor: page.nextCursor && prefix + page.nextCursor };
 }

@@ -4,6 +4,7 @@ import {
   nearestFreeSlots,
   slotFault,
   slotsOn,
+  takesBookings,
   type Booker,
   type SlotFault,
 } from '@samobranka/core/rules/bookings';
@@ -26,10 +27,6 @@ export interface Wanted {
 
 function scheduleOf({ hours, closedDates, timeZone }: VenueRow, now: Date): Schedule {
   return { hours, closedDates, utcOffsetMinutes: utcOffsetOf(timeZone, now) };
-}
-
-function takesBookings(venue: VenueRow): boolean {
-  return venue.hasStaff && !venue.bookingsPaused;
 }
 
 async function withRoom(

@@ -3,6 +3,7 @@ import type { DataContext } from '../../context';
 import { favourites } from '../../db/tables/favourites';
 import { posts } from '../../db/tables/posts';
 import { enqueue, jobName } from '../../jobs/job';
+import { signal } from '../../live/signal';
 import { notify } from '../inbox/notify';
 
 const FOLLOWERS_PER_JOB = 5000;
@@ -37,6 +38,7 @@ export async function announcePost(
 
     const event = { type: 'post_published', subjectId: postId, venueId, kind, title } as const;
     await notify(tx, event, { userIds }, clock.now());
+    await signal(tx, 'posts', { userIds });
     if (userIds.length === FOLLOWERS_PER_JOB) {
       await enqueue(tx, ANNOUNCE_POST, { postId, after: userIds.at(-1) });
     }

@@ -48,7 +48,7 @@ export async function listPrivileges(
     .orderBy(desc(bonusRatePct), desc(venues.id))
     .limit(limit + 1);
   return toPage(rows, limit, {
-    item: (row) => ({ ...row, venue: toVenueBrief(row.venue, clock.now()) }),
+    item: ({ venue, ...rates }) => ({ ...toVenueBrief(venue, clock.now()), ...rates }),
     key: (row) => [row.bonusRatePct, row.venue.id],
   });
 }

@@ -1,6 +1,8 @@
 import type { VisitKind } from '@samobranka/core/contract/reviews';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { bookings } from '../../db/tables/bookings';
+import { preorders } from '../../db/tables/preorders';
 import { found } from '../../refusal';
 import { reviewableBill } from '../bills/read-bills';
 import { isBooking } from '../bookings/booking-rows';
@@ -17,7 +19,11 @@ const finders: Record<VisitKind, Finder> = {
     const [booking] = await db.select().from(bookings).where(isBooking({ id, userId }));
     return booking && { venueId: booking.venueId, finished: booking.state === 'completed' };
   },
-  preorder: () => Promise.resolve(undefined),
+  async preorder(db, id, userId) {
+    const own = and(eq(preorders.id, id), eq(preorders.userId, userId));
+    const [order] = await db.select().from(preorders).where(own);
+    return order && { venueId: order.venueId, finished: order.state === 'collected' };
+  },
   bill: reviewableBill,
 };
 

@@ -39,7 +39,7 @@ export async function listHiddenAuthors(
 ): Promise<Page<HiddenAuthor>> {
   const page = byTime('newest', [hiddenAuthors.createdAt, hiddenAuthors.authorId], cursor);
   const rows = await db
-    .select({ userId: users.id, name: users.displayName, hiddenAt: hiddenAuthors.createdAt })
+    .select({ id: users.id, name: users.displayName, hiddenAt: hiddenAuthors.createdAt })
     .from(hiddenAuthors)
     .innerJoin(users, eq(users.id, hiddenAuthors.authorId))
     .where(and(eq(hiddenAuthors.userId, userId), page.where))
@@ -47,6 +47,6 @@ export async function listHiddenAuthors(
     .limit(limit + 1);
   return toPage(rows, limit, {
     item: ({ hiddenAt, ...author }) => author,
-    key: (row) => [row.hiddenAt, row.userId],
+    key: (row) => [row.hiddenAt, row.id],
   });
 }

@@ -1,0 +1,67 @@
+import { MAX_WISHES_LENGTH, type Slot } from '@samobranka/core/contract/bookings';
+import { venueTime } from '@samobranka/core/rules/time';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Chip,
+  Field,
+  Loaded,
+  Row,
+  Scroll,
+  SectionTitle,
+  Stack,
+  Text,
+} from '../../../src/components';
+import { DayAndParty } from '../seating/DayAndParty';
+import { TimeGrid, TimeGridBones } from '../seating/TimeGrid';
+import { FullSlotSheet } from './FullSlotSheet';
+import type { BookingDraft } from './useBookingDraft';
+
+function FullTimes({ draft, slots }: { draft: BookingDraft; slots: Slot[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { partySize, utcOffsetMinutes } = draft.choice;
+  if (slots.length === 0) return null;
+  return (
+    <Stack gap="xs" role="group" aria-label={t('bookings.full.section')}>
+      <SectionTitle title={t('bookings.full.section')} icon="slash" />
+      <Text variant="caption">{t('bookings.full.hint')}</Text>
+      <Row gap="xs" wrap>
+        {slots.map(({ startAt }) => (
+          <Chip
+            key={startAt}
+            role="button"
+            icon="bell"
+            label={venueTime(startAt, utcOffsetMinutes)}
+            onPress={() => draft.showFullSlot({ startAt, partySize })}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+export function BookingFields({ draft }: { draft: BookingDraft }): ReactElement {
+  const { t } = useTranslation();
+  const { choice, form, fits, fullSlot } = draft;
+  return (
+    <Scroll onRefresh={draft.slots.refetch}>
+      <DayAndParty choice={choice} />
+      <Loaded query={draft.slots} skeleton={<TimeGridBones />} inline>
+        {(slots) => (
+          <>
+            <TimeGrid choice={choice} offered={slots.filter(fits).map(({ startAt }) => startAt)} />
+            <FullTimes draft={draft} slots={slots.filter((slot) => !fits(slot))} />
+          </>
+        )}
+      </Loaded>
+      <Field
+        control={form.control}
+        name="wishes"
+        label={t('bookings.wishes')}
+        maxLength={MAX_WISHES_LENGTH}
+        multiline
+      />
+      {fullSlot && <FullSlotSheet draft={draft} wanted={fullSlot} />}
+    </Scroll>
+  );
+}

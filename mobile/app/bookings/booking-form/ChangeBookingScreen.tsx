@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { bookingRoutes, type Booking } from '@samobranka/core/contract/bookings';
+import type { VenueDetail } from '@samobranka/core/contract/venues';
+import { changeNeedsAnswer, sameSeating } from '@samobranka/core/rules/bookings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomAction, showSuccess, useLeaveGuard } from '../../../src/components';
+import { useWrite } from '../../../src/hooks/requests';
+import type { ScreenProps } from '../../navigation/params';
+import { useSeatingWords } from '../seating/useSeatingWords';
+import { VenueFormPage } from '../seating/VenueFormPage';
+import { BookingFields } from './BookingFields';
+import { useBookingDraft } from './useBookingDraft';
+
+function ChangeBooking({ venue, booking }: { venue: VenueDetail; booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const words = useSeatingWords(venue.utcOffsetMinutes);
+  const lastAsked = booking.change ?? booking;
+  const draft = useBookingDraft(venue, lastAsked, booking);
+  const { form, seating } = draft;
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  const change = useWrite(bookingRoutes.change, {
+    onError: draft.explainRefusal,
+    onSuccess(changed) {
+      showSuccess(t(changed.change ? 'bookings.change.asked' : 'bookings.change.made'));
+      allowLeaving();
+      navigation.goBack();
+    },
+  });
+
+  const moved = seating && !sameSeating(lastAsked, seating);
+  const needsAnswer = seating && changeNeedsAnswer(booking, seating, venue);
+  return (
+    <>
+      <BookingFields draft={draft} />
+      <BottomAction
+        label={
+          moved ? t('bookings.change.saveAs', { seating: words.short(seating) }) : t('common.save')
+        }
+        note={needsAnswer ? t('bookings.change.tableKept') : null}
+        blockedBy={draft.blockedBy}
+        loading={change.isPending}
+        onPress={form.handleSubmit(({ wishes }) =>
+          change.mutate({ params: { id: booking.id }, body: { ...seating, wishes } }),
+        )}
+      />
+    </>
+  );
+}
+
+export function ChangeBookingScreen({ route }: ScreenProps<'ChangeBooking'>): ReactElement {
+  const { t } = useTranslation();
+  const { booking } = route.params;
+  return (
+    <VenueFormPage title={t('bookings.change.title')} venueId={booking.venueId}>
+      {(venue) => <ChangeBooking venue={venue} booking={booking} />}
+    </VenueFormPage>
+  );
+}

@@ -1,0 +1,59 @@
+import { bookingRoutes, type Booking } from '@samobranka/core/contract/bookings';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ChoiceSheet, Notice, Row } from '../../../src/components';
+import { useWrite } from '../../../src/hooks/requests';
+import { haptics } from '../../../src/services/haptics';
+
+const USUAL_DELAYS = [10, 15, 20, 30, 45];
+
+/** "We're coming" and "running late". */
+export function ArrivalActions({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const { id, coming, lateMinutes } = booking;
+  const [choosingDelay, setChoosingDelay] = useState(false);
+  const sayComing = useWrite(bookingRoutes.coming, { onSuccess: haptics.success });
+  const sayLate = useWrite(bookingRoutes.late, { onSuccess: haptics.success });
+  const known = lateMinutes
+    ? t('bookings.mine.lateKnown', { minutes: lateMinutes })
+    : t('bookings.mine.expected');
+
+  return (
+    <>
+      {coming && <Notice tone="good" text={known} />}
+      <Row wrap>
+        {!coming && (
+          <Button
+            label={t('bookings.mine.coming')}
+            compact
+            grow
+            needsNetwork
+            loading={sayComing.isPending}
+            onPress={() => sayComing.mutate({ params: { id } })}
+          />
+        )}
+        <Button
+          variant="secondary"
+          icon="clock"
+          label={t('bookings.mine.late')}
+          compact
+          grow
+          needsNetwork
+          loading={sayLate.isPending}
+          onPress={() => setChoosingDelay(true)}
+        />
+      </Row>
+      <ChoiceSheet
+        open={choosingDelay}
+        onClose={() => setChoosingDelay(false)}
+        title={t('bookings.mine.lateTitle')}
+        options={USUAL_DELAYS.map((minutes) => ({
+          value: minutes,
+          label: t('bookings.mine.lateBy', { minutes }),
+        }))}
+        value={lateMinutes}
+        onChange={(minutes) => sayLate.mutate({ params: { id }, body: { minutes } })}
+      />
+    </>
+  );
+}

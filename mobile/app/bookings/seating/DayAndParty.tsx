@@ -1,0 +1,42 @@
+import { MAX_PARTY_SIZE } from '@samobranka/core/contract/bookings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, DayStrip, Notice, Row, SectionTitle, Stepper, Text } from '../../../src/components';
+import { useFormat } from '../../../src/hooks/useFormat';
+import { makeStyles } from '../../../src/theme';
+import type { SeatingChoice } from './useSeatingChoice';
+
+export function DayAndParty({ choice }: { choice: SeatingChoice }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const zoneNote = format.zoneNote(choice.utcOffsetMinutes);
+  return (
+    <>
+      <SectionTitle title={format.month(choice.date)} />
+      <DayStrip
+        dates={choice.dates}
+        value={choice.date}
+        onChange={(date) => choice.pick({ date })}
+        isDisabled={(date) => !choice.openDates.includes(date)}
+      />
+      <Card style={styles.party}>
+        <Row>
+          <Text variant="strong" grow>
+            {t('bookings.party')}
+          </Text>
+          <Stepper
+            label={t('bookings.party')}
+            value={choice.partySize}
+            min={1}
+            max={MAX_PARTY_SIZE}
+            onChange={(partySize) => choice.pick({ partySize })}
+          />
+        </Row>
+      </Card>
+      {zoneNote && <Notice tone="neutral" icon="globe" text={zoneNote} />}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({ party: { paddingVertical: space.s } }));

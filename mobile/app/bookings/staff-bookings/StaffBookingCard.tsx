@@ -1,0 +1,111 @@
+import type { StaffBooking } from '@samobranka/core/contract/bookings';
+import { awaitsAnswer, isActive, staffMay } from '@samobranka/core/rules/bookings';
+import { formatPhone } from '@samobranka/core/rules/phone';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, IconButton, ListRow, Notice, Row, Text } from '../../../src/components';
+import { useNow } from '../../../src/hooks/useNow';
+import { dial } from '../../../src/services/hand-off';
+import { useSeatingWords } from '../seating/useSeatingWords';
+import { StateBadge } from '../StateBadge';
+import { AnswerButtons, VisitButtons } from './buttons';
+import { RefusalSheet, type RefusalKind } from './RefusalSheet';
+
+interface StaffBookingCardProps {
+  booking: StaffBooking;
+  seats: number | null;
+}
+
+function GuestsAround({ booking, seats }: StaffBookingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const taken = booking.guestsAround;
+  const overfull = seats !== null && taken + (booking.change ?? booking).partySize > seats;
+  return (
+    <Text variant="caption" tone={overfull ? 'bad' : 'quiet'}>
+      {seats === null
+        ? t('bookings.staff.around', { guests: t('bookings.guests', { count: taken }) })
+        : t('bookings.staff.aroundOfSeats', { taken, seats })}
+    </Text>
+  );
+}
+
+/** The last that was said: by the guest on the way, or by whoever ended the booking. */
+function LatestWord({ booking }: { booking: StaffBooking }): ReactElement | null {
+  const { t } = useTranslation();
+  const { state, endedBy, reason, coming, lateMinutes: minutes } = booking;
+  if (endedBy) {
+    const endings = {
+      guest: t('bookings.staff.cancelledByGuest'),
+      no_answer: t('bookings.staff.noAnswer'),
+      staff: reason,
+    };
+    return <Text variant="caption">{endings[endedBy]}</Text>;
+  }
+  if (state !== 'confirmed' || !coming) return null;
+  return minutes ? (
+    <Badge tone="waiting" label={t('bookings.staff.late', { minutes })} />
+  ) : (
+    <Badge tone="good" label={t('bookings.staff.coming')} />
+  );
+}
+
+export function StaffBookingCard({ booking, seats }: StaffBookingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { guest, wishes, change } = booking;
+  const { phone } = guest;
+  const now = useNow();
+  const words = useSeatingWords(booking.utcOffsetMinutes);
+  const [refusal, setRefusal] = useState<RefusalKind | null>(null);
+
+  const waiting = awaitsAnswer(booking);
+  const name = guest.name || t('bookings.staff.nameless');
+  const seating = waiting ? words.long(booking) : words.short(booking);
+  const wording = {
+    requested: t('bookings.staff.new'),
+    awaiting_venue: t('bookings.staff.overdue'),
+  };
+
+  return (
+    <Card aria-label={`${name}, ${seating}`}>
+      <Row justify="space-between" wrap>
+        <Text variant="subheading" tone={isActive(booking) ? 'text' : 'quiet'}>
+          {seating}
+        </Text>
+        <StateBadge booking={booking} wording={wording} />
+      </Row>
+      <ListRow
+        title={name}
+        subtitle={phone ? formatPhone(phone) : guest.email}
+        trailing={
+          <Row>
+            {phone && (
+              <IconButton
+                icon="phone"
+                variant="muted"
+                label={t('bookings.call')}
+                onPress={() => dial(phone)}
+              />
+            )}
+            {!waiting && staffMay('cancel', booking, now) && (
+              <IconButton
+                icon="x"
+                variant="muted"
+                label={t('bookings.staff.refusal.cancel')}
+                onPress={() => setRefusal('cancel')}
+              />
+            )}
+          </Row>
+        }
+      />
+      {wishes ? <Notice tone="neutral" icon="message-circle" text={wishes} /> : null}
+      {change && <Notice text={t('bookings.staff.asksFor', { seating: words.long(change) })} />}
+      <LatestWord booking={booking} />
+      {waiting && <GuestsAround booking={booking} seats={seats} />}
+      {waiting && <AnswerButtons booking={booking} onRefuse={setRefusal} />}
+      {staffMay('complete', booking, now) && <VisitButtons booking={booking} />}
+      {refusal && (
+        <RefusalSheet kind={refusal} bookingId={booking.id} onClose={() => setRefusal(null)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { reviewRoutes } from '@samobranka/core/contract/reviews';
+import { groupDigits } from '@samobranka/core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, ProgressBar, Row, Stack, Stars, Text } from '../../src/components';
+import { useRead } from '../../src/hooks/requests';
+import { useFormat } from '../../src/hooks/useFormat';
+
+/** The average with its breakdown by stars. Nothing until the venue has a review. */
+export function RatingSummary({ venueId }: { venueId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const rating = useRead(reviewRoutes.rating, { params: { id: venueId } }).data;
+  if (!rating?.ratingCount) return null;
+  const { ratingAvg, ratingCount, breakdown } = rating;
+
+  return (
+    <Card aria-label={t('common.rating')}>
+      <Row gap="l">
+        <Stack gap="xs" align="center">
+          <Text variant="display">{format.rating(ratingAvg)}</Text>
+          <Stars value={Math.round(ratingAvg)} />
+          <Text variant="caption">{t('reviews.count', { count: ratingCount })}</Text>
+        </Stack>
+        <Row grow>
+          <Stack gap="xxs" grow>
+            {breakdown.map(({ stars, count }) => (
+              <Row key={stars}>
+                <Text variant="caption" tabular aria-hidden>
+                  {stars}
+                </Text>
+                <Stack grow>
+                  <ProgressBar
+                    tone="accentFill"
+                    label={`${t('common.stars', { count: stars })}: ${count}`}
+                    value={count / ratingCount}
+                  />
+                </Stack>
+              </Row>
+            ))}
+          </Stack>
+          <Stack gap="xxs" align="flex-end" aria-hidden>
+            {breakdown.map(({ stars, count }) => (
+              <Text key={stars} variant="caption" tabular>
+                {groupDigits(count)}
+              </Text>
+            ))}
+          </Stack>
+        </Row>
+      </Row>
+    </Card>
+  );
+}
