@@ -2,21 +2,24 @@ import { buildApp } from './app';
 import type { Context } from './context';
 import { jobs } from './job-list';
 import { startWorker } from './jobs/worker';
+import { buildMetricsServer } from './metrics';
 
-export interface RunningServer {
-  url: string;
+interface RunningServer {
   /** Finishes the requests and jobs under way, then lets go of the database. */
   stop(): Promise<void>;
 }
 
 export async function startServer(context: Context): Promise<RunningServer> {
+  const { HOST, PORT, METRICS_HOST, METRICS_PORT } = context.settings;
   const app = await buildApp(context);
-  const url = await app.listen({ host: context.settings.HOST, port: context.settings.PORT });
+  const metrics = METRICS_PORT ? buildMetricsServer(context, app) : undefined;
+
+  await metrics?.listen({ host: METRICS_HOST, port: METRICS_PORT });
+  await app.listen({ host: HOST, port: PORT });
   const stopWorker = await startWorker(context, jobs);
   return {
-    url,
     async stop() {
-      await Promise.all([app.close(), stopWorker()]);
+      await Promise.all([app.close(), metrics?.close(), stopWorker()]);
       await context.db.$client.end();
     },
   };

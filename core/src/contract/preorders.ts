@@ -33,8 +33,9 @@ export const preorderTarget = z.object({
   venueId: id,
   lines: z.array(cartLine).min(1).max(MAX_ORDER_LINES),
   /** Null means as soon as possible. */
-  pickupAt: instant.nullable(),
-  pickupName: text(2, MAX_PICKUP_NAME),
+  pickupAt: instant.nullable().default(null),
+  /** The guest's display name when left out. */
+  pickupName: text(2, MAX_PICKUP_NAME).optional(),
   note: text(0, MAX_KITCHEN_NOTE).optional(),
 });
 export type PreorderTarget = z.output<typeof preorderTarget>;

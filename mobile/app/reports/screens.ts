@@ -1,4 +1,5 @@
 import type { Screens } from '../navigation/params';
+import { MoneyScreen } from './money/MoneyScreen';
 import type { ReportParams } from './params';
 
-export const reportScreens: Partial<Screens<ReportParams>> = {};
+export const reportScreens: Screens<ReportParams> = { Money: MoneyScreen };

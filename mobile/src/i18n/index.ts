@@ -1,5 +1,6 @@
 // Hermes lacks Intl.PluralRules, and without it i18next writes «5 гостя».
 import 'intl-pluralrules';
+import { groupDigits } from '@samobranka/core/rules/money';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from '../locales/en';
@@ -20,3 +21,5 @@ void i18n.use(initReactI18next).init({
   // Strings go into <Text>, which never reads markup.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.add('digits', groupDigits);

@@ -13,6 +13,13 @@ declare module '@tanstack/react-query' {
 /** Under the 24 days that a timer can hold. */
 export const CACHE_LIFETIME = 14 * DAY;
 
+/** Subjects that are worked out from another, and so change with it. */
+const derived: Partial<Record<Subject, Subject>> = {
+  bills: 'reports',
+  preorders: 'reports',
+  payments: 'reports',
+};
+
 /** One user's way to the server, with a cache that nobody else ever shares. */
 export interface Session {
   token: string | null;
@@ -39,8 +46,11 @@ export function createSession(apiUrl: string, credentials?: Credentials): Sessio
     api: createApi(apiUrl, credentials),
     queryClient,
     async refresh(...subjects) {
+      const changed = new Set(
+        subjects.flatMap((subject) => [subject, derived[subject] ?? subject]),
+      );
       await Promise.all(
-        subjects.map(async (subject) => {
+        [...changed].map(async (subject) => {
           // A first load under way is not restarted by itself, and may predate the change.
           await queryClient.cancelQueries({ queryKey: [subject] });
           await queryClient.invalidateQueries({ queryKey: [subject] });

@@ -1,1 +1,83 @@
-export const checkout = {};
+export const checkout = {
+  title: 'Checkout',
+  preorder: 'Pre-order',
+  subtotal: { share: 'Your share', all: 'Bill', bill: 'Bill', preorder: 'Order' },
+  rounding: 'Rounding',
+  alreadyPaid: 'Already paid in',
+  remainder: 'The rest of the bill',
+  was: 'Was {{amount}}',
+  added: 'Just added',
+  total: 'Total',
+  willEarn: 'You will earn {{points}}',
+  earned: 'You earned {{points}}',
+
+  points: {
+    title: 'Points',
+    youHave: 'You have {{balance}}',
+    spend: 'Spend',
+    maximum: 'Maximum',
+    limit: {
+      none: 'Once you have some, they can pay up to {{percent}}',
+      cap: 'At most {{most}}: that is {{percent}} of the sum before the tip',
+      notYet: '{{most}} can be spent now: the rest wait for another order or payment',
+      balance: 'You can spend them all. A point is a rouble',
+    },
+  },
+  tip: {
+    title: 'Tip',
+    custom: 'Other',
+    amount: 'Tip, ₽',
+    confirmTitle: 'Leave a tip of {{amount}}?',
+    confirmText: 'That is more than the food and drink cost.',
+    confirm: 'Yes, leave it',
+  },
+  method: {
+    title: 'Payment method',
+    card: 'Bank card',
+    sbp: 'SBP',
+    save: 'Save the card and pay in one tap',
+  },
+
+  pay: 'Pay {{amount}}',
+  payWithPoints: 'Pay with points',
+  retry: 'Retry · {{amount}}',
+  tooSmall: 'A card cannot be charged less than a rouble. Change the points or the tip',
+  tooLarge: 'A card can pay at most {{amount}} at once',
+  notCharged: 'We have not charged you just now.',
+  backTo: { bill: 'Back to the bill', preorder: 'Back to the order' },
+
+  waiting: {
+    title: 'Waiting for your payment',
+    text: "Confirm it on the bank's page, and the receipt will appear here.",
+  },
+  checking: {
+    title: 'Checking the payment',
+    text: 'There is no need to pay again. You can close the app: we never charge twice.',
+  },
+  openCardPage: 'Open the payment page',
+  noBrowser: 'The payment page could not be opened',
+  abandon: 'Cancel the payment',
+  failed: 'The payment did not go through',
+  lost: 'The payment never reached us, and nothing was charged',
+
+  receipt: 'Receipt',
+  paid: 'Paid',
+  wasPaid: 'Was paid',
+  paymentId: 'Payment number\n{{id}}',
+  refund: {
+    pending: 'Refunding {{amount}}',
+    succeeded: 'Refunded {{amount}}',
+    failed: 'The bank refused the refund of {{amount}}. We are looking into it',
+    order_cancelled: 'The order was cancelled',
+    manager: 'The venue returned the payment',
+    late_money: 'The money arrived after the payment had been cancelled',
+  },
+
+  cards: {
+    title: 'My cards',
+    empty: 'No saved cards',
+    emptyHint: 'Tick "Save the card" when you next pay',
+    remove: 'Remove the card',
+    removeTitle: 'Remove {{card}}?',
+  },
+};

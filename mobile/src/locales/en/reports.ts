@@ -1,1 +1,47 @@
-export const reports = {};
+export const reports = {
+  title: 'Money',
+  today: 'Today {{takings}} · tips {{tips}}',
+
+  period: 'Period',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  earlierMonth: 'Previous month',
+  laterMonth: 'Next month',
+  pickDays: 'Pick the first and the last day',
+  show: 'Show',
+  tooLong: 'The chart covers a year at most. The statement has the totals for the whole period.',
+
+  takingsFor: 'Takings · {{period}}',
+  earlierDay: 'Previous day',
+  laterDay: 'Next day',
+  dayTips: '{{date}} · tips {{tips}}',
+  card: 'In the app',
+  tips: 'Tips',
+  payout: 'Payout',
+  lessRefunds: 'Refunds of {{amount}} are already taken off',
+  cash: 'In cash',
+  terminal: 'On the terminal',
+  tipsByStaff: 'Tips by staff member',
+  wholeTeam: 'For the whole team',
+  pointsGiven: 'Points given',
+  pointsSpent: 'Paid with points',
+
+  payments: 'Payments in the app',
+  noPayments: 'No payments in the app on these days',
+  noPaymentsHint: 'Choose another period',
+  withTip: 'tip {{tip}}',
+  statement: 'Download the statement for Excel',
+  notSaved: 'The file could not be saved',
+
+  refund: {
+    title: 'Refund the payment',
+    effect: 'The guest gets the whole sum back, tip included. A refund cannot be undone.',
+    wrongBill: 'A mistake in the bill',
+    complaint: 'The guest was unhappy',
+    paidTwice: 'The guest also paid at the till',
+    confirm: 'Refund {{amount}}',
+    pending: 'Refunding',
+    succeeded: 'Refunded',
+    failed: 'The bank refused the refund',
+  },
+};

@@ -1,0 +1,78 @@
+import type { Payment } from '@samobranka/core/contract/payments';
+import { formatRoubles } from '@samobranka/core/rules/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Appear, Card, Icon, Money, Notice, Stack, Text } from '../../../src/components';
+import { useFormat } from '../../../src/hooks/useFormat';
+import { makeStyles } from '../../../src/theme';
+import { PurchaseLines } from '../PurchaseLines';
+import { Sums } from '../Sums';
+
+export const REFUND_TONES = { pending: 'waiting', succeeded: 'neutral', failed: 'bad' } as const;
+
+export function RefundNotice({
+  payment: { refund, total },
+}: {
+  payment: Payment;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (!refund) return null;
+  return (
+    <Notice
+      icon="corner-up-left"
+      tone={REFUND_TONES[refund.state]}
+      title={t(`checkout.refund.${refund.state}`, { amount: formatRoubles(total) })}
+      text={refund.reason ?? t(`checkout.refund.${refund.cause}`)}
+    />
+  );
+}
+
+export function Receipt({ payment }: { payment: Payment }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { refund, venue } = payment;
+  return (
+    <>
+      <Card variant="deep" padding="xl">
+        <Stack gap="xs" align="center">
+          {!refund && (
+            <Appear by="pop" style={styles.tick}>
+              <Icon name="check" size={30} tone="onAccent" />
+            </Appear>
+          )}
+          <Text variant="subheading" role="heading">
+            {t(refund ? 'checkout.wasPaid' : 'checkout.paid')}
+          </Text>
+          <Money amount={payment.total} variant="title" />
+          <Text variant="caption">
+            {format.dayTime(payment.capturedAt ?? payment.createdAt, venue.utcOffsetMinutes)}
+          </Text>
+        </Stack>
+      </Card>
+      <PurchaseLines purchase={payment} />
+      <Sums
+        paid
+        subtotalLabel={t(`checkout.subtotal.${payment.targetType}`)}
+        figures={refund ? { ...payment, pointsEarned: 0 } : payment}
+      />
+      <Text variant="caption" align="center" selectable>
+        {t('checkout.paymentId', { id: payment.id })}
+      </Text>
+    </>
+  );
+}
+
+const TICK_SIZE = 56;
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  tick: {
+    width: TICK_SIZE,
+    height: TICK_SIZE,
+    marginBottom: space.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentFill,
+  },
+}));

@@ -1,0 +1,75 @@
+import type { Payment } from '@samobranka/core/contract/payments';
+import { isUnresolved } from '@samobranka/core/rules/payments';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomAction, CardBones, EmptyState, Loaded, Page, Scroll } from '../../../src/components';
+import { selectCart } from '../../../src/state/cart';
+import { useAppSelector } from '../../../src/state/store';
+import type { ScreenProps } from '../../navigation/params';
+import { PaymentUnderWay } from '../PaymentUnderWay';
+import { placeOf } from '../PurchaseLines';
+import { neverArrived, usePayment } from '../usePayment';
+import { Receipt, RefundNotice } from './Receipt';
+
+/** Any payment by its id: the receipt, or else how it stands. */
+export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactElement {
+  const { t } = useTranslation();
+  const query = usePayment(route.params.paymentId);
+  const cart = useAppSelector(selectCart);
+
+  function openTarget({ targetType, targetId }: Payment): void {
+    if (targetType === 'preorder' && cart?.id === targetId)
+      navigation.replace('Checkout', { type: 'preorder' });
+    else if (targetType === 'preorder')
+      navigation.popTo('Tabs', { screen: 'Visits', params: { section: 'preorders' } });
+    else navigation.popTo('Bill', { billId: targetId });
+  }
+
+  function body(payment: Payment): ReactElement {
+    if (isUnresolved(payment.state)) return <PaymentUnderWay payment={payment} />;
+    const failed = payment.state === 'failed';
+    return (
+      <>
+        <Scroll onRefresh={query.refetch}>
+          <RefundNotice payment={payment} />
+          {failed ? (
+            <EmptyState
+              illustration="card"
+              title={t('checkout.failed')}
+              text={payment.failureMessage}
+            />
+          ) : (
+            <Receipt payment={payment} />
+          )}
+        </Scroll>
+        <BottomAction
+          label={t(failed ? 'common.retry' : 'common.done')}
+          needsNetwork={failed}
+          onPress={() => openTarget(payment)}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Page
+      title={t(query.data?.capturedAt ? 'checkout.receipt' : 'checkout.title')}
+      subtitle={query.data && placeOf(t, query.data)}
+    >
+      {neverArrived(query.error) ? (
+        <Scroll>
+          <EmptyState
+            illustration="card"
+            title={t('checkout.failed')}
+            text={t('checkout.lost')}
+            action={{ label: t('common.close'), onPress: navigation.goBack }}
+          />
+        </Scroll>
+      ) : (
+        <Loaded query={query} skeleton={<CardBones count={3} lines={3} />}>
+          {body}
+        </Loaded>
+      )}
+    </Page>
+  );
+}
