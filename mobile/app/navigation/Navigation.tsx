@@ -7,9 +7,12 @@ import { CardBones, ConfirmProvider, Loaded, Page } from '../../src/components';
 import { useSession } from '../../src/hooks/services';
 import { useMe } from '../../src/hooks/useMe';
 import { useTheme } from '../../src/theme';
+import { Notifications } from '../account/inbox/Notifications';
 import { NameScreen } from '../account/name/NameScreen';
 import { SignInLinks } from '../account/sign-in/SignInLinks';
 import { SignInNavigator } from '../account/SignInNavigator';
+import { ResumePayment } from '../checkout/ResumePayment';
+import { OpenPendingLink } from './links';
 import { screens } from './screens';
 
 const Root = createNativeStackNavigator();
@@ -30,11 +33,17 @@ function SignedIn(): ReactElement {
   if (me.data.displayName === '') return <NameScreen />;
 
   return (
-    <Root.Navigator screenOptions={{ headerShown: false }}>
-      {Object.entries(screens).map(([name, screen]) => (
-        <Root.Screen key={name} name={name} component={screen as ComponentType} />
-      ))}
-    </Root.Navigator>
+    <>
+      <Root.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(screens).map(([name, screen]) => (
+          <Root.Screen key={name} name={name} component={screen as ComponentType} />
+        ))}
+      </Root.Navigator>
+      {/* These navigate as they mount, which the navigator would undo if it mounted after them. */}
+      <Notifications />
+      <ResumePayment />
+      <OpenPendingLink />
+    </>
   );
 }
 

@@ -2,40 +2,31 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { sum } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useMe } from '../../src/hooks/useMe';
-import { Notifications } from '../account/inbox/Notifications';
 import { ProfileScreen } from '../account/profile/ProfileScreen';
 import { LoyaltyScreen } from '../checkout/loyalty/LoyaltyScreen';
-import { ResumePayment } from '../checkout/ResumePayment';
 import { DiscoverScreen } from '../discovery/discover/DiscoverScreen';
 import { FavouritesScreen } from '../discovery/favourites/FavouritesScreen';
 import { HallScreen } from '../hall/HallScreen';
 import { useWaitingCounts } from '../hall/useWaitingCounts';
 import { VisitsScreen } from '../visits/VisitsScreen';
-import { OpenPendingLink } from './links';
 import type { TabParams } from './params';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-/** The bottom of a signed-in user's stack. It is always mounted, so handlers that navigate are here. */
 export function Tabs(): ReactElement {
   const isStaff = useMe().data?.role === 'staff';
   const waiting = sum(Object.values(useWaitingCounts()));
   return (
-    <>
-      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
-        <Tab.Screen name="Discover" component={DiscoverScreen} />
-        <Tab.Screen name="Favourites" component={FavouritesScreen} />
-        <Tab.Screen name="Visits" component={VisitsScreen} />
-        <Tab.Screen name="Loyalty" component={LoyaltyScreen} />
-        {isStaff && (
-          <Tab.Screen name="Hall" component={HallScreen} options={{ tabBarBadge: waiting }} />
-        )}
-        <Tab.Screen name="Profile" component={ProfileScreen} />
-      </Tab.Navigator>
-      <Notifications />
-      <ResumePayment />
-      <OpenPendingLink />
-    </>
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+      <Tab.Screen name="Discover" component={DiscoverScreen} />
+      <Tab.Screen name="Favourites" component={FavouritesScreen} />
+      <Tab.Screen name="Visits" component={VisitsScreen} />
+      <Tab.Screen name="Loyalty" component={LoyaltyScreen} />
+      {isStaff && (
+        <Tab.Screen name="Hall" component={HallScreen} options={{ tabBarBadge: waiting }} />
+      )}
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
   );
 }

@@ -39,7 +39,7 @@ export function OpenPendingLink(): null {
     if (kind === 'bill') navigation.navigate('PayBill', { token: value });
     if (kind === 'venue') navigation.navigate('Venue', { venueId: value });
     // An open checkout is already watching its payment, and shows the result itself.
-    const paying = navigation.getState()?.routes.at(-1)?.name === ('Checkout' as string);
+    const paying = navigation.getState()?.routes.at(-1)?.name === 'Checkout';
     if (kind === 'paymentReturn' && !paying) navigation.navigate('Receipt', { paymentId: value });
   }, [link, navigation]);
 

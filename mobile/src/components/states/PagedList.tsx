@@ -26,6 +26,8 @@ interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   /** Shown in place of the query's own items, when the screen sorts or filters them. */
   items?: readonly Item[];
+  /** Needed only for items that have no `id`. */
+  keyOf?: (item: Item) => string;
   row: (item: Item, index: number) => ReactNode;
   /** A title stands above each run of items for which this gives the same words. */
   sectionOf?: (item: Item) => string | null;
@@ -38,14 +40,17 @@ interface PagedListProps<Item> {
   onScroll?: FlashListProps<Item>['onScroll'];
 }
 
+const idOf = (item: unknown): string => (item as { id: string }).id;
+
 // Left on, it would hide a new booking or order that arrives at the top of a list.
 const KEEP_POSITION = { disabled: true };
 
 /** A page's body as a list that refreshes by pulling and loads as it scrolls. */
-export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactElement {
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const {
     query,
     items = query.data,
+    keyOf = idOf,
     row,
     sectionOf,
     empty,
@@ -67,12 +72,12 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     <FlashList
       {...list}
       data={items}
-      keyExtractor={(item) => item.id}
+      keyExtractor={keyOf}
       renderItem={({ item, index }) => {
         const title = titleAbove(item, index);
         return (
           // The key keeps a row's state, such as a pending write, from passing to another item.
-          <Stack key={item.id} style={styles.block}>
+          <Stack key={keyOf(item)} style={styles.block}>
             {title ? <SectionTitle title={title} /> : null}
             {row(item, index)}
           </Stack>
