@@ -7,30 +7,31 @@ import type { Executor } from '../../db/connection';
 import { byTime, toPage } from '../../db/paging';
 import { favourites } from '../../db/tables/favourites';
 import { venues } from '../../db/tables/venues';
-import { toVenueCard, venueCardColumns } from '../venues/venue-card';
+import { storedCard, toVenueCard } from '../venues/venue-card';
 
 export async function listFavourites(
   { db, clock }: DataContext,
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Reply<typeof favouriteRoutes.list>> {
+  const now = clock.now();
   const page = byTime('newest', [favourites.createdAt, favourites.venueId], cursor);
   const rows = await db
-    .select({ ...venueCardColumns, savedAt: favourites.createdAt })
+    .select({ card: storedCard, savedAt: favourites.createdAt })
     .from(favourites)
     .innerJoin(venues, eq(venues.id, favourites.venueId))
     .where(and(eq(favourites.userId, userId), page.where))
     .orderBy(...page.orderBy)
-    .limit(limit + 1);
-  const now = clock.now();
+    .limit(limit + 1)
+    .execute({ now });
   return toPage(rows, limit, {
-    item: (row) => ({
-      ...toVenueCard(row, now),
-      venueId: row.id,
+    item: ({ card, savedAt }) => ({
+      ...toVenueCard(card, now),
+      venueId: card.id,
       userId,
-      createdAt: row.savedAt.toISOString(),
+      createdAt: savedAt.toISOString(),
     }),
-    key: (row) => [row.savedAt, row.id],
+    key: ({ card, savedAt }) => [savedAt, card.id],
   });
 }
 

@@ -1,14 +1,15 @@
 import type { VenueFilters } from '@samobranka/core/contract/venues';
-import type { MapBox } from '@samobranka/core/rules/viewport';
-import { and, gte, sql, type SQL } from 'drizzle-orm';
+import { and, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import { venues } from '../../db/tables/venues';
-import { searchCondition } from './search/search-condition';
+import { readSearch } from './search/read-search';
 import { largestParty } from './seats';
 
+const { placeholder } = sql;
+
 /** `isOpenAt` in SQL, over the `weekRanges` of each venue and in its own time zone. */
-function openAt(moment: Date): SQL {
-  const local = sql`timezone(time_zone, ${moment.toISOString()}::timestamptz)`;
+function openAt(moment: SQLWrapper): SQL {
+  const local = sql`timezone(time_zone, ${moment}::timestamptz)`;
   // The epoch began on a Thursday, 4,320 minutes into its week.
   const minute = sql`(floor(date_part('epoch', ${local}) / 60)::int + 4320) % 10080`;
   // As a CASE, since the planner takes a bare `@>` to match almost nothing and drops the index.
@@ -16,32 +17,55 @@ function openAt(moment: Date): SQL {
     else open_minutes @> ${minute} + 10080 and ${local}::date - 1 <> all(closed_dates) end`;
 }
 
-function hasTable(startAt: Date, partySize: number): SQL | undefined {
-  return and(
+const conditions = {
+  cuisine: sql`${placeholder('cuisine')} = any(cuisines)`,
+  openNow: openAt(placeholder('now')),
+  hasPromotions: sql`loyalty_partner and promoted_until > ${placeholder('now')}`,
+  acceptsPreorder: sql`has_staff and accepts_preorder and not preorders_paused`,
+  hasStaff: sql`has_staff`,
+  tableAt: and(
     sql`has_staff and not bookings_paused`,
-    openAt(startAt),
-    gte(largestParty({ startAt }), partySize),
-  );
+    openAt(placeholder('tableAt')),
+    gte(largestParty({ startAt: placeholder('tableAt') }), placeholder('partySize')),
+  ),
+} satisfies { [Name in keyof VenueFilters]: SQL | undefined };
+
+export type FilterName = keyof typeof conditions;
+
+export function chosenFilters(filters: VenueFilters): FilterName[] {
+  return (Object.keys(conditions) as FilterName[]).filter((name) => filters[name]);
 }
 
-/** All the filters but the cuisine, which the list and the map look up in different ways. */
-export async function matching(
+export function passing(filters: FilterName[]): SQL | undefined {
+  return and(...filters.map((name) => conditions[name]));
+}
+
+/** Takes the sides of a `MapBox`. */
+export const inBox = sql`${venues.point} <@ box(
+  point(${placeholder('left')}, ${placeholder('top')}), point(${placeholder('right')}, ${placeholder('bottom')}))`;
+
+// The planner misjudges a query of many terms and then reads the whole table. Kept from seeing the
+// terms, and by the offset from seeing any limit outside, it always goes by the search index.
+const matches = (query: SQLWrapper): SQL => sql`
+  (select * from ${venues} where search_terms @@ (select (${query})::tsquery) offset 0) as venues`;
+
+/** Stands in place of the table. */
+export const foundBySearch = matches(sql`
+  case when exists (select from ${matches(placeholder('strict'))})
+  then ${placeholder('strict')} else ${placeholder('lenient')}::tsquery end`);
+
+/** The values for the placeholders of the filters and the search. */
+export async function filterValues(
   { db, clock }: DataContext,
   city: string,
   filters: VenueFilters,
-): Promise<SQL | undefined> {
-  const { q, openNow, hasPromotions, acceptsPreorder, hasStaff, tableAt, partySize = 1 } = filters;
-  const now = clock.now();
-  return and(
-    q ? await searchCondition(db, city, q) : undefined,
-    openNow ? openAt(now) : undefined,
-    hasPromotions ? sql`loyalty_partner and promoted_until > ${now.toISOString()}` : undefined,
-    acceptsPreorder ? sql`has_staff and accepts_preorder and not preorders_paused` : undefined,
-    hasStaff ? sql`has_staff` : undefined,
-    tableAt ? hasTable(new Date(tableAt), partySize) : undefined,
-  );
-}
-
-export function within({ left, top, right, bottom }: MapBox): SQL {
-  return sql`${venues.point} <@ box(point(${left}, ${top}), point(${right}, ${bottom}))`;
+): Promise<Record<string, unknown>> {
+  const { q, cuisine, tableAt, partySize = 1 } = filters;
+  return {
+    now: clock.now(),
+    cuisine,
+    tableAt: tableAt && new Date(tableAt),
+    partySize,
+    ...(q && (await readSearch(db, city, q))),
+  };
 }

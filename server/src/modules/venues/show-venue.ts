@@ -4,12 +4,12 @@ import type { DataContext } from '../../context';
 import { prepared } from '../../db/connection';
 import { venues } from '../../db/tables/venues';
 import { found } from '../../refusal';
-import { toVenueCard, venueCardColumns } from './venue-card';
+import { storedCard, toVenueCard } from './venue-card';
 
 const venueById = prepared((db) =>
   db
     .select({
-      ...venueCardColumns,
+      card: storedCard,
       photos: venues.photos,
       description: venues.description,
       averageBill: venues.averageBill,
@@ -21,7 +21,8 @@ const venueById = prepared((db) =>
 );
 
 export async function showVenue({ db, clock }: DataContext, id: string): Promise<VenueDetail> {
-  const venue = found((await venueById(db).execute({ id }))[0]);
-  const { photos, description, averageBill, autoConfirm } = venue;
-  return { ...toVenueCard(venue, clock.now()), photos, description, averageBill, autoConfirm };
+  const now = clock.now();
+  const [venue] = await venueById(db).execute({ id, now });
+  const { card, ...details } = found(venue);
+  return Object.assign(toVenueCard(card, now), details);
 }

@@ -1,15 +1,30 @@
-import type { Photo } from '@samobranka/core/contract/venue-brief';
 import type { VenueCard } from '@samobranka/core/contract/venues';
-import { sql } from 'drizzle-orm';
-import { venues, type VenueRow } from '../../db/tables/venues';
-import { toVenueBrief, venueBriefColumns } from './venue-brief';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { venues } from '../../db/tables/venues';
+import { passing } from './filters';
+import { utcOffsetOf } from './utc-offset';
 
-export const venueCardColumns = {
-  ...venueBriefColumns,
-  photos: sql<Photo[]>`jsonb_path_query_array(${venues.photos}, '$[0]')`,
+type StoredCard = Omit<VenueCard, 'utcOffsetMinutes'>;
+
+/** Many fields as one JSON value, which Node reads several times faster than as many columns. */
+function asJson<Value>(fields: Record<keyof Value, SQLWrapper>): SQL<Value> {
+  const named = Object.entries(fields).map(
+    ([name, field]) => sql`${field} as ${sql.identifier(name)}`,
+  );
+  return sql`(select row_to_json(fields) from (select ${sql.join(named, sql`, `)}) as fields)`;
+}
+
+/** Takes the placeholder `now`. */
+export const storedCard = asJson<StoredCard>({
+  id: venues.id,
+  name: venues.name,
+  address: venues.address,
+  cuisines: venues.cuisines,
+  cover: sql`${venues.photos} -> 0`,
   city: venues.city,
   lat: venues.lat,
   lng: venues.lng,
+  timeZone: venues.timeZone,
   phone: venues.phone,
   hours: venues.hours,
   closedDates: venues.closedDates,
@@ -23,32 +38,9 @@ export const venueCardColumns = {
   loyaltyPartner: venues.loyaltyPartner,
   bonusRatePct: venues.bonusRatePct,
   maxPointsPct: venues.maxPointsPct,
-  promotedUntil: venues.promotedUntil,
-};
+  hasPromotions: sql`(${passing(['hasPromotions'])}) is true`,
+});
 
-export function toVenueCard(
-  venue: Pick<VenueRow, keyof typeof venueCardColumns>,
-  now: Date,
-): VenueCard {
-  return Object.assign(toVenueBrief(venue, now), {
-    city: venue.city,
-    lat: venue.lat,
-    lng: venue.lng,
-    timeZone: venue.timeZone,
-    phone: venue.phone,
-    hours: venue.hours,
-    closedDates: venue.closedDates,
-    ratingAvg: venue.ratingAvg,
-    ratingCount: venue.ratingCount,
-    hasStaff: venue.hasStaff,
-    bookingsPaused: venue.bookingsPaused,
-    acceptsPreorder: venue.acceptsPreorder,
-    preordersPaused: venue.preordersPaused,
-    prepMinutes: venue.prepMinutes,
-    loyaltyPartner: venue.loyaltyPartner,
-    bonusRatePct: venue.bonusRatePct,
-    maxPointsPct: venue.maxPointsPct,
-    hasPromotions:
-      venue.loyaltyPartner && venue.promotedUntil !== null && venue.promotedUntil > now,
-  });
+export function toVenueCard(card: StoredCard, now: Date): VenueCard {
+  return Object.assign(card, { utcOffsetMinutes: utcOffsetOf(card.timeZone, now) });
 }

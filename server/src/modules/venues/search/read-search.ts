@@ -1,8 +1,6 @@
 import { cuisinesBySynonym } from '@samobranka/core/catalogue/cuisines';
 import { spellingsOf } from '@samobranka/core/rules/spelling';
-import { sql, type SQL } from 'drizzle-orm';
-import { prepared, type Executor } from '../../../db/connection';
-import { venues } from '../../../db/tables/venues';
+import type { Executor } from '../../../db/connection';
 import { isDictionaryWord, isTypoOf, likelyWords } from './dictionary';
 import { cuisineTerm, quoted, searchWords, wordTerm } from './terms';
 
@@ -59,22 +57,19 @@ function oneOfEach(choices: string[][]): string {
   return choices.map((terms) => `(${[...new Set(terms)].join('|')})`).join('&');
 }
 
-const anyMatch = prepared((db) =>
-  db
-    .select({ found: sql`1` })
-    // Planned apart from the limit, which would tempt PostgreSQL to read the table from the top.
-    .from(
-      sql`(select from ${venues} where search_terms @@ ${sql.placeholder('query')}::tsquery order by ctid offset 0) as matches`,
-    )
-    .limit(1)
-    .prepare('any_search_match'),
-);
-
 /**
- * A tsquery that needs every typed word in a venue's name or cuisines. Typos are forgiven only
- * when nothing in the city matches as typed, so «кафе» does not bring up every «кофе».
+ * Two tsqueries, each needing every typed word in a venue's name or cuisines. The lenient one
+ * forgives typos, and counts only when the strict one finds nothing in the city, so that «кафе»
+ * does not bring up every «кофе».
  */
-export async function searchQuery(db: Executor, city: string, text: string): Promise<string> {
+interface Search {
+  /** Null when there is no point in trying it first. */
+  strict: string | null;
+  /** Null, which matches nothing, when the text has no words. */
+  lenient: string | null;
+}
+
+export async function readSearch(db: Executor, city: string, text: string): Promise<Search> {
   const typed = searchWords(text).slice(0, MOST_WORDS);
   const cityWords = await likelyWords(db, city, typed.flatMap(spellingsOf));
   const words = typed.map((word) => meaningsOf(word, city, cityWords));
@@ -84,12 +79,6 @@ export async function searchQuery(db: Executor, city: string, text: string): Pro
 
   const strict = oneOfEach(words.map((word) => word.exact));
   const lenient = oneOfEach(telling.map((word) => [...word.exact, ...word.mistyped]));
-  if (strict === lenient || !words.every((word) => word.mayBeExact)) return lenient;
-  const matches = await anyMatch(db).execute({ query: strict });
-  return matches.length > 0 ? strict : lenient;
-}
-
-export async function searchCondition(db: Executor, city: string, text: string): Promise<SQL> {
-  const query = await searchQuery(db, city, text);
-  return query ? sql`${venues.searchTerms} @@ ${query}::tsquery` : sql`false`;
+  const worthTrying = strict !== lenient && words.every((word) => word.mayBeExact);
+  return { strict: worthTrying ? strict : null, lenient: lenient || null };
 }
