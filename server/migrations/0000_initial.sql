@@ -515,6 +515,7 @@ CREATE INDEX "email_links_email_index" ON "email_links" USING btree ("email");--
 CREATE INDEX "email_links_user_id_index" ON "email_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_venue_id_index" ON "users" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "users_visitors" ON "users" USING btree ("created_at") WHERE kind = 'visitor';--> statement-breakpoint
 CREATE INDEX "bill_changes_bill_id_id_index" ON "bill_changes" USING btree ("bill_id","id");--> statement-breakpoint
 CREATE INDEX "bill_changes_made_by_index" ON "bill_changes" USING btree ("made_by");--> statement-breakpoint
 CREATE INDEX "bill_members_user_id_joined_at_bill_id_index" ON "bill_members" USING btree ("user_id","joined_at","bill_id");--> statement-breakpoint

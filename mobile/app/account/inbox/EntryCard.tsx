@@ -53,14 +53,18 @@ export function EntryCard({ entry, time, isNew, onPress }: EntryCardProps): Reac
           <Icon name={icon} tone={tone} />
         </View>
         <Stack gap="xxs" grow>
-          <Text variant={isNew ? 'strong' : 'label'}>{entry.title}</Text>
+          <Row align="flex-start">
+            <Text variant={isNew ? 'strong' : 'label'} grow>
+              {entry.title}
+            </Text>
+            <Row gap="xs">
+              {isNew && <View role="img" aria-label={t('inbox.new')} style={styles.dot} />}
+              <Text variant="caption" tone={isNew ? 'accent' : 'quiet'}>
+                {time}
+              </Text>
+            </Row>
+          </Row>
           <Text variant="caption">{entry.body}</Text>
-        </Stack>
-        <Stack gap="s" align="flex-end">
-          <Text variant="caption" tabular>
-            {time}
-          </Text>
-          {isNew && <View role="img" aria-label={t('inbox.new')} style={styles.dot} />}
         </Stack>
       </Row>
     </Card>

@@ -39,7 +39,7 @@ export function destinationOf(entry: InboxEntry, ownVenueId?: string | null): De
     case 'payment_refunded':
       return { name: 'Receipt', params: { paymentId: subjectId } };
     case 'post_published':
-      return venue;
+      return { name: 'Venue', params: { venueId, tab: 'news' } };
     case 'review_replied':
       return {
         name: 'OwnReview',

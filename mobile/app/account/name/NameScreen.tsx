@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, Illustration, Page, Scroll, Stack, Text } from '../../../src/components';
-import { scaled } from '../../../src/theme';
+import { BottomAction, Page, Scroll } from '../../../src/components';
+import { StepIntro } from '../StepIntro';
 import { useSignOut } from '../useSignOut';
 import { NameField } from './NameField';
 import { useNameForm } from './useNameForm';
@@ -13,12 +13,7 @@ export function NameScreen(): ReactElement {
   return (
     <Page title={t('account.name.title')} onBack={useSignOut()}>
       <Scroll>
-        <Stack align="center" padding="m">
-          <Illustration name="teapot" size={scaled(88)} />
-          <Text variant="headline" align="center">
-            {t('account.name.question')}
-          </Text>
-        </Stack>
+        <StepIntro illustration="teapot" headline={t('account.name.question')} />
         <NameField form={form} />
       </Scroll>
       <BottomAction label={t('account.name.next')} loading={form.saving} onPress={form.submit} />

@@ -34,7 +34,7 @@ export function NotificationSettingsScreen(): ReactElement {
           <Scroll>
             <PushPermission />
             <SectionTitle title={t('inbox.settings.topics')} />
-            <RowGroup>
+            <RowGroup gap="s">
               <Setting name="bookings" user={user} />
               <Setting name="preorders" user={user} />
               <Setting name="payments" user={user} />
@@ -43,7 +43,7 @@ export function NotificationSettingsScreen(): ReactElement {
             </RowGroup>
             <Text variant="caption">{t('inbox.settings.inboxKeepsAll')}</Text>
             <SectionTitle title={t('inbox.settings.closedApp')} />
-            <RowGroup>
+            <RowGroup gap="s">
               <Setting name="mailOrSms" user={user} />
             </RowGroup>
           </Scroll>

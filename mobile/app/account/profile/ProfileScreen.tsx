@@ -3,8 +3,20 @@ import type { User } from '@samobranka/core/contract/accounts';
 import { formatPhone } from '@samobranka/core/rules/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, ListRow, Loaded, Page, Scroll, useConfirm } from '../../../src/components';
+import {
+  Avatar,
+  CardBones,
+  ListRow,
+  Loaded,
+  Page,
+  Row,
+  Scroll,
+  Stack,
+  Text,
+  useConfirm,
+} from '../../../src/components';
 import { useSession } from '../../../src/hooks/services';
+import { useFormat } from '../../../src/hooks/useFormat';
 import { useMe } from '../../../src/hooks/useMe';
 import { VenueMembership } from '../../manage/VenueMembership';
 import { InboxButton } from '../inbox/InboxButton';
@@ -13,6 +25,24 @@ import { useSignOut } from '../useSignOut';
 import { NameRow } from './NameRow';
 import { CityRow, LanguageRow, ThemeRow } from './preference-rows';
 import { RowGroup } from './RowGroup';
+
+function Identity({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const since = useFormat().date(user.createdAt);
+  return (
+    <Row gap="m">
+      <Avatar name={user.displayName} size={48} />
+      <Stack gap="none" grow>
+        <Text variant="heading" lines={1}>
+          {user.displayName}
+        </Text>
+        <Text variant="caption" lines={1}>
+          {t('account.profile.since', { since })}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
 
 function AboutMe({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +73,11 @@ function Settings(): ReactElement {
   return (
     <RowGroup>
       <ListRow
+        icon="credit-card"
+        title={t('account.profile.cards')}
+        onPress={() => navigate('SavedCards')}
+      />
+      <ListRow
         icon="sliders"
         title={t('inbox.settings.title')}
         onPress={() => navigate('NotificationSettings')}
@@ -51,7 +86,7 @@ function Settings(): ReactElement {
       <ThemeRow />
       <ListRow
         icon="eye-off"
-        title={t('account.profile.hiddenAuthors')}
+        title={t('reviews.hidden.title')}
         onPress={() => navigate('HiddenAuthors')}
       />
     </RowGroup>
@@ -87,7 +122,11 @@ export function ProfileScreen(): ReactElement {
   const session = useSession();
   const me = useMe();
   return (
-    <Page title={t('common.tabs.Profile')} actions={<InboxButton />}>
+    <Page
+      title={t('common.tabs.Profile')}
+      actions={<InboxButton />}
+      header={me.data && <Identity user={me.data} />}
+    >
       <Loaded query={me} skeleton={<CardBones count={3} lines={4} />}>
         {(user) => (
           <Scroll onRefresh={() => session.refresh('me', 'team')}>

@@ -1,12 +1,15 @@
 import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
 import { Card, Divider } from '../../../src/components';
-import { useTheme } from '../../../src/theme';
+import { useTheme, type Space } from '../../../src/theme';
 
 /** Settings rows in one card, with a line between each two. */
-export function RowGroup({ children }: PropsWithChildren): ReactElement {
+export function RowGroup({
+  gap = 'xs',
+  children,
+}: PropsWithChildren<{ gap?: Space }>): ReactElement {
   const { space } = useTheme();
   return (
-    <Card gap="xs" style={{ paddingVertical: space.xs }}>
+    <Card gap={gap} style={{ paddingVertical: space[gap] }}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
           {index > 0 && <Divider />}

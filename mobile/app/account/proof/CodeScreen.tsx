@@ -3,11 +3,12 @@ import { formatPhone } from '@samobranka/core/rules/phone';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OtpInputRef } from 'react-native-otp-entry';
-import { CodeInput, Page, Scroll, showSuccess, Stack, Text } from '../../../src/components';
+import { CodeInput, Page, Scroll, showSuccess, Text } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useSession, useSessionKeeper } from '../../../src/hooks/services';
 import { haptics } from '../../../src/services/haptics';
 import type { ScreenProps } from '../../navigation/params';
+import { StepIntro } from '../StepIntro';
 import { ResendAction } from './ResendAction';
 
 export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactElement {
@@ -36,10 +37,11 @@ export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactEle
   return (
     <Page title={t('account.code.title')}>
       <Scroll>
-        <Stack gap="xs">
-          <Text tone="quiet">{t('account.code.sentTo')}</Text>
-          <Text variant="headline">{formatPhone(phone)}</Text>
-        </Stack>
+        <StepIntro
+          illustration="key"
+          lead={t('account.code.sentTo')}
+          headline={formatPhone(phone)}
+        />
         <CodeInput
           ref={input}
           label={t('account.code.label')}
@@ -48,7 +50,7 @@ export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactEle
           onTextChange={() => verify.isError && verify.reset()}
           onFilled={(code) => verify.isPending || verify.mutate({ body: { phone, code } })}
         />
-        <Text variant="caption" aria-live="polite">
+        <Text variant="caption" align="center" aria-live="polite">
           {t(verify.isPending ? 'account.code.checking' : 'account.code.hint')}
         </Text>
       </Scroll>

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Page, Scroll } from '../../../src/components';
+import { Notice, Page, Scroll } from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
+import { StepIntro } from '../StepIntro';
 import { ResendAction } from './ResendAction';
 
 export function LinkSentScreen({ route, navigation }: ScreenProps<'LinkSent'>): ReactElement {
@@ -17,7 +18,8 @@ export function LinkSentScreen({ route, navigation }: ScreenProps<'LinkSent'>): 
   return (
     <Page title={t('account.link.title')}>
       <Scroll>
-        <EmptyState illustration="envelope" title={email} text={t('account.link.hint')} />
+        <StepIntro illustration="envelope" lead={t('account.link.sentTo')} headline={email} />
+        <Notice tone="neutral" text={t('account.link.hint')} />
       </Scroll>
       <ResendAction contact={{ email }} waitSeconds={waitSeconds} />
     </Page>

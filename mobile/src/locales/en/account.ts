@@ -41,7 +41,8 @@ export const account = {
   },
   link: {
     title: 'Check your mail',
-    hint: 'We sent a link to this address. Open it on this phone within 15 minutes. If it is not there, look in Spam.',
+    sentTo: 'We sent a link to',
+    hint: 'Open it on this phone within 15 minutes. If it is not there, look in Spam.',
     signOutFirst: 'You are already signed in. To switch accounts, sign out in Profile first',
     signInFirst: 'Sign in first, then open the link again',
   },
@@ -58,12 +59,12 @@ export const account = {
     next: 'Continue',
   },
   profile: {
+    since: 'With us since {{since}}',
     add: 'Add',
     city: 'City',
     cards: 'Saved cards',
     language: 'Language',
     theme: 'Theme',
-    hiddenAuthors: 'Hidden authors',
   },
   themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
   signOut: {

@@ -1,6 +1,7 @@
 import type { NotificationSettings } from '@samobranka/core/contract/accounts';
 import type { Language } from '@samobranka/core/contract/common';
 import type { CallerKind } from '@samobranka/core/contract/route';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { venues } from './venues';
@@ -31,7 +32,12 @@ export const users = pgTable(
     /** The first sign-in. Null for staff whom the operator added before it. */
     consentedAt: instant(),
   },
-  (table) => [index().on(table.venueId)],
+  (table) => [
+    index().on(table.venueId),
+    index('users_visitors')
+      .on(table.createdAt)
+      .where(sql`kind = 'visitor'`),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

@@ -7,7 +7,9 @@ import { users } from '../../db/tables/accounts';
 import { forgetLinksTo } from '../accounts/email-links';
 import { deleteUsers } from '../accounts/users';
 import { eraseBills } from '../bills/erase-bills';
+import { eraseBookings } from '../bookings/erase-bookings';
 import { erasePayments } from '../payments/erase-payments';
+import { eraseReviews } from '../reviews/erase-reviews';
 import { eraseMembership } from '../team/erase-membership';
 
 const LOCK_CONFLICTS = ['55P03', '40P01'];
@@ -21,6 +23,8 @@ async function erase(tx: Transaction, userId: string, now: Date): Promise<void> 
   await tx.execute(sql`set local lock_timeout = '200ms'`);
 
   await eraseMembership(tx, person, now);
+  await eraseBookings(tx, person, now);
+  await eraseReviews(tx, person);
   await eraseBills(tx, person);
   await erasePayments(tx, person);
   if (person.email) await forgetLinksTo(tx, person.email);

@@ -1,6 +1,6 @@
 import type { InboxEvent } from '@samobranka/core/rules/events';
-import { and, eq, sql } from 'drizzle-orm';
-import type { Executor } from '../../db/connection';
+import { and, eq, sql, type Placeholder } from 'drizzle-orm';
+import { prepared, type Executor } from '../../db/connection';
 import { users } from '../../db/tables/accounts';
 import { inbox } from '../../db/tables/inbox';
 import { signal } from '../../live/signal';
@@ -12,6 +12,21 @@ interface Recipients {
   staffOf?: string;
 }
 
+const insertEntries = prepared((db) => {
+  const given = (name: string): Placeholder => sql.placeholder(name);
+  // The lock waits for an erasure under way, whose person would otherwise break the foreign key.
+  const told = db.$with('told', { userId: sql<string>`user_id`.as('user_id') }).as(sql`
+    insert into ${inbox} (user_id, type, subject_id, venue_id, facts, created_at, send_out_at)
+    select id, ${given('type')}, ${given('subjectId')}, ${given('venueId')},
+      ${given('facts')}, ${given('now')}, ${given('sendOutAt')}
+    from ${users}
+    where kind = 'person' and (id = any(${given('userIds')}) or venue_id = ${given('staffOf')})
+    for key share
+    on conflict do nothing
+    returning user_id`);
+  return db.with(told).select().from(told).prepare('insert_inbox_entries');
+});
+
 /** Puts an event in people's inboxes, in two statements however many they are. */
 export async function notify(
   db: Executor,
@@ -19,17 +34,17 @@ export async function notify(
   { userIds = [], staffOf }: Recipients,
   now: Date,
 ): Promise<void> {
-  const sendOutAt = timeToSendOut(type, now);
-  // The lock waits for an erasure under way, whose person would otherwise break the foreign key.
-  const { rows } = await db.execute<{ user_id: string }>(sql`
-    insert into ${inbox} (user_id, type, subject_id, venue_id, facts, created_at, send_out_at)
-    select id, ${type}, ${subjectId}, ${venueId}, ${JSON.stringify(facts)}, ${now}, ${sendOutAt}
-    from ${users}
-    where kind = 'person' and (id = any(${sql.param(userIds)}) or venue_id = ${staffOf ?? null})
-    for key share
-    on conflict do nothing
-    returning user_id`);
-  await signal(db, 'inbox', { userIds: rows.map((row) => row.user_id) });
+  const told = await insertEntries(db).execute({
+    type,
+    subjectId,
+    venueId,
+    facts: JSON.stringify(facts),
+    userIds,
+    staffOf,
+    now,
+    sendOutAt: timeToSendOut(type, now),
+  });
+  await signal(db, 'inbox', { userIds: told.map(({ userId }) => userId) });
 }
 
 /** Takes a withdrawn post out of every inbox. */

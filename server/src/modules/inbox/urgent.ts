@@ -4,6 +4,7 @@ import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { bookings } from '../../db/tables/bookings';
 import type { InboxRow } from '../../db/tables/inbox';
+import { preorders } from '../../db/tables/preorders';
 
 const UNREAD_WAIT = 2 * MINUTE;
 
@@ -11,7 +12,7 @@ type Check = (db: Database, subjectId: string) => Promise<boolean>;
 
 const always: Check = () => Promise.resolve(true);
 
-function whileRow(table: typeof bookings, condition: SQL): Check {
+function whileRow(table: typeof bookings | typeof preorders, condition: SQL): Check {
   return async (db, id) => (await db.$count(table, and(eq(table.id, id), condition))) > 0;
 }
 
@@ -26,12 +27,12 @@ const urgentEvents: Partial<Record<EventType, Check>> = {
   booking_change_declined: whileConfirmed,
   booking_reminder: whileConfirmed,
   slot_freed: always,
-  order_ready: always,
+  order_ready: whileRow(preorders, eq(preorders.state, 'ready')),
   order_cancelled: always,
   staff_booking_requested: whileRow(bookings, eq(bookings.state, 'requested')),
   staff_booking_placed: whileConfirmed,
   staff_booking_change_requested: whileRow(bookings, isNotNull(bookings.change)),
-  staff_order_placed: always,
+  staff_order_placed: whileRow(preorders, eq(preorders.state, 'paid')),
 };
 
 export function timeToSendOut(type: EventType, now: Date): Date | null {
