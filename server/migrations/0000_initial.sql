@@ -315,11 +315,10 @@ CREATE TABLE "preorders" (
 	"as_soon_as_possible" boolean DEFAULT false NOT NULL,
 	"pickup_name" text NOT NULL,
 	"note" text DEFAULT '' NOT NULL,
-	"payment_id" uuid,
+	"payment_id" uuid NOT NULL,
 	"unpaid_since" timestamp (3) with time zone,
 	"cancel_cause" text,
 	"cancel_reason" text,
-	"handled_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -497,7 +496,7 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_venue_id_venues_id_fk" FOREIGN KEY ("v
 ALTER TABLE "preorder_numbers" ADD CONSTRAINT "preorder_numbers_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preorders" ADD CONSTRAINT "preorders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preorders" ADD CONSTRAINT "preorders_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "preorders" ADD CONSTRAINT "preorders_handled_by_users_id_fk" FOREIGN KEY ("handled_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "preorders" ADD CONSTRAINT "preorders_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hidden_authors" ADD CONSTRAINT "hidden_authors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hidden_authors" ADD CONSTRAINT "hidden_authors_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -561,7 +560,6 @@ CREATE INDEX "posts_venue_id_created_at_id_index" ON "posts" USING btree ("venue
 CREATE INDEX "posts_promotions_index" ON "posts" USING btree ("venue_id","ends_at") WHERE kind = 'promotion';--> statement-breakpoint
 CREATE INDEX "preorders_user_id_under_way_created_at_id_index" ON "preorders" USING btree ("user_id","under_way","created_at","id");--> statement-breakpoint
 CREATE INDEX "preorders_venue_id_under_way_pickup_at_id_index" ON "preorders" USING btree ("venue_id","under_way","pickup_at","id");--> statement-breakpoint
-CREATE INDEX "preorders_handled_by_index" ON "preorders" USING btree ("handled_by");--> statement-breakpoint
 CREATE INDEX "preorders_pickup_at_index" ON "preorders" USING btree ("pickup_at") WHERE state = 'paid';--> statement-breakpoint
 CREATE INDEX "preorders_unpaid_since_index" ON "preorders" USING btree ("unpaid_since") WHERE state = 'pending_payment';--> statement-breakpoint
 CREATE INDEX "hidden_authors_author_id_index" ON "hidden_authors" USING btree ("author_id");--> statement-breakpoint

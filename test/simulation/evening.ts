@@ -8,7 +8,7 @@ import { retryFailedRefunds } from './operator';
 import { populate, TOWN_SETTINGS } from './populate';
 import { anyStory } from './stories';
 import { Town, type Task } from './town';
-import { brokenInvariants, verdict } from './verdict';
+import { brokenInvariants, outcomesIn, verdict } from './verdict';
 
 const STORIES_A_ROUND = 16;
 const ROUNDS_BETWEEN_AUDITS = 4;
@@ -74,13 +74,6 @@ async function calmDown({ around }: Town, agenda: Agenda): Promise<void> {
   await agenda.pass(MINUTE);
 }
 
-async function outcomesIn({ db }: World): Promise<Tally> {
-  const { rows } = await db.$client.query<{ name: string; total: number }>(`
-    select concat_ws(', ', p.state, p.failure_reason, r.cause) as name, count(*)::int as total
-    from payments p left join refunds r on r.payment_id = p.id group by 1`);
-  return Object.fromEntries(rows.map(({ name, total }) => [name, total]));
-}
-
 /** Deadlocks and failed jobs are retried and leave no other trace. */
 function errorsLogged({ logLines }: World): string[] {
   return logLines
@@ -100,7 +93,7 @@ export async function runEvening(seed: number, attempts: number): Promise<Evenin
 
     const { agreedTotals, replies, faults } = town.journal;
     const problems = [...errorsLogged(world), ...(await verdict(town))];
-    const outcomes = await outcomesIn(world);
+    const outcomes = await outcomesIn(town);
     return { seed, attempts: agreedTotals.size, outcomes, replies, faults, problems };
   } finally {
     await world.stop();

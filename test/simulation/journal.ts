@@ -14,7 +14,11 @@ export class Journal {
   /** The last that the server said of each payment. */
   readonly toldStates = new Map<string, Payment['state']>();
   /** The ids of other rows that the server said it had stored, by table. */
-  readonly stored: Record<'bills' | 'settlements', string[]> = { bills: [], settlements: [] };
+  readonly stored: Record<'bills' | 'settlements' | 'bookings', string[]> = {
+    bills: [],
+    settlements: [],
+    bookings: [],
+  };
   /** By route and outcome. */
   readonly replies: Tally = {};
   readonly faults: Tally = {};

@@ -1,4 +1,5 @@
 import { tillRoutes } from '@samobranka/core/contract/tills';
+import { addDishes } from '../support/menus';
 import { addGuest, addManager, addStaff, type Person } from '../support/people';
 import { addVenue, everyDay } from '../support/venues';
 import type { Place, Town } from './town';
@@ -19,6 +20,14 @@ const programmes = [
   { loyaltyPartner: false },
 ];
 
+const menu = [
+  { name: 'Пирог', price: 45_000 },
+  { name: 'Щи', price: 32_050 },
+  { name: 'Сырники', price: 29_999 },
+  { name: 'Квас', price: 12_000 },
+  { name: 'Сушка', price: 1_500 },
+];
+
 function entrance({ around }: Town) {
   return { db: around.db, clock: around.clock, url: around.serverUrl() };
 }
@@ -33,7 +42,9 @@ async function openPlace(town: Town, programme: object): Promise<Place> {
   const manager = await addManager(entrance(town), venue);
   const waiters = [await addStaff(entrance(town), venue), await addStaff(entrance(town), venue)];
   const { id, key } = await manager.call(tillRoutes.create, { body: { name: 'Касса' } });
-  return { id: venue.id, manager, waiters, till: { id, token: key }, dishIds: [] };
+  const dishes = await addDishes(town.around, venue, menu);
+  const dishIds = dishes.map((dish) => dish.id);
+  return { id: venue.id, manager, waiters, till: { id, token: key }, dishIds };
 }
 
 export async function populate(town: Town): Promise<void> {

@@ -1,7 +1,16 @@
+import { SECOND } from '@samobranka/core/rules/time';
+import { SingleBar } from 'cli-progress';
 import { InvalidArgumentError } from 'commander';
 import { count, type Tally } from './journal';
 
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+export function progressBar(units: string, total: number): SingleBar {
+  const format = `{bar} {value} of {total} ${units}, {duration_formatted} {note}`;
+  const bar = new SingleBar({ format, noTTYOutput: true, notTTYSchedule: 30 * SECOND });
+  bar.start(total, 0, { note: '' });
+  return bar;
+}
 
 export function printTallies(title: string, tallies: Tally[]): void {
   const total: Tally = {};

@@ -1,13 +1,11 @@
 import { randomInt } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import { sum } from '@samobranka/core/rules/money';
-import { SECOND } from '@samobranka/core/rules/time';
-import { SingleBar } from 'cli-progress';
 import { Command } from 'commander';
 import { execaNode } from 'execa';
 import prepareTemplateDatabase from '../support/template-database';
 import type { EveningReport } from './evening';
-import { printTallies, summarise, wholeNumber } from './report';
+import { printTallies, progressBar, summarise, wholeNumber } from './report';
 
 const ATTEMPTS_AN_EVENING = 2000;
 
@@ -24,11 +22,6 @@ const attempts = Math.min(options.attempts, ATTEMPTS_AN_EVENING);
 const evenings = Math.ceil(options.attempts / attempts);
 const seeds = Array.from({ length: evenings }, (_, evening) => options.seed + evening);
 const reports: EveningReport[] = [];
-const progress = new SingleBar({
-  format: '{bar} {value} of {total} evenings, {failed} failed, {duration_formatted}',
-  noTTYOutput: true,
-  notTTYSchedule: 30 * SECOND,
-});
 
 const failures = () => reports.filter(({ problems }) => problems.length > 0);
 
@@ -40,7 +33,11 @@ async function work(): Promise<void> {
       throw new Error(`The evening with the seed ${seed} crashed`, { cause });
     });
     reports.push(report as EveningReport);
-    progress.increment({ failed: failures().length });
+    progress.increment({
+      note: failures()
+        .map((failure) => `seed ${failure.seed} failed`)
+        .join(', '),
+    });
   }
   worker.disconnect();
   await worker;
@@ -48,7 +45,7 @@ async function work(): Promise<void> {
 
 console.log(`Evenings of ${attempts} attempts, with the seeds ${seeds[0]} to ${seeds.at(-1)}`);
 const dropTemplate = await prepareTemplateDatabase();
-progress.start(evenings, 0, { failed: 0 });
+const progress = progressBar('evenings', evenings);
 try {
   await Promise.all(Array.from({ length: Math.min(options.workers, evenings) }, work));
 } finally {

@@ -2,6 +2,7 @@ import { audit } from '@samobranka/server/modules/checkout/audit';
 import { payments, refunds, type PaymentRow } from '@samobranka/server/db/tables/payments';
 import { venues } from '@samobranka/server/db/tables/venues';
 import { eq } from 'drizzle-orm';
+import type { Tally } from './journal';
 import type { Town } from './town';
 
 export async function brokenInvariants({ around }: Town): Promise<string[]> {
@@ -68,6 +69,24 @@ async function lostRows({ around, journal }: Town): Promise<string[]> {
   return problems;
 }
 
+async function overbookings({ around }: Town): Promise<string[]> {
+  const { rows } = await around.db.$client.query<{ id: string }>(`
+    select b.id from bookings b
+    join venues v on v.id = b.venue_id
+    join bookings seated on seated.venue_id = v.id and seated.state = 'confirmed'
+      and b.start_at <@ tstzrange(seated.start_at, seated.start_at + v.visit_minutes * interval '1 minute')
+    where b.state = 'confirmed'
+    group by b.id, v.seats having sum(seated.party_size) > v.seats`);
+  return rows.map(({ id }) => `Booking ${id} starts with more guests than seats`);
+}
+
+export async function outcomesIn({ around }: Town): Promise<Tally> {
+  const { rows } = await around.db.$client.query<{ name: string; total: number }>(`
+    select concat_ws(', ', p.state, p.failure_reason, r.cause) as name, count(*)::int as total
+    from payments p left join refunds r on r.payment_id = p.id group by 1`);
+  return Object.fromEntries(rows.map(({ name, total }) => [name, total]));
+}
+
 /** Everything that is wrong once the faults have stopped and the server has had its time. */
 export async function verdict(town: Town): Promise<string[]> {
   return [
@@ -75,5 +94,6 @@ export async function verdict(town: Town): Promise<string[]> {
     ...(await brokenInvariants(town)),
     ...(await wrongPayments(town)),
     ...(await lostRows(town)),
+    ...(await overbookings(town)),
   ];
 }

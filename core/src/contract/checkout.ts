@@ -1,30 +1,11 @@
 import { z } from 'zod';
-import { id, instant, kopecks, MAX_KOPECKS, text } from './common';
+import { id, kopecks, MAX_KOPECKS, text } from './common';
 import { payment, paymentOptions, purchase } from './payments';
+import { preorderTarget } from './preorders';
 import { defineRoutes } from './route';
-
-export const MAX_ORDER_LINES = 50;
-export const MAX_ORDER_QTY = 99;
 
 const billTarget = z.object({ type: z.literal('bill'), id, scope: z.enum(['share', 'all']) });
 export type BillTarget = z.output<typeof billTarget>;
-
-export const preorderTarget = z.object({
-  type: z.literal('preorder'),
-  id,
-  venueId: id,
-  lines: z
-    .array(z.object({ menuItemId: id, qty: z.int().min(1).max(MAX_ORDER_QTY) }))
-    .min(1)
-    .max(MAX_ORDER_LINES),
-  /** Null means as soon as possible. */
-  pickupAt: instant.nullable().default(null),
-  /** The guest's display name when left out. */
-  pickupName: text(2, 40).optional(),
-  /** For the kitchen. */
-  note: text(0, 300).optional(),
-});
-export type PreorderTarget = z.output<typeof preorderTarget>;
 
 const target = z.discriminatedUnion('type', [billTarget, preorderTarget]);
 export type Target = z.output<typeof target>;

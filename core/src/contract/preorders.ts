@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, idParams, instant, kopecks, longPageQuery, pageOf, pageQuery, text } from './common';
+import { visitReview } from './reviews';
 import { defineRoutes } from './route';
 import { venueBrief } from './venue-brief';
 
@@ -59,10 +60,12 @@ const preorder = z.object({
   /** Empty once the guest has deleted their data. */
   pickupName: z.string(),
   note: z.string(),
-  paymentId: id.nullable(),
+  /** The latest attempt to pay; from `paid` on, the one that was captured. */
+  paymentId: id,
   cancelCause: cancelCause.nullable(),
   cancelReason: z.string().nullable(),
   createdAt: instant,
+  review: visitReview,
 });
 export type Preorder = z.output<typeof preorder>;
 

@@ -13,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { instant, kopecks } from '../columns';
 import { users } from './accounts';
+import { payments } from './payments';
 import { venues } from './venues';
 
 export const preorders = pgTable(
@@ -35,19 +36,18 @@ export const preorders = pgTable(
     pickupName: text().notNull(),
     note: text().notNull().default(''),
     /** The latest attempt to pay; from `paid` on, the one that was captured. */
-    paymentId: uuid(),
+    paymentId: uuid()
+      .notNull()
+      .references(() => payments.id),
     /** When the latest attempt failed. Null while one is unresolved. */
     unpaidSince: instant(),
     cancelCause: text().$type<CancelCause>(),
     cancelReason: text(),
-    /** The staff member who last moved the order. */
-    handledBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: instant().notNull(),
   },
   (table) => [
     index().on(table.userId, table.underWay, table.createdAt, table.id),
     index().on(table.venueId, table.underWay, table.pickupAt, table.id),
-    index().on(table.handledBy),
     index()
       .on(table.pickupAt)
       .where(sql`state = 'paid'`),

@@ -52,6 +52,20 @@ export const invariants: Record<string, SQL> = {
     left join settlements s on s.id = c.settlement_id
     where p.state = 'failed' or s.undone_at is not null`,
 
+  'Every paid order has exactly one payment that was captured': sql`
+    select o.id from preorders o
+    left join payments p on p.target_id = o.id and p.target_type = 'preorder' and p.captured_at is not null
+    where o.state not in ('pending_payment', 'cancelled')
+    group by o.id
+    having count(p.id) <> 1 or bool_or((p.id, p.subtotal) is distinct from (o.payment_id, o.total))`,
+
+  'No other order keeps any money': sql`
+    select p.id from payments p left join preorders o on o.id = p.target_id
+    where p.target_type = 'preorder' and p.state = 'captured' and case o.state
+      when 'cancelled' then not exists (select from refunds where payment_id = p.id)
+      else o.id is null or o.state in ('pending_payment', 'refunded')
+    end`,
+
   'Every captured charge was confirmed by the service': sql`
     select id from payments
     where (captured_at is not null) <> (state in ('captured', 'refunded'))

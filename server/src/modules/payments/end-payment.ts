@@ -52,6 +52,6 @@ export async function declinePayment(
 }
 
 /** The service never took this payment up, so an order that it created must not remain. */
-export function neverStarted(payment: PaymentRow): boolean {
+export function neverStarted(payment: Pick<PaymentRow, 'failureReason'>): boolean {
   return payment.failureReason === ('service_unavailable' satisfies EndReason);
 }

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createPaymentClient } from '@samobranka/server/gateways/payment-client';
 import { serviceDeadline, type Charge } from '@samobranka/server/gateways/payment-service';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { startPaymentStandIn } from '../stand-ins/payment-service';
-import { TestClock } from '../support/test-clock';
+import { startPaymentStandIn } from '../../stand-ins/payment-service';
+import { TestClock } from '../../support/test-clock';
 
 const service = await startPaymentStandIn({ clock: new TestClock() });
 const client = createPaymentClient(service.settings);
