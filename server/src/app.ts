@@ -22,7 +22,6 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   });
 
   answerErrors(app);
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   if (settings.CORS_ORIGINS.length > 0) {
     await app.register(cors, {
       origin: settings.CORS_ORIGINS,
@@ -34,7 +33,13 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   await app.register(multipart, { limits: { files: 1, fields: 0 } });
 
   await serveLiveUpdates(app, context);
-  await app.register((pages) => servePages(pages, context));
+  await app.register(async (pages) => {
+    // Pages load only from their own address, so there is nothing to upgrade.
+    await pages.register(helmet, {
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    });
+    await servePages(pages, context);
+  });
   serveApi(app, context, endpoints);
   return app;
 }

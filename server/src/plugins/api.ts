@@ -1,7 +1,8 @@
 import { refusalBody } from '@samobranka/core/contract/common';
 import type { Route } from '@samobranka/core/contract/route';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import type { Context } from '../context';
 import type { Caller } from '../http/caller';
 import type { Endpoint } from '../http/endpoint';
@@ -23,10 +24,19 @@ export function schemaOf({ params, query, body, reply }: Route): FastifySchema {
   };
 }
 
+/** A reply passes through its schema, so a column that the contract does not name cannot leak. */
+function serializerFor({ schema }: { schema: z.ZodType }): (reply: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (reply) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+}
+
+// A phone's own HTTP cache would keep a user's replies after they sign out.
+const API_HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+
 /** Serves each route of the contract behind its access check and schemas. */
 export function serveApi(app: FastifyInstance, context: Context, endpoints: Endpoint[]): void {
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializerFor);
   app.decorateRequest('caller', null);
 
   for (const { route, handle } of endpoints) {
@@ -35,7 +45,8 @@ export function serveApi(app: FastifyInstance, context: Context, endpoints: Endp
       url: route.path,
       schema: schemaOf(route),
       // Before the body is read, so that strangers cost nothing.
-      onRequest: async (request) => {
+      onRequest: async (request, reply) => {
+        reply.headers(API_HEADERS);
         if (route.access !== 'public') request.caller = await admit(context, route, request);
       },
       handler: async (request, reply) => {
