@@ -47,7 +47,8 @@ export const notifier: Notifier = {
   async show(entry) {
     const request = {
       identifier: entry.id,
-      content: { title: entry.title, body: entry.body, data: entry },
+      // As text, so that nulls and absent fields come back from the system as they went in.
+      content: { title: entry.title, body: entry.body, data: { entry: JSON.stringify(entry) } },
       trigger: { channelId: CHANNEL },
     };
     await ensureChannel()
@@ -57,10 +58,12 @@ export const notifier: Notifier = {
 
   onTap(listener) {
     function tell(response: Notifications.NotificationResponse | null): void {
-      const { data: entry } = inboxEntry.safeParse(response?.notification.request.content.data);
-      if (!entry) return;
+      const json = response?.notification.request.content.data?.entry;
+      if (typeof json !== 'string') return;
       Notifications.clearLastNotificationResponse();
-      listener(entry);
+      // An earlier release may have shown it.
+      const { data: entry } = inboxEntry.safeParse(JSON.parse(json));
+      if (entry) listener(entry);
     }
     tell(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(tell);

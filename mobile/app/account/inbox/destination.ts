@@ -2,10 +2,10 @@ import type { InboxEntry } from '@samobranka/core/contract/inbox';
 import type { HallSection, RootParams, VisitsSection } from '../../navigation/params';
 
 type Destination = {
-  [Name in keyof RootParams]: { name: Name; params: RootParams[Name]; pop?: boolean };
+  [Name in keyof RootParams]: { name: Name; params: RootParams[Name] };
 }[keyof RootParams];
 
-const tab = (params: RootParams['Tabs']): Destination => ({ name: 'Tabs', params, pop: true });
+const tab = (params: RootParams['Tabs']): Destination => ({ name: 'Tabs', params });
 const visits = (section: VisitsSection): Destination =>
   tab({ screen: 'Visits', params: { section } });
 const hall = (section: HallSection): Destination => tab({ screen: 'Hall', params: { section } });

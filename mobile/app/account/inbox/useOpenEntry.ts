@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { inboxRoutes, type InboxEntry } from '@samobranka/core/contract/inbox';
 import { useWrite } from '../../../src/hooks/requests';
 import { useMe } from '../../../src/hooks/useMe';
@@ -12,6 +12,7 @@ export function useOpenEntry(): (entry: InboxEntry) => void {
 
   return (entry) => {
     if (!entry.read) markRead.mutate({ params: { id: entry.id } });
-    navigation.navigate(destinationOf(entry, ownVenueId));
+    const { name, params } = destinationOf(entry, ownVenueId);
+    navigation.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' }));
   };
 }

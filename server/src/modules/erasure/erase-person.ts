@@ -9,6 +9,7 @@ import { deleteUsers } from '../accounts/users';
 import { eraseBills } from '../bills/erase-bills';
 import { eraseBookings } from '../bookings/erase-bookings';
 import { erasePayments } from '../payments/erase-payments';
+import { eraseOrders } from '../preorders/erase-orders';
 import { eraseReviews } from '../reviews/erase-reviews';
 import { eraseMembership } from '../team/erase-membership';
 
@@ -25,6 +26,7 @@ async function erase(tx: Transaction, userId: string, now: Date): Promise<void> 
   await eraseMembership(tx, person, now);
   await eraseBookings(tx, person, now);
   await eraseReviews(tx, person);
+  await eraseOrders(tx, person, now);
   await eraseBills(tx, person);
   await erasePayments(tx, person);
   if (person.email) await forgetLinksTo(tx, person.email);
