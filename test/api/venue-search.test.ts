@@ -26,6 +26,7 @@ test.each([
   'tepliy',
   'тёплй хлеб',
   'тё',
+  'хлб',
   'tyoply khleb',
   'пекарня',
 ])('a search for %s finds «Тёплый хлеб»', async (q) =>

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { venueTime } from '../rules/time';
-import { cities, cityById, cityByName, nearestCity } from './cities';
+import { cities, cityById, cityByName, nearestCity, streetAddress } from './cities';
 import { cuisineByName, cuisineIds, cuisineName } from './cuisines';
 
 test('every city is found by its id and by both of its names', () => {
@@ -28,6 +28,14 @@ test("each city's offset is that of its time zone, in winter and in summer", () 
 
 test('a position belongs to the city with the nearest centre', () => {
   expect(nearestCity({ lat: 58.1, lng: 56.4 }).id).toBe('perm');
+});
+
+test.each([
+  ['Россия, 101000, город Москва, Покровка, 17', 'Покровка, 17'],
+  ['Россия, Химки, Ленинградская, 1', 'Химки, Ленинградская, 1'],
+  ['Москва', 'Москва'],
+])('in Moscow the address «%s» is shown as «%s»', (address, shown) => {
+  expect(streetAddress({ address, city: 'moscow' })).toBe(shown);
 });
 
 test('a cuisine is read by its id, its names and the tags of maps', () => {

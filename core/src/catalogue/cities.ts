@@ -56,3 +56,12 @@ export function cityAt(position: Position): City | undefined {
   const city = nearestCity(position);
   return isNearCity(position, city) ? city : undefined;
 }
+
+/** Drops the country, postcode and own city with which an imported address often begins. */
+export function streetAddress({ address, city }: { address: string; city: string }): string {
+  const parts = address.split(/,\s*/);
+  const street = parts.findIndex(
+    (part) => !/^(росси(я|йская федерация)|\d{6})$/i.test(part) && cityByName(part)?.id !== city,
+  );
+  return street > 0 ? parts.slice(street).join(', ') : address;
+}

@@ -2,6 +2,7 @@ import type { City } from '@samobranka/core/catalogue/cities';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Strip } from '../../../src/components';
+import { TableFilterChip } from '../../bookings/table-filter/TableFilterChip';
 import { CuisineChip } from './CuisineChip';
 import { SWITCHES, type Filters } from './filters';
 
@@ -11,7 +12,7 @@ interface FilterChipsProps extends PropsWithChildren {
   onChange: (filters: Filters) => void;
 }
 
-export function FilterChips({ value, onChange, children }: FilterChipsProps): ReactElement {
+export function FilterChips({ city, value, onChange, children }: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Strip>
@@ -24,7 +25,11 @@ export function FilterChips({ value, onChange, children }: FilterChipsProps): Re
           onPress={() => onChange({ ...value, [name]: value[name] ? undefined : true })}
         />
       ))}
-
+      <TableFilterChip
+        value={value.table ?? null}
+        onChange={(table) => onChange({ ...value, table: table ?? undefined })}
+        utcOffsetMinutes={city.utcOffsetMinutes}
+      />
       {children}
     </Strip>
   );

@@ -41,5 +41,5 @@ export function useMarkers({ groups, viewport, selectedId, onPress }: Pins): Map
     };
   });
   if (!position) return markers;
-  return [...markers, { key: 'guest', position, label: t('discovery.map.me'), look: <GuestDot /> }];
+  return [{ key: 'guest', position, label: t('discovery.map.me'), look: <GuestDot /> }, ...markers];
 }

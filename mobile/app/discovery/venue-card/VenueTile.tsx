@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { streetAddress } from '@samobranka/core/catalogue/cities';
 import { cuisineName } from '@samobranka/core/catalogue/cuisines';
 import type { Seating } from '@samobranka/core/contract/bookings';
 import type { VenueCard } from '@samobranka/core/contract/venues';
@@ -44,7 +45,8 @@ export const VenueTile = memo(function VenueTile({ venue, position, wanted }: Ve
   const navigation = useNavigation();
   const language = useLanguage();
   const { distance, walk, fromCentre } = useWayThere(venue, position);
-  const about = dotted(venue.cuisines.map((id) => cuisineName(id, language))) || venue.address;
+  const about =
+    dotted(venue.cuisines.map((id) => cuisineName(id, language))) || streetAddress(venue);
 
   return (
     <View>

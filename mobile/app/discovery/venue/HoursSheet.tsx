@@ -31,7 +31,7 @@ function Day({
       <Text variant={variant} grow>
         {isToday ? t('common.today') : `${format.weekday(date)}, ${format.date(date)}`}
       </Text>
-      <Text variant={variant} tone={intervals.length > 0 ? 'text' : 'quiet'} align="right" tabular>
+      <Text variant={variant} tone={intervals.length > 0 ? 'text' : 'quiet'} align="right">
         {intervals.join('\n') || t('discovery.hours.dayOff')}
       </Text>
     </Row>

@@ -5,7 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, ListRow, Notice, Row, Stack, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
-import { callVenue } from './call-venue';
+import { dial } from '../../../src/services/hand-off';
+import { ReviewCard } from '../../reviews/ReviewCard';
 import type { VenueTabs } from './useVenueTabs';
 
 function Points({ venue, balance }: { venue: VenueDetail; balance: number }): ReactElement | null {
@@ -51,7 +52,7 @@ function About({
         />
       ) : null}
       {phone ? (
-        <ListRow icon="phone" title={formatPhone(phone)} onPress={() => callVenue(phone)} />
+        <ListRow icon="phone" title={formatPhone(phone)} onPress={() => dial(phone)} />
       ) : null}
     </Card>
   );
@@ -65,11 +66,7 @@ export function Overview({ venue, tabs }: { venue: VenueDetail; tabs: VenueTabs 
     <>
       {!venue.hasStaff && <Notice tone="neutral" text={t('discovery.venue.listing')} />}
       <Points venue={venue} balance={tabs.points} />
-      {latest && (
-        <Card>
-          <Text>{latest.text}</Text>
-        </Card>
-      )}
+      {latest && <ReviewCard review={latest} />}
       <About venue={venue} />
     </>
   );

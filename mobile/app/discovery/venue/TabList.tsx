@@ -2,7 +2,11 @@ import type { VenueDetail } from '@samobranka/core/contract/venues';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
-import { Card, PagedList, Text } from '../../../src/components';
+import { PagedList } from '../../../src/components';
+import { PostCard } from '../../posts/PostCard';
+import { PromotionCard } from '../../posts/PromotionCard';
+import { RatingSummary } from '../../reviews/RatingSummary';
+import { ReviewCard } from '../../reviews/ReviewCard';
 import { Overview } from './Overview';
 import type { VenueTabs } from './useVenueTabs';
 
@@ -28,11 +32,7 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
         <PagedList
           {...list}
           query={tabs.promotions}
-          row={(post) => (
-            <Card>
-              <Text>{post.title}</Text>
-            </Card>
-          )}
+          row={(post) => <PromotionCard post={post} />}
           empty={<></>}
           skeleton={null}
           footer={<Overview venue={venue} tabs={tabs} />}
@@ -43,11 +43,7 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
         <PagedList
           {...list}
           query={tabs.news}
-          row={(post) => (
-            <Card>
-              <Text>{post.title}</Text>
-            </Card>
-          )}
+          row={(post) => <PostCard post={post} />}
           empty={{ ...nothing('noNews'), illustration: 'megaphone' }}
         />
       );
@@ -56,10 +52,11 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
         <PagedList
           {...list}
           query={tabs.reviews}
-          row={(review) => (
-            <Card>
-              <Text>{review.text}</Text>
-            </Card>
+          row={(review, index) => (
+            <>
+              {index === 0 && <RatingSummary venueId={venue.id} />}
+              <ReviewCard review={review} />
+            </>
           )}
           empty={{ ...nothing('noReviews'), illustration: 'star' }}
         />

@@ -4,11 +4,10 @@ import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toast } from 'sonner-native';
 import { IconButton, Row, Text } from '../../../src/components';
 import { useDevice } from '../../../src/hooks/services';
+import { shareText } from '../../../src/services/hand-off';
 import { makeStyles, useTheme } from '../../../src/theme';
 import { HeartButton } from '../favourites/HeartButton';
 
@@ -25,8 +24,7 @@ export function TopBar({ venue, solid }: { venue: VenueDetail; solid: boolean })
 
   function share(): void {
     const link = linkTo(apiUrl, { kind: 'venue', value: venue.id });
-    const message = [venue.name, venue.address, link].filter(Boolean).join('\n');
-    Share.share({ message }).catch(() => toast.error(t('discovery.venue.cannotShare')));
+    shareText([venue.name, venue.address, link].filter(Boolean).join('\n'));
   }
 
   return (

@@ -4,7 +4,7 @@ import type { VenueDetail } from '@samobranka/core/contract/venues';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomAction, Button, Row } from '../../../src/components';
-import { callVenue } from './call-venue';
+import { dial } from '../../../src/services/hand-off';
 
 export function VenueActions({
   venue,
@@ -23,7 +23,7 @@ export function VenueActions({
         icon="phone"
         label={t('discovery.venue.call')}
         needsNetwork={false}
-        onPress={() => callVenue(phone)}
+        onPress={() => dial(phone)}
       />
     ) : null;
   }

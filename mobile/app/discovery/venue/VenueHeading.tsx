@@ -1,3 +1,4 @@
+import { streetAddress } from '@samobranka/core/catalogue/cities';
 import { cuisineName } from '@samobranka/core/catalogue/cuisines';
 import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { useState, type ReactElement } from 'react';
@@ -75,7 +76,7 @@ export function VenueHeading({ venue }: { venue: VenueDetail }): ReactElement {
           venue={venue}
           facts={[reviews, ...venue.cuisines.map((id) => cuisineName(id, language))]}
         />
-        <Line icon="map-pin" text={dotted([venue.address, distance, walk])} />
+        <Line icon="map-pin" text={dotted([streetAddress(venue), distance, walk])} />
         <Hours venue={venue} />
       </Stack>
     </Surface>

@@ -6,7 +6,6 @@ import { spellingsInName } from './terms';
 
 const SHORTEST_TAIL = 2;
 const SHORTEST_PART = 3;
-const SHORTEST_WITH_TYPO = 2 * SHORTEST_TAIL;
 const ANYWHERE = 100;
 
 /** Numbers, very short words and rare scripts are found by their beginning alone. */
@@ -15,7 +14,9 @@ export function isDictionaryWord(spelling: string): boolean {
 }
 
 export function isTypoOf(typed: string, word: string): boolean {
-  return typed.length >= SHORTEST_WITH_TYPO && beginsAlmost(word, typed);
+  if (typed.length > SHORTEST_PART) return beginsAlmost(word, typed);
+  // Three letters are a typo away from hundreds of words, so only a dropped fourth is forgiven.
+  return [1, 2].some((dropped) => word.slice(0, dropped) + word.slice(dropped + 1) === typed);
 }
 
 /** Words are never removed: one that no venue bears any more simply finds nothing. */
@@ -42,11 +43,10 @@ type Probe = [letters: string, reach: number];
 
 /** One typo leaves one half of a word whole, unless it swaps the two letters in the middle. */
 function probesFor(typed: string): Probe[] {
-  if (typed.length < SHORTEST_WITH_TYPO) return [[typed, ANYWHERE]];
   const middle = Math.floor(typed.length / 2);
   return [
     [typed, ANYWHERE],
-    [typed.slice(0, middle), 0],
+    [typed.slice(0, Math.max(middle, SHORTEST_TAIL)), 0],
     [typed.slice(middle), middle + 1],
     [typed.slice(0, middle - 1) + typed.charAt(middle) + typed.charAt(middle - 1), 0],
   ];

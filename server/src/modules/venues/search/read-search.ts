@@ -21,36 +21,31 @@ const cuisineWords = [...cuisinesBySynonym].flatMap(([synonym, cuisine]) =>
 interface Meanings {
   exact: string[];
   mistyped: string[];
-  /** False when the exact terms are sure to find nothing. */
-  mayBeExact: boolean;
+  /** Whether some word begins just so. One that merely holds the letters may be a coincidence. */
+  looksRight: boolean;
   isFiller: boolean;
 }
 
 function meaningsOf(typedWord: string, city: string, cityWords: string[]): Meanings {
   const spellings = spellingsOf(typedWord);
-  const known: string[] = [];
+  const exact = spellings.map((typed) => `${quoted(wordTerm(city, typed))}:*`);
   const mistyped: string[] = [];
-  let beginsWord = !spellings.every(isDictionaryWord);
+  let looksRight = !isDictionaryWord(typedWord);
 
   for (const typed of spellings.filter(isDictionaryWord)) {
     for (const word of cityWords) {
-      if (word.startsWith(typed)) beginsWord = true;
-      else if (word.includes(typed)) known.push(wordTerm(city, word));
-      else if (isTypoOf(typed, word)) mistyped.push(wordTerm(city, word));
+      if (word.startsWith(typed)) looksRight = true;
+      else if (word.includes(typed)) exact.push(quoted(wordTerm(city, word)));
+      else if (isTypoOf(typed, word)) mistyped.push(quoted(wordTerm(city, word)));
     }
     for (const { word, cuisine } of cuisineWords) {
-      if (word.startsWith(typed)) known.push(cuisineTerm(city, cuisine));
-      else if (isTypoOf(typed, word)) mistyped.push(cuisineTerm(city, cuisine));
+      if (word.startsWith(typed)) {
+        looksRight = true;
+        exact.push(quoted(cuisineTerm(city, cuisine)));
+      } else if (isTypoOf(typed, word)) mistyped.push(quoted(cuisineTerm(city, cuisine)));
     }
   }
-
-  const beginnings = spellings.map((typed) => `${quoted(wordTerm(city, typed))}:*`);
-  return {
-    exact: [...beginnings, ...known.map(quoted)],
-    mistyped: mistyped.map(quoted),
-    mayBeExact: beginsWord || known.length > 0,
-    isFiller: FILLERS.has(typedWord),
-  };
+  return { exact, mistyped, looksRight, isFiller: FILLERS.has(typedWord) };
 }
 
 function oneOfEach(choices: string[][]): string {
@@ -79,6 +74,6 @@ export async function readSearch(db: Executor, city: string, text: string): Prom
 
   const strict = oneOfEach(words.map((word) => word.exact));
   const lenient = oneOfEach(telling.map((word) => [...word.exact, ...word.mistyped]));
-  const worthTrying = strict !== lenient && words.every((word) => word.mayBeExact);
+  const worthTrying = strict !== lenient && words.every((word) => word.looksRight);
   return { strict: worthTrying ? strict : null, lenient: lenient || null };
 }
