@@ -29,6 +29,6 @@ test('nothing can be collected while the hours are unknown, or closed for over a
   expect(soonestPickup({ ...kitchen, closedDates }, at('15:00'))).toBeNull();
 });
 
-test('the times offered are the quarters of an hour that the kitchen can make', () => {
-  expect(pickupTimesOn(kitchen, '2027-03-12', at('22:05'))).toEqual([at('22:30'), at('22:45')]);
+test('the times offered are ten minutes apart, and only those that the kitchen can make', () => {
+  expect(pickupTimesOn(kitchen, '2027-03-12', at('22:15'))).toEqual([at('22:40'), at('22:50')]);
 });

@@ -30,7 +30,7 @@ export function takesOrders(venue: {
 }
 
 export const PICKUP_DAYS = 7;
-const PICKUP_STEP_MINUTES = 15;
+const PICKUP_STEP_MINUTES = 10;
 
 export interface Kitchen extends Schedule {
   prepMinutes: number;
