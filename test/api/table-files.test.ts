@@ -94,7 +94,7 @@ test('of several chosen columns, the first filled one counts', async () => {
 test('skips a row whose cells have slid out of their columns', async () => {
   const report = new ImportReport();
   expect(await read('name,price\nЩи,90,50\nУха,120', {}, report)).toEqual([[3, 'Уха', '120']]);
-  expect(report.remarks).toMatchObject([{ number: 2, skipped: true }]);
+  expect(report.remarksByRow()).toMatchObject([{ number: 2, skipped: true }]);
 });
 
 test.each([

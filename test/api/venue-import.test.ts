@@ -1,6 +1,3 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { cityById } from '@samobranka/core/catalogue/cities';
 import { managementRoutes } from '@samobranka/core/contract/management';
 import { venueRoutes } from '@samobranka/core/contract/venues';
@@ -11,7 +8,8 @@ import { fileInMemory } from '@samobranka/server/importing/table-file';
 import { importVenues } from '@samobranka/server/importing/venues/import-venues';
 import { venueLayout } from '@samobranka/server/importing/venues/layout';
 import { eq } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { onDisk } from '../support/on-disk';
 import { runOps } from '../support/ops';
 import { addGuest, addManager } from '../support/people';
 import { addVenue, everyDay } from '../support/venues';
@@ -31,8 +29,6 @@ const named = (name: string) =>
   world.db.select().from(venues).where(eq(venues.name, name)).orderBy(venues.lat);
 
 test('the operator imports a map, finds a venue, and a guest sees it open at night', async () => {
-  const folder = await mkdtemp(join(tmpdir(), 'venues-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
   const feature = (properties: object, lng: number) => ({
     type: 'Feature',
     properties,
@@ -51,9 +47,7 @@ test('the operator imports a map, finds a venue, and a guest sees it open at nig
     feature({ name: 'Жаворонок', when: '07:00+' }, 56.26),
     feature({}, 56.27),
   ];
-  const path = join(folder, 'perm.geojson');
-  await writeFile(
-    path,
+  const path = await onDisk(
     JSON.stringify({ type: 'FeatureCollection', crs: { properties: { name: 'CRS84' } }, features }),
   );
 
@@ -135,13 +129,13 @@ test('keeps what staff edited, and still knows a venue that they renamed and mov
   const report = await load(
     'name,lat,lng,hours,phone\nСтарое имя,55.7592,37.6456,24/7,8 495 123-45-67',
   );
-  expect(report.remarks[0]?.reason.en).toContain('staff');
+  expect(report.remarksByRow()[0]?.reason.en).toContain('staff');
   expect(await named('Старое имя')).toEqual([]);
   expect(await named('Новое имя')).toMatchObject([{ ...edits, phone: '+74951234567' }]);
 });
 
 test('names by row what it cannot read, and guesses none of it', async () => {
-  const { remarks } = await load(
+  const report = await load(
     `name;lat;lng;city;phone;bonus_rate_pct;prep_minutes
 Туман;55.7;37.5;г. Москва;123;0,05;15/20
 Наоборот;37.5;55.7;moscow;;;
@@ -149,7 +143,9 @@ test('names by row what it cannot read, and guesses none of it', async () => {
 Без города;55.7;37.5;;;;`,
     { city: '' },
   );
-  expect(remarks.map(({ number, field, skipped }) => [number, field, skipped])).toEqual([
+  expect(
+    report.remarksByRow().map(({ number, field, skipped }) => [number, field, skipped]),
+  ).toEqual([
     [2, 'phone', false],
     [2, 'prep_minutes', false],
     [2, 'bonus_rate_pct', false],
@@ -167,7 +163,11 @@ test('a dry run and a file that breaks off both save nothing', async () => {
     lng: 37,
   }));
   expect((await load(rows, { dryRun: true })).counts.added).toBe(600);
-  await expect(load(JSON.stringify(rows).slice(0, -9))).rejects.toThrow('record 600');
+  const cutOff = await onDisk(JSON.stringify(rows).slice(0, -9));
+  expect(await runOps(world, 'venues', 'import', cutOff, '--city', 'moscow')).toMatchObject({
+    exitCode: 1,
+    stderr: 'The JSON is broken or cut off at record 600',
+  });
   expect(await named('Черновик')).toEqual([]);
 });
 

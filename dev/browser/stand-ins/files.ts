@@ -9,7 +9,7 @@ function pick(accept: string): Promise<PickedFile | null> {
       if (!file) return resolve(null);
       const form = new FormData();
       form.append('file', file);
-      resolve({ name: file.name, form });
+      resolve({ name: file.name, uri: URL.createObjectURL(file), form });
     });
     input.click();
   });

@@ -1,3 +1,5 @@
+import type { MenuItem } from '@samobranka/core/contract/menus';
+
 export type ManageParams = {
   JoinVenue: undefined;
   ProposeVenue: { name: string };
@@ -11,4 +13,8 @@ export type ManageParams = {
   PreorderSettings: undefined;
   LoyaltySettings: undefined;
   Team: undefined;
+  MenuEditor: undefined;
+  EditDish: { dish?: MenuItem };
+  MenuCategories: undefined;
+  MenuImport: undefined;
 };

@@ -2,9 +2,13 @@ import type { Screens } from '../navigation/params';
 import { VenueAboutScreen } from './about/VenueAboutScreen';
 import { BookingSettingsScreen } from './booking-settings/BookingSettingsScreen';
 import { ClosedDatesScreen } from './closed-dates/ClosedDatesScreen';
+import { EditDishScreen } from './edit-dish/EditDishScreen';
 import { VenueHoursScreen } from './hours/VenueHoursScreen';
 import { JoinVenueScreen } from './join/JoinVenueScreen';
 import { LoyaltySettingsScreen } from './loyalty-settings/LoyaltySettingsScreen';
+import { MenuCategoriesScreen } from './menu-categories/MenuCategoriesScreen';
+import { MenuEditorScreen } from './menu-editor/MenuEditorScreen';
+import { MenuImportScreen } from './menu-import/MenuImportScreen';
 import type { ManageParams } from './params';
 import { VenuePhotosScreen } from './photos/VenuePhotosScreen';
 import { VenuePlaceScreen } from './place/VenuePlaceScreen';
@@ -26,4 +30,8 @@ export const manageScreens: Screens<ManageParams> = {
   PreorderSettings: PreorderSettingsScreen,
   LoyaltySettings: LoyaltySettingsScreen,
   Team: TeamScreen,
+  MenuEditor: MenuEditorScreen,
+  EditDish: EditDishScreen,
+  MenuCategories: MenuCategoriesScreen,
+  MenuImport: MenuImportScreen,
 };

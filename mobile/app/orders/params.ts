@@ -1,4 +1,3 @@
 export type OrderParams = {
   Menu: { venueId: string };
-  MenuEditor: undefined;
 };

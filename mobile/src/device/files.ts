@@ -13,7 +13,7 @@ function readyToUpload(uri: string, name: string, type = 'application/octet-stre
   const form = new FormData();
   // React Native streams a part from its `uri`, which the DOM's types do not know of.
   form.append('file', { uri, name: 'upload', type } as unknown as Blob);
-  return { name, form };
+  return { name, uri, form };
 }
 
 /** Both pickers are the system's own, which need no permission. */

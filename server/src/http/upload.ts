@@ -18,13 +18,11 @@ function noFile(): Refusal {
 
 /** The one file of a route with `upload`. */
 export async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Buffer> {
-  try {
-    const file = await request.file({ limits: { fileSize: maxBytes } });
-    if (file) return await file.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw tooLarge(maxBytes);
-    }
-  }
-  throw noFile();
+  // A form that is malformed or breaks off is the sender's fault, however the parser words it.
+  const part = await request.file({ limits: { fileSize: maxBytes } }).catch(() => undefined);
+  const content = await part?.toBuffer().catch(() => undefined);
+  // `toBuffer` does not always throw at the limit: it may return the file cut short.
+  if (part?.file.truncated) throw tooLarge(maxBytes);
+  if (!content) throw noFile();
+  return content;
 }

@@ -1,3 +1,32 @@
+import type { z } from 'zod';
+import type { ImportReport, TableRow } from './report';
+
+type CellReader<Field> = <Value>(
+  field: Field,
+  parse: (cell: string) => Value | null | undefined,
+  limits?: z.ZodType,
+) => Value | undefined;
+
+const UNREADABLE = {
+  ru: 'не удалось прочитать, эту ячейку пропустим',
+  en: 'could not be read, left unknown',
+};
+
+/** Reads a row's optional cells. One that is empty gives undefined; so does a bad one, with a remark. */
+export function cellReader<Field extends string>(
+  row: TableRow<Field>,
+  report: ImportReport,
+): CellReader<Field> {
+  return (field, parse, limits) => {
+    const cell = row.cells[field];
+    if (cell === undefined) return undefined;
+    const value = parse(cell) ?? undefined;
+    if (value !== undefined && limits?.safeParse(value).success !== false) return value;
+    report.remark(row, UNREADABLE, field);
+    return undefined;
+  };
+}
+
 const YES = /^(true|yes|y|1|\+|да|д|истина|есть)$/i;
 const NO = /^(false|no|n|0|нет|н|ложь)$/i;
 

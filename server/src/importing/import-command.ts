@@ -1,4 +1,6 @@
 import { resolve } from 'node:path';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { SingleBar } from 'cli-progress';
 import { Command, InvalidArgumentError } from 'commander';
 import { Refusal } from '../refusal';
@@ -39,9 +41,12 @@ export function importCommand(layout: TableLayout<string>): Command {
     );
 }
 
-async function* withProgress<Row extends Progress>(rows: AsyncIterable<Row>): AsyncGenerator<Row> {
+async function* withProgress<Row extends Progress>(
+  stage: string,
+  rows: AsyncIterable<Row>,
+): AsyncGenerator<Row> {
   const bar = new SingleBar({
-    format: '{bar} {percentage}% | {rows} rows | {duration_formatted}',
+    format: `${stage} {bar} {percentage}% | {rows} rows | {duration_formatted}`,
     noTTYOutput: true,
   });
   let count = 0;
@@ -56,7 +61,17 @@ async function* withProgress<Row extends Progress>(rows: AsyncIterable<Row>): As
   }
 }
 
-/** Hands the file's rows to `load`, shows progress meanwhile, and prints the report. */
+/** A file that breaks off near its end must be refused before its first row is saved. */
+async function checkWhole(rows: AsyncIterable<unknown>): Promise<void> {
+  try {
+    await finished(Readable.from(rows).resume());
+  } catch (error) {
+    if (!(error instanceof Refusal && error.code === 'missing_column')) throw error;
+    throw new Error(`${error.message}. Name a field's column with --column FIELD=NAME`);
+  }
+}
+
+/** Hands the rows of a sound file to `load`, shows progress meanwhile, and prints the report. */
 export async function runImport<Field extends string>(
   path: string,
   layout: TableLayout<Field>,
@@ -66,12 +81,8 @@ export async function runImport<Field extends string>(
   // npm runs scripts from the project's root, and keeps the operator's own folder in INIT_CWD.
   const file = await fileOnDisk(resolve(process.env.INIT_CWD ?? '', path));
   const report = new ImportReport();
-  try {
-    await load(withProgress(readTable(file, layout, report, column)), report);
-  } catch (error) {
-    if (!(error instanceof Refusal && error.code === 'missing_column')) throw error;
-    throw new Error(`${error.message}. Name a field's column with --column FIELD=NAME`);
-  }
+  await checkWhole(withProgress('Checking', readTable(file, layout, new ImportReport(), column)));
+  await load(withProgress('Importing', readTable(file, layout, report, column)), report);
   printReport(report, dryRun);
 
   const { added, updated, unchanged } = report.counts;

@@ -17,11 +17,10 @@ function tally(remarks: RowRemark[]): Map<string, number> {
 }
 
 /** The totals come last, where they stay on the screen after a long list of remarks. */
-export function printReport({ counts, remarks, columns }: ImportReport, dryRun: boolean): void {
-  const inOrder = [...remarks].sort(
-    (a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.number - b.number,
-  );
-  for (const remark of inOrder) console.log(describe(remark));
+export function printReport(report: ImportReport, dryRun: boolean): void {
+  const { counts, columns } = report;
+  const remarks = report.remarksByRow();
+  for (const remark of remarks) console.log(describe(remark));
   if (remarks.length > 0) {
     console.log('\nRemarks:');
     for (const [kind, rows] of tally(remarks)) console.log(`${String(rows).padStart(8)}  ${kind}`);

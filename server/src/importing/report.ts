@@ -33,7 +33,7 @@ export class ImportReport {
     repeated: 0,
     skipped: 0,
   };
-  readonly remarks: RowRemark[] = [];
+  private readonly remarks: RowRemark[] = [];
   /** The headers that each field was read from. */
   readonly columns = new Map<string, Set<string>>();
 
@@ -41,15 +41,22 @@ export class ImportReport {
     this.counts[outcome]++;
   }
 
-  /** Counts the row as left out. With a field, the remark quotes that cell. */
-  skip<Field extends string>(row: TableRow<Field>, reason: Localized, field?: Field): void {
+  /** Counts the row as left out, quoting the field's cell. Gives the null that its reader returns. */
+  skip<Field extends string>(row: TableRow<Field>, reason: Localized, field?: Field): null {
     this.counts.skipped++;
     this.remarks.push(remarkOn(row, reason, true, field));
+    return null;
   }
 
   /** Says something of a row that is still imported. */
   remark<Field extends string>(row: TableRow<Field>, reason: Localized, field?: Field): void {
     this.remarks.push(remarkOn(row, reason, false, field));
+  }
+
+  remarksByRow(): RowRemark[] {
+    return this.remarks.sort(
+      (a, b) => (a.sheet ?? '').localeCompare(b.sheet ?? '') || a.number - b.number,
+    );
   }
 }
 
@@ -59,6 +66,7 @@ function remarkOn<Field extends string>(
   skipped: boolean,
   field?: Field,
 ): RowRemark {
-  const value = field && cells[field]?.slice(0, MAX_QUOTED_LENGTH);
+  // A copy, since a slice of a string keeps alive the whole chunk of the file that it came from.
+  const value = field && structuredClone(cells[field]?.slice(0, MAX_QUOTED_LENGTH));
   return { number, sheet, reason, skipped, field, value };
 }

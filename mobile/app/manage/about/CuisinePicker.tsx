@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Row, SectionTitle, Stack, Text } from '../../../src/components';
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import { useTheme } from '../../../src/theme';
+import { toggled } from '../toggled';
 
 const SHOWN_AT_FIRST = 12;
 
@@ -34,11 +35,7 @@ export function CuisinePicker({ value, onChange }: CuisinePickerProps): ReactEle
               label={cuisineName(cuisine, language)}
               selected={selected}
               disabled={!selected && value.length >= venueLimits.cuisines}
-              onPress={() =>
-                onChange(
-                  selected ? value.filter((other) => other !== cuisine) : [...value, cuisine],
-                )
-              }
+              onPress={() => onChange(toggled(value, cuisine))}
             />
           );
         })}

@@ -10,6 +10,7 @@ import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
 import { RowGroup } from '../RowGroup';
+import { toggled } from '../toggled';
 import { MonthCalendar } from './MonthCalendar';
 
 const closures = venueFields.pick({ closedDates: true });
@@ -22,12 +23,7 @@ function ClosedDatesForm({ venue }: VenueProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'closedDates' });
   const dates = field.value;
   const coming = dates.filter((date) => date >= today);
-
-  function toggle(date: string): void {
-    field.onChange(
-      dates.includes(date) ? dates.filter((other) => other !== date) : [...dates, date].sort(),
-    );
-  }
+  const toggle = (date: string): void => field.onChange(toggled(dates, date).sort());
 
   return (
     <SettingsForm form={form}>

@@ -2,6 +2,7 @@ import type { OpeningHours } from '@samobranka/core/contract/hours';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChoiceGrid, FieldError, Row, Text } from '../../../src/components';
+import { toggled } from '../toggled';
 import {
   ALL_DAY,
   isAllDay,
@@ -47,11 +48,6 @@ export function DayForm({ day, hours, onDone }: DayFormProps): ReactElement {
     else if (readable && isInOrder(times)) onDone(days, times);
   }
 
-  function toggle(other: Weekday): void {
-    if (other === day) return;
-    setDays(days.includes(other) ? days.filter((chosen) => chosen !== other) : [...days, other]);
-  }
-
   return (
     <>
       <ChoiceGrid
@@ -76,7 +72,7 @@ export function DayForm({ day, hours, onDone }: DayFormProps): ReactElement {
             tall
             label={t(`manage.hours.short.day${other}`)}
             selected={days.includes(other)}
-            onPress={() => toggle(other)}
+            onPress={() => other !== day && setDays(toggled(days, other))}
           />
         ))}
       </Row>

@@ -1,4 +1,4 @@
-import { MAX_SEARCH_LENGTH, venueRoutes, type VenueCard } from '@samobranka/core/contract/venues';
+import { venueRoutes, type VenueCard } from '@samobranka/core/contract/venues';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,7 +10,6 @@ import {
   Page,
   PagedList,
   Row,
-  SearchInput,
   Sheet,
   Text,
   VenuePicture,
@@ -18,6 +17,7 @@ import {
 import { usePages } from '../../../src/hooks/requests';
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import { CityPicker } from '../../discovery/CityPicker';
+import { SearchField } from '../../discovery/discover/SearchField';
 import { useCity } from '../../discovery/useCity';
 import type { ScreenProps } from '../../navigation/params';
 import { ClaimForm } from './ClaimForm';
@@ -26,28 +26,17 @@ export function JoinVenueScreen({ navigation }: ScreenProps<'JoinVenue'>): React
   const { t } = useTranslation();
   const language = useLanguage();
   const { city } = useCity();
-  const [typed, setTyped] = useState('');
+  const [name, setName] = useState('');
   const [choosingCity, setChoosingCity] = useState(false);
   const [claimed, setClaimed] = useState<VenueCard | null>(null);
-  const q = typed.trim();
   const venues = usePages(
     venueRoutes.list,
-    { query: { city: city.id, q } },
+    { query: { city: city.id, q: name } },
     { keepPrevious: true },
   );
 
   return (
-    <Page
-      title={t('team.join.title')}
-      header={
-        <SearchInput
-          label={t('team.join.search')}
-          maxLength={MAX_SEARCH_LENGTH}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      }
-    >
+    <Page title={t('team.join.title')} header={<SearchField onSearch={setName} />}>
       <PagedList
         query={venues}
         header={
@@ -82,7 +71,7 @@ export function JoinVenueScreen({ navigation }: ScreenProps<'JoinVenue'>): React
         icon="plus"
         label={t('team.join.propose')}
         needsNetwork={false}
-        onPress={() => navigation.navigate('ProposeVenue', { name: typed.trim() })}
+        onPress={() => navigation.navigate('ProposeVenue', { name })}
       />
       <CityPicker open={choosingCity} onClose={() => setChoosingCity(false)} />
       {claimed && (

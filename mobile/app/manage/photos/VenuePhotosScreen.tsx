@@ -1,27 +1,17 @@
 import { managementRoutes, venueLimits } from '@samobranka/core/contract/management';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import { BottomAction, EmptyState, Row, Scroll } from '../../../src/components';
-import { useDevice } from '../../../src/hooks/services';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
+import { useFilePicker } from '../useFilePicker';
 import { useVenueWrite } from '../useManagedVenue';
 import { PhotoTile } from './PhotoTile';
 
 function Photos({ venue: { photos } }: VenueProps): ReactElement {
   const { t } = useTranslation();
-  const { files } = useDevice();
   const add = useVenueWrite(managementRoutes.addPhoto);
+  const choosePhoto = useFilePicker('pickPhoto', ({ form }) => add.mutate({ body: form }));
   const max = venueLimits.photos;
-
-  async function choosePhoto(): Promise<void> {
-    try {
-      const photo = await files.pickPhoto();
-      if (photo) add.mutate({ body: photo.form });
-    } catch {
-      toast.error(t('manage.photos.notOpened'));
-    }
-  }
 
   return (
     <>

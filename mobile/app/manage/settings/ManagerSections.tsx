@@ -16,8 +16,9 @@ export function ManagerSections({ venue }: VenueProps): ReactElement {
   const format = useFormat();
   const today = venueDate(useNow(), venue.utcOffsetMinutes);
   const nextClosed = venue.closedDates.find((date) => date >= today);
-  const open = (screen: Exclude<keyof ManageParams, 'ProposeVenue'> | 'TillKeys') => () =>
-    navigation.navigate(screen);
+  const open =
+    (screen: Exclude<keyof ManageParams, 'ProposeVenue' | 'EditDish'> | 'TillKeys') => () =>
+      navigation.navigate(screen);
 
   return (
     <>

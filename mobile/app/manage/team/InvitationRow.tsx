@@ -4,14 +4,13 @@ import { formatPhone } from '@samobranka/core/rules/phone';
 import { venueDate } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
-import { toast } from 'sonner-native';
 import { IconButton, ListRow, Row } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useDevice } from '../../../src/hooks/services';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useMe } from '../../../src/hooks/useMe';
 import { useOnline } from '../../../src/hooks/useOnline';
+import { shareText } from '../../../src/services/hand-off';
 
 export function InvitationRow({ invitation }: { invitation: SentInvitation }): ReactElement | null {
   const { t } = useTranslation();
@@ -38,9 +37,7 @@ export function InvitationRow({ invitation }: { invitation: SentInvitation }): R
             icon="send"
             tone="primary"
             label={t('team.invite.share', { contact })}
-            onPress={() =>
-              Share.share({ message }).catch(() => toast.error(t('team.invite.notShared')))
-            }
+            onPress={() => shareText(message)}
           />
           <IconButton
             icon="x"

@@ -49,7 +49,11 @@ export function TeamScreen(): ReactElement {
                       ? t('team.you', { name: displayName })
                       : displayName || t('team.notSignedIn')
                   }
-                  subtitle={`${t(isManager ? 'team.manager' : 'team.staff')}\n${formatPhone(contact)}`}
+                  subtitle={
+                    displayName
+                      ? t(isManager ? 'team.manager' : 'team.staff')
+                      : formatPhone(contact)
+                  }
                   onPress={() => setOpenedId(id)}
                 />
               ))}

@@ -1,5 +1,7 @@
 export interface PickedFile {
   name: string;
+  /** Where an image can show it from. */
+  uri: string;
   /** The body for a route with `upload`. It can be sent more than once. */
   form: FormData;
 }

@@ -1,4 +1,5 @@
 export const manage = {
+  fileNotOpened: 'The file could not be opened. Try another',
   hub: {
     menu: 'Menu',
     menuHint: 'Dishes, prices and what is sold out',
@@ -61,7 +62,6 @@ export const manage = {
     makeCover: 'Make photo {{place}} the cover',
     remove: 'Delete photo {{place}}',
     removeQuestion: 'Delete this photo?',
-    notOpened: 'The photo could not be opened. Try another',
   },
   hours: {
     title: 'Opening hours',

@@ -40,7 +40,6 @@ export const team = {
     share: 'Send word of the invitation: {{contact}}',
     message:
       'Join the team of {{venue}}! Sign in to Samobranka ({{contact}}) and accept the invitation in Profile. {{link}}',
-    notShared: 'It could not be shared. The invitation still waits in their Profile',
     revoke: 'Take back the invitation: {{contact}}',
   },
   invitation: {
@@ -53,7 +52,6 @@ export const team = {
   join: {
     title: 'Connect your venue',
     offer: 'Take bookings, pre-orders and payments',
-    search: "The venue's name",
     lookFirst: 'Are you listed already?',
     notListed: 'We do not list that venue yet',
     notListedText: 'Add it: that takes a couple of minutes',

@@ -1,4 +1,5 @@
 export const manage = {
+  fileNotOpened: 'Не удалось открыть файл. Попробуйте другой',
   hub: {
     menu: 'Меню',
     menuHint: 'Блюда, цены и стоп-лист',
@@ -63,7 +64,6 @@ export const manage = {
     makeCover: 'Сделать обложкой фото {{place}}',
     remove: 'Удалить фото {{place}}',
     removeQuestion: 'Удалить это фото?',
-    notOpened: 'Не удалось открыть фото. Попробуйте другое',
   },
   hours: {
     title: 'Часы работы',

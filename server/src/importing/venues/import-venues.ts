@@ -1,81 +1,102 @@
 import { randomUUID } from 'node:crypto';
 import type { City } from '@samobranka/core/catalogue/cities';
-import { sql, TransactionRollbackError } from 'drizzle-orm';
-import type { Database, Transaction } from '../../db/connection';
-import { insertVenues, type NewVenue } from '../../modules/venues/save-venues';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection';
+import { venues } from '../../db/tables/venues';
+import { insertVenues, updateVenues, type NewVenue } from '../../modules/venues/save-venues';
 import type { ImportReport, TableRow } from '../report';
 import type { VenueField } from './layout';
 import { PlaceIndex } from './place-index';
+import { planUpdates, type Match } from './plan-updates';
 import { readVenueRow } from './read-venue-row';
-import { updateMatches, type Match } from './update-matches';
 
-type Rows = AsyncIterable<TableRow<VenueField>>;
+type Row = TableRow<VenueField>;
+
+interface Run {
+  report: ImportReport;
+  defaultCity?: City;
+  index: PlaceIndex;
+  /** The venues that rows of this file have been about so far. */
+  met: Set<string>;
+}
 
 const BATCH_SIZE = 500;
+const IMPORT_LOCK = 'samobranka:import-venues';
+const REPEATS = { ru: 'повторяет одну из строк выше', en: 'repeats an earlier row' };
 const NO_CITY = {
   ru: 'новому заведению нужен город: добавьте столбец city или --city',
   en: 'a new venue needs a city: add a city column, or pass --city',
 };
 
-async function* inBatches<Item>(items: AsyncIterable<Item>): AsyncGenerator<Item[]> {
-  const batch: Item[] = [];
-  for await (const item of items) {
-    if (batch.push(item) === BATCH_SIZE) yield batch.splice(0);
+async function* inBatches(rows: AsyncIterable<Row>): AsyncGenerator<Row[]> {
+  const batch: Row[] = [];
+  for await (const row of rows) {
+    if (batch.push(row) === BATCH_SIZE) yield batch.splice(0);
   }
   yield batch;
 }
 
-async function load(
-  tx: Transaction,
-  rows: Rows,
-  report: ImportReport,
-  defaultCity?: City,
-): Promise<void> {
-  // Two imports at once would each add the venues that the other has not committed yet.
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('samobranka:import-venues'))`);
-  const index = await PlaceIndex.load(tx);
-  const met = new Set<string>();
-  const staffed: Match[] = [];
+function sortOut(
+  rows: Row[],
+  { report, defaultCity, index, met }: Run,
+): { additions: NewVenue[]; matches: Match[] } {
+  const additions: NewVenue[] = [];
+  const matches: Match[] = [];
+  for (const row of rows) {
+    const listed = readVenueRow(row, report, defaultCity);
+    if (!listed) continue;
+    const { place, facts } = listed;
+    const { city, timeZone } = facts;
+    const candidates = index.find(place);
+    const venueId = candidates.find((id) => met.has(id)) ?? candidates[0] ?? randomUUID();
+    const isRepeat = met.has(venueId);
+    met.add(venueId);
 
-  for await (const batch of inBatches(rows)) {
-    const additions: NewVenue[] = [];
-    const matches: Match[] = [];
-    for (const row of batch) {
-      const listed = readVenueRow(row, report, defaultCity);
-      if (!listed) continue;
-      const { place, facts } = listed;
-      const { city, timeZone } = facts;
-      const candidates = index.find(place);
-      const venueId = candidates.find((id) => met.has(id)) ?? candidates[0] ?? randomUUID();
-
-      if (candidates.length > 0) matches.push({ row, venueId, facts, isRepeat: met.has(venueId) });
-      else if (city && timeZone) {
-        additions.push({ ...facts, ...place, id: venueId, city, timeZone });
-        index.add(venueId, place);
-        report.count('added');
-      } else report.skip(row, NO_CITY);
-      met.add(venueId);
+    if (isRepeat) {
+      report.remark(row, REPEATS, 'name');
+      report.count('repeated');
     }
-    if (additions.length > 0) await insertVenues(tx, additions);
-    staffed.push(...(await updateMatches(tx, matches, report, 'listings')));
+    if (candidates.length > 0) matches.push({ row, venueId, facts, isRepeat });
+    else if (city && timeZone) {
+      additions.push({ ...facts, ...place, id: venueId, city, timeZone });
+      index.add(venueId, place);
+      report.count('added');
+    } else report.skip(row, NO_CITY);
   }
-  // Last, so that a long import holds up no bookings by keeping a working venue locked.
-  await updateMatches(tx, staffed, report, 'all');
+  return { additions, matches };
 }
 
-/** All or nothing. A dry run does the same work and rolls it back, so its report is exact. */
+/**
+ * Saves a batch at a time, so that a long import keeps no working venue locked. One that is
+ * interrupted is finished by running it again.
+ */
 export async function importVenues(
   db: Database,
-  rows: Rows,
+  rows: AsyncIterable<Row>,
   report: ImportReport,
   { city, dryRun }: { city?: City; dryRun?: boolean },
 ): Promise<void> {
+  const lockHolder = await db.$client.connect();
   try {
-    await db.transaction(async (tx) => {
-      await load(tx, rows, report, city);
-      if (dryRun) tx.rollback();
-    });
-  } catch (error) {
-    if (!(error instanceof TransactionRollbackError)) throw error;
+    // Two imports at once would each miss the venues that the other is adding.
+    await lockHolder.query('select pg_advisory_lock(hashtext($1))', [IMPORT_LOCK]);
+    const run: Run = {
+      report,
+      defaultCity: city,
+      index: await PlaceIndex.load(db),
+      met: new Set(),
+    };
+    for await (const batch of inBatches(rows)) {
+      const { additions, matches } = sortOut(batch, run);
+      if (!dryRun) await insertVenues(db, additions);
+      await db.transaction(async (tx) => {
+        const updates = await planUpdates(tx, matches, report);
+        if (!dryRun) await updateVenues(tx, updates);
+      });
+    }
+    // Search is planned from statistics, which would stay behind until the next autovacuum.
+    if (!dryRun) await db.execute(sql`analyze ${venues}`);
+  } finally {
+    lockHolder.release(true);
   }
 }

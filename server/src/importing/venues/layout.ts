@@ -71,5 +71,6 @@ export const venueLayout: TableLayout<VenueField> = {
   usualNames,
   required: ['name', 'lat', 'lng'],
   maxBytes: 500 * MEGABYTE,
-  maxWorkbookBytes: 100 * MEGABYTE,
+  // Unlike text, a workbook is read whole, at about six times this in memory.
+  maxWorkbookBytes: 60 * MEGABYTE,
 };

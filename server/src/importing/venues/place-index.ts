@@ -47,9 +47,9 @@ export class PlaceIndex {
 
   add(venueId: string, { name, lat, lng }: Place): void {
     const spot = { venueId, nameKey: nameKey(name), lat, lng };
-    const cell = this.cells.get(cellOf(spot));
-    if (cell) cell.push(spot);
-    else this.cells.set(cellOf(spot), [spot]);
+    const cell = cellOf(spot);
+    // `concat` makes an array of the exact size, where `push` would leave room for 16 more.
+    this.cells.set(cell, (this.cells.get(cell) ?? []).concat(spot));
   }
 
   /** The ids of the venues that this place could be, nearest first. */

@@ -4,9 +4,8 @@ import type { Localized } from '@samobranka/core/contract/common';
 import { venueFields, venueLimits } from '@samobranka/core/contract/management';
 import { readPhone } from '@samobranka/core/rules/phone';
 import { isInRegionOf, REGION_KILOMETRES } from '@samobranka/core/rules/places';
-import type { z } from 'zod';
 import type { NewVenue } from '../../modules/venues/save-venues';
-import { oneLine, parseDecimal, parseYesNo } from '../cells';
+import { cellReader, oneLine, parseDecimal, parseYesNo } from '../cells';
 import type { ImportReport, TableRow } from '../report';
 import type { VenueField } from './layout';
 import { parseHours } from './parse-hours';
@@ -25,7 +24,6 @@ const reasons = {
     ru: `дальше ${REGION_KILOMETRES} км от своего города: проверьте город, широту и долготу`,
     en: `over ${REGION_KILOMETRES} km from its city: check the city, and that lat and lng are not swapped`,
   },
-  unreadable: { ru: 'не удалось прочитать', en: 'could not be read, left unknown' },
   unknownCuisine: {
     ru: 'незнакомые кухни пропущены',
     en: 'cuisines that we do not list were left out',
@@ -60,11 +58,10 @@ function readPlace(row: TableRow<VenueField>, report: ImportReport): Place | nul
   const name = shape.name.safeParse(oneLine(row.cells.name ?? '')).data;
   const lat = shape.lat.safeParse(parseDecimal(row.cells.lat ?? '')).data;
   const lng = shape.lng.safeParse(parseDecimal(row.cells.lng ?? '')).data;
-  if (name === undefined) report.skip(row, reasons.noName, 'name');
-  else if (lat === undefined) report.skip(row, reasons.noPosition, 'lat');
-  else if (lng === undefined) report.skip(row, reasons.noPosition, 'lng');
-  else return { name, lat, lng };
-  return null;
+  if (name === undefined) return report.skip(row, reasons.noName, 'name');
+  if (lat === undefined) return report.skip(row, reasons.noPosition, 'lat');
+  if (lng === undefined) return report.skip(row, reasons.noPosition, 'lng');
+  return { name, lat, lng };
 }
 
 /** Null, with the reason in the report, for a row that cannot be placed. */
@@ -75,27 +72,12 @@ export function readVenueRow(
 ): ListedVenue | null {
   const { street, house } = row.cells;
   const cells = { address: street && house ? `${street}, ${house}` : street, ...row.cells };
-
-  function read<Value>(
-    field: VenueField,
-    parse: (cell: string) => Value | null | undefined,
-    limits?: z.ZodType,
-  ): Value | undefined {
-    const cell = cells[field];
-    if (cell === undefined) return undefined;
-    const value = parse(cell) ?? undefined;
-    if (value !== undefined && limits?.safeParse(value).success !== false) return value;
-    report.remark(row, reasons.unreadable, field);
-    return undefined;
-  }
+  const read = cellReader<VenueField>({ ...row, cells }, report);
 
   const place = readPlace(row, report);
   if (!place) return null;
   const city = read('city', cityByName) ?? defaultCity;
-  if (city && !isInRegionOf(city, place)) {
-    report.skip(row, reasons.farAway, 'name');
-    return null;
-  }
+  if (city && !isInRegionOf(city, place)) return report.skip(row, reasons.farAway, 'name');
   const facts = {
     city: city?.id,
     timeZone: city?.timeZone,

@@ -1,8 +1,10 @@
 import { cuisineByName } from '@samobranka/core/catalogue/cuisines';
 import type { ManagedVenue } from '@samobranka/core/contract/management';
 import { addDays, venueDate } from '@samobranka/core/rules/time';
+import { eq } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
+import { menuItems } from '../../db/tables/menus';
 import type { VenueRow } from '../../db/tables/venues';
 import { signal } from '../../live/signal';
 import { findVenue } from '../venues/find-venue';
@@ -15,6 +17,11 @@ export async function readManagedVenue(
   venueId: string,
 ): Promise<ManagedVenue> {
   const venue = await findVenue(db, venueId);
+  const dishes = await db
+    .select({ id: menuItems.id })
+    .from(menuItems)
+    .where(eq(menuItems.venueId, venueId))
+    .limit(1);
   const utcOffsetMinutes = utcOffsetOf(venue.timeZone, clock.now());
   // Yesterday still matters, since its night may not be over.
   const yesterday = addDays(venueDate(clock.now(), utcOffsetMinutes), -1);
@@ -23,7 +30,7 @@ export async function readManagedVenue(
     closedDates: venue.closedDates.filter((date) => date >= yesterday),
     cuisines: venue.cuisines.flatMap((cuisine) => cuisineByName(cuisine) ?? []),
     utcOffsetMinutes,
-    hasMenu: false,
+    hasMenu: dishes.length > 0,
   };
 }
 

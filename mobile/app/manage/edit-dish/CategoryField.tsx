@@ -1,0 +1,35 @@
+import { dishLengths } from '@samobranka/core/contract/menus';
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip, Field, Stack, Strip } from '../../../src/components';
+import { useOwnCategories } from '../menu-editor/useOwnMenu';
+import type { DishForm } from './useSaveDish';
+
+/** Typing a new name makes a new category. The menu's own, or the usual ones, are a tap away. */
+export function CategoryField({ control }: { control: Control<DishForm> }): ReactElement {
+  const { t } = useTranslation();
+  const own = useOwnCategories().data ?? [];
+  const offered = own.length > 0 ? own : t('menu.categories.usual').split(', ');
+  const { value, onChange } = useController({ control, name: 'category' }).field;
+  return (
+    <Stack gap="xs">
+      <Field
+        control={control}
+        name="category"
+        label={t('menu.dish.category')}
+        maxLength={dishLengths.category}
+      />
+      <Strip>
+        {offered.map((category) => (
+          <Chip
+            key={category}
+            label={category}
+            selected={category === value}
+            onPress={() => onChange(category)}
+          />
+        ))}
+      </Strip>
+    </Stack>
+  );
+}

@@ -1,0 +1,103 @@
+import { foldText } from '@samobranka/core/rules/folding';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BottomAction,
+  CardBones,
+  Chip,
+  Page,
+  PagedList,
+  Row,
+  SearchInput,
+} from '../../../src/components';
+import { useMe } from '../../../src/hooks/useMe';
+import type { ScreenProps } from '../../navigation/params';
+import { DishRow } from './DishRow';
+import { useOwnDishes } from './useOwnMenu';
+
+export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { isManager = false, venue } = useMe().data ?? {};
+  const menu = useOwnDishes();
+  const [typed, setTyped] = useState('');
+  const [soldOutOnly, setSoldOutOnly] = useState(false);
+  const wanted = foldText(useDeferredValue(typed));
+  const dishes = menu.data;
+  const shown = useMemo(
+    () =>
+      dishes
+        ?.filter((dish) => !soldOutOnly || !dish.available)
+        .filter((dish) => !wanted || foldText(`${dish.name} ${dish.category}`).includes(wanted)),
+    [dishes, soldOutOnly, wanted],
+  );
+  const hasDishes = Boolean(dishes?.length);
+  const importing = {
+    label: t('menu.import.title'),
+    onPress: () => navigation.navigate('MenuImport'),
+  };
+
+  return (
+    <Page
+      title={t('menu.title')}
+      subtitle={venue?.name}
+      header={
+        hasDishes && <SearchInput label={t('menu.search')} value={typed} onChangeText={setTyped} />
+      }
+    >
+      <PagedList
+        query={menu as never}
+        items={shown}
+        header={
+          hasDishes && (
+            <Row wrap>
+              <Chip
+                label={t('menu.stopList', {
+                  dishes: dishes?.filter((dish) => !dish.available).length,
+                })}
+                selected={soldOutOnly}
+                onPress={() => setSoldOutOnly(!soldOutOnly)}
+              />
+              {isManager && (
+                <Chip
+                  role="button"
+                  label={t('menu.categories.title')}
+                  onPress={() => navigation.navigate('MenuCategories')}
+                />
+              )}
+              {isManager && <Chip role="button" {...importing} label={t('menu.import.short')} />}
+            </Row>
+          )
+        }
+        sectionOf={(dish) => dish.category}
+        row={(dish) => (
+          <DishRow
+            dish={dish}
+            onEdit={isManager ? () => navigation.navigate('EditDish', { dish }) : undefined}
+          />
+        )}
+        skeleton={<CardBones count={5} picture={52} lines={2} />}
+        empty={
+          hasDishes
+            ? {
+                illustration: 'magnifier',
+                title: t(wanted ? 'menu.notFound' : 'menu.allAvailable'),
+              }
+            : {
+                illustration: 'pan',
+                title: t('menu.empty'),
+                text: t(isManager ? 'menu.emptyForManager' : 'menu.emptyForStaff'),
+                action: isManager ? importing : undefined,
+              }
+        }
+      />
+      {isManager && (
+        <BottomAction
+          icon="plus"
+          label={t('menu.dish.add')}
+          needsNetwork={false}
+          onPress={() => navigation.navigate('EditDish', {})}
+        />
+      )}
+    </Page>
+  );
+}

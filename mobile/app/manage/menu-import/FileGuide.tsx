@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice, Row, Text } from '../../../src/components';
+import { RowGroup } from '../RowGroup';
+
+const EXAMPLE_ROWS = ['header', 'first', 'second'] as const;
+
+export function FileGuide(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text>{t('menu.import.guide')}</Text>
+      <RowGroup>
+        {EXAMPLE_ROWS.map((row) => (
+          <Row key={row} padding="xxs">
+            {t(`menu.import.example.${row}`)
+              .split(';')
+              .map((cell) => (
+                <Text key={cell} variant={row === 'header' ? 'strong' : 'body'} grow>
+                  {cell}
+                </Text>
+              ))}
+          </Row>
+        ))}
+      </RowGroup>
+      <Text tone="quiet">{t('menu.import.moreColumns')}</Text>
+      <Notice tone="good" icon="eye" text={t('menu.import.promise')} />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { files } from '../src/device/files';
+
+const mockWritten = new Map<string, string>();
+
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+jest.mock('expo-sharing');
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function (folder: string, name: string) {
+    const uri = `${folder}/${name}`;
+    return { uri, create: () => undefined, write: (text: string) => mockWritten.set(uri, text) };
+  },
+}));
+
+const append = jest.spyOn(FormData.prototype, 'append').mockImplementation(() => undefined);
+beforeEach(() => void jest.clearAllMocks());
+
+const asset = { uri: 'file:///cache/1', name: 'Меню', fileName: 'Меню', mimeType: 'a/b' };
+
+describe.each([
+  ['pickPhoto', jest.mocked<() => Promise<unknown>>(launchImageLibraryAsync)],
+  ['pickDocument', jest.mocked<() => Promise<unknown>>(getDocumentAsync)],
+] as const)('%s', (pick, picker) => {
+  it('hands over the chosen file as a form that streams it from the disk', async () => {
+    picker.mockResolvedValue({ canceled: false, assets: [asset] });
+    expect(await files[pick]()).toMatchObject({ name: 'Меню', uri: asset.uri });
+    expect(append.mock.lastCall).toEqual(['file', { uri: asset.uri, name: 'upload', type: 'a/b' }]);
+  });
+
+  it('gives nothing when the person cancels', async () => {
+    picker.mockResolvedValue({ canceled: true, assets: null });
+    expect(await files[pick]()).toBeNull();
+  });
+
+  it('tells its caller when the picker fails', async () => {
+    picker.mockRejectedValue(new Error('No picker'));
+    await expect(files[pick]()).rejects.toThrow('No picker');
+  });
+});
+
+it('asks an iPhone for a photo in a format that the server reads', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+  await files.pickPhoto();
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
+});
+
+it('shares a file exactly as given, byte order mark included', async () => {
+  await files.share({ name: 'statement.csv', mimeType: 'text/csv', text: '\ufeffИтого' });
+  expect(mockWritten.get('file:///cache/statement.csv')).toBe('\ufeffИтого');
+  expect(shareAsync).toHaveBeenCalledWith(
+    'file:///cache/statement.csv',
+    expect.objectContaining({ mimeType: 'text/csv' }),
+  );
+});
