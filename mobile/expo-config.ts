@@ -21,6 +21,9 @@ const UNUSED_PERMISSIONS = [
   'USE_FINGERPRINT',
 ];
 
+/** The stores want a number that grows with each release: 1.2.3 becomes 1002003. */
+const BUILD_NUMBER = version.split('.').reduce((number, part) => number * 1000 + Number(part), 0);
+
 interface Build {
   name: string;
   /** The iOS bundle identifier and the Android package. */
@@ -89,12 +92,14 @@ export function expoConfig({ name, id, assets, linkHost }: Build): ExpoConfig {
     icon: `${assets}/icon.png`,
     ios: {
       bundleIdentifier: id,
+      buildNumber: String(BUILD_NUMBER),
       associatedDomains: hosts.map((host) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleDevelopmentRegion: 'ru' },
     },
     android: {
       package: id,
+      versionCode: BUILD_NUMBER,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: `${assets}/adaptive-icon.png`,
