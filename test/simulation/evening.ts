@@ -78,7 +78,11 @@ async function calmDown({ around }: Town, agenda: Agenda): Promise<void> {
 function errorsLogged({ logLines }: World): string[] {
   return logLines
     .filter((line) => line.startsWith('{"level":50') && !line.includes('"payments_unavailable"'))
-    .map((line) => `The server logged ${line.trim()}`);
+    .map((line) => {
+      const { msg, req, job, err } = JSON.parse(line);
+      const { type, code, constraint } = err?.cause ?? err ?? {};
+      return `Logged: ${[msg, req?.route, job, type, code, constraint].filter(Boolean).join(', ')}`;
+    });
 }
 
 /** One town on a database of its own, from opening to the verdict. */
