@@ -29,6 +29,7 @@ export { SearchInput } from './forms/SearchInput';
 export { Card } from './layout/Card';
 export { Divider } from './layout/Divider';
 export { ListRow } from './layout/ListRow';
+export { RowGroup } from './layout/RowGroup';
 export { SectionTitle } from './layout/SectionTitle';
 export { Row, Stack } from './layout/Stack';
 export { Strip } from './layout/Strip';

@@ -1,11 +1,18 @@
 import type { NotificationSettings, User } from '@samobranka/core/contract/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Loaded, Page, Scroll, SectionTitle, Switch, Text } from '../../../src/components';
+import {
+  Loaded,
+  Page,
+  RowGroup,
+  Scroll,
+  SectionTitle,
+  Switch,
+  Text,
+} from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { PushPermission } from '../inbox/PushPermission';
-import { RowGroup } from '../profile/RowGroup';
 import { useUpdateProfile } from '../useUpdateProfile';
 
 function Setting({ name, user }: { name: keyof NotificationSettings; user: User }): ReactElement {
@@ -34,7 +41,7 @@ export function NotificationSettingsScreen(): ReactElement {
           <Scroll>
             <PushPermission />
             <SectionTitle title={t('inbox.settings.topics')} />
-            <RowGroup gap="s">
+            <RowGroup>
               <Setting name="bookings" user={user} />
               <Setting name="preorders" user={user} />
               <Setting name="payments" user={user} />
@@ -43,7 +50,7 @@ export function NotificationSettingsScreen(): ReactElement {
             </RowGroup>
             <Text variant="caption">{t('inbox.settings.inboxKeepsAll')}</Text>
             <SectionTitle title={t('inbox.settings.closedApp')} />
-            <RowGroup gap="s">
+            <RowGroup>
               <Setting name="mailOrSms" user={user} />
             </RowGroup>
           </Scroll>

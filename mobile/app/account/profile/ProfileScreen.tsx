@@ -10,6 +10,7 @@ import {
   Loaded,
   Page,
   Row,
+  RowGroup,
   Scroll,
   Stack,
   Text,
@@ -24,7 +25,6 @@ import { useOpenConsent } from '../useOpenConsent';
 import { useSignOut } from '../useSignOut';
 import { NameRow } from './NameRow';
 import { CityRow, LanguageRow, ThemeRow } from './preference-rows';
-import { RowGroup } from './RowGroup';
 
 function Identity({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ function AboutMe({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
-    <RowGroup>
+    <RowGroup gap="xs">
       <NameRow name={user.displayName} />
       <ListRow
         icon="phone"
@@ -71,7 +71,7 @@ function Settings(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
-    <RowGroup>
+    <RowGroup gap="xs">
       <ListRow
         icon="credit-card"
         title={t('account.profile.cards')}
@@ -104,7 +104,7 @@ function MyData(): ReactElement {
   }
 
   return (
-    <RowGroup>
+    <RowGroup gap="xs">
       <ListRow icon="file-text" title={t('account.consent.title')} onPress={useOpenConsent()} />
       <ListRow icon="log-out" title={t('account.signOut.confirmLabel')} onPress={askToSignOut} />
       <ListRow

@@ -3,13 +3,19 @@ import { venueDate } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldError, IconButton, ListRow, SectionTitle, Text } from '../../../src/components';
+import {
+  FieldError,
+  IconButton,
+  ListRow,
+  RowGroup,
+  SectionTitle,
+  Text,
+} from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useNow } from '../../../src/hooks/useNow';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
-import { RowGroup } from '../RowGroup';
 import { toggled } from '../toggled';
 import { MonthCalendar } from './MonthCalendar';
 

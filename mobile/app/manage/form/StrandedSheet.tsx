@@ -1,9 +1,8 @@
 import type { StrandedVisits } from '@samobranka/core/contract/management';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, MainAction, Sheet, Text } from '../../../src/components';
+import { ListRow, MainAction, RowGroup, Sheet, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
-import { RowGroup } from '../RowGroup';
 import { useManagedVenue } from '../useManagedVenue';
 
 interface StrandedSheetProps {

@@ -1,8 +1,7 @@
 import type { OpeningHours, OpeningInterval } from '@samobranka/core/contract/hours';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Sheet } from '../../../src/components';
-import { RowGroup } from '../RowGroup';
+import { ListRow, RowGroup, Sheet } from '../../../src/components';
 import {
   intervalsOf,
   isAllDay,

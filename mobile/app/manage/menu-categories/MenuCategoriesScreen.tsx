@@ -7,6 +7,7 @@ import {
   Loaded,
   Page,
   Row,
+  RowGroup,
   Scroll,
   Sheet,
   Stack,
@@ -15,7 +16,6 @@ import {
 import { showFailure, useWrite } from '../../../src/hooks/requests';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { useOwnCategories } from '../menu-editor/useOwnMenu';
-import { RowGroup } from '../RowGroup';
 import { RenameForm } from './RenameForm';
 
 export function MenuCategoriesScreen(): ReactElement {

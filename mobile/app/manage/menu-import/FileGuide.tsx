@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Row, Text } from '../../../src/components';
-import { RowGroup } from '../RowGroup';
+import { Notice, Row, RowGroup, Text } from '../../../src/components';
 
 const EXAMPLE_ROWS = ['header', 'first', 'second'] as const;
 

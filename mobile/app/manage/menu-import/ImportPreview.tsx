@@ -1,8 +1,16 @@
 import type { MenuImport } from '@samobranka/core/contract/menus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, ListRow, Money, Row, SectionTitle, Stack } from '../../../src/components';
-import { RowGroup } from '../RowGroup';
+import {
+  Badge,
+  Button,
+  ListRow,
+  Money,
+  Row,
+  RowGroup,
+  SectionTitle,
+  Stack,
+} from '../../../src/components';
 
 const TONES = {
   added: 'good',

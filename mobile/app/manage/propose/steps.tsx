@@ -3,14 +3,22 @@ import { MAX_COMMENT_LENGTH } from '@samobranka/core/contract/team';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Field, ListRow, Scroll, Stack, Text, VenuePicture } from '../../../src/components';
+import {
+  Card,
+  Field,
+  ListRow,
+  RowGroup,
+  Scroll,
+  Stack,
+  Text,
+  VenuePicture,
+} from '../../../src/components';
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import { CityPicker } from '../../discovery/CityPicker';
 import { useCity } from '../../discovery/useCity';
 import { CuisinePicker } from '../about/CuisinePicker';
 import { WeekEditor } from '../hours/WeekEditor';
 import { PinMap } from '../place/PinMap';
-import { RowGroup } from '../RowGroup';
 import type { StepProps } from './draft';
 import { usePin } from './usePin';
 

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { venueDate } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, SectionTitle } from '../../../src/components';
+import { ListRow, RowGroup, SectionTitle } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useNow } from '../../../src/hooks/useNow';
 import type { VenueProps } from '../form/SettingsPage';
 import type { ManageParams } from '../params';
-import { RowGroup } from '../RowGroup';
 import { VatRow } from './VatRow';
 
 export function ManagerSections({ venue }: VenueProps): ReactElement {

@@ -1,10 +1,9 @@
 import { managementRoutes } from '@samobranka/core/contract/management';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from '../../../src/components';
+import { RowGroup, Switch } from '../../../src/components';
 import { useOnline } from '../../../src/hooks/useOnline';
 import type { VenueProps } from '../form/SettingsPage';
-import { RowGroup } from '../RowGroup';
 import { useVenueWrite } from '../useManagedVenue';
 
 function PauseSwitch({

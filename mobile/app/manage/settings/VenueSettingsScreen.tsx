@@ -1,9 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, ListRow, Loaded, Page, Scroll } from '../../../src/components';
+import { CardBones, ListRow, Loaded, Page, RowGroup, Scroll } from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
-import { RowGroup } from '../RowGroup';
 import { useManagedVenue } from '../useManagedVenue';
 import { LeaveTeamRow } from './LeaveTeamRow';
 import { ManagerSections } from './ManagerSections';

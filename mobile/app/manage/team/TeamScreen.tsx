@@ -11,6 +11,7 @@ import {
   Loaded,
   Notice,
   Page,
+  RowGroup,
   Scroll,
   SectionTitle,
   Sheet,
@@ -18,7 +19,6 @@ import {
 import { useRead } from '../../../src/hooks/requests';
 import { useSession } from '../../../src/hooks/services';
 import { useMe } from '../../../src/hooks/useMe';
-import { RowGroup } from '../RowGroup';
 import { InvitationRow } from './InvitationRow';
 import { InviteForm } from './InviteForm';
 import { MemberSheet } from './MemberSheet';

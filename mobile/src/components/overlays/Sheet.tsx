@@ -6,7 +6,8 @@ import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme';
 import { Stack } from '../layout/Stack';
-import { Backdrop, Background, Handle, Layer, SheetTitle } from './sheet-parts';
+import { Backdrop, Background, Handle, SheetTitle } from './sheet-parts';
+import { useSheetLayer } from './useSheetLayer';
 
 export interface SheetProps {
   open: boolean;
@@ -54,7 +55,7 @@ function OpenSheet(props: PropsWithChildren<SheetProps>): ReactElement {
       overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
-      containerComponent={Layer}
+      containerComponent={useSheetLayer()}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

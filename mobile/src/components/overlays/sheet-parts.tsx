@@ -3,22 +3,13 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Row, Stack } from '../layout/Stack';
-
-/** Keeps VoiceOver from wandering into the screen under the sheet. */
-export function Layer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
-  );
-}
 
 export function Backdrop({ style, ...backdrop }: BottomSheetBackdropProps): ReactElement {
   const styles = useStyles();

@@ -12,7 +12,7 @@ import { useDevice } from '../../hooks/services';
 import { scaled, useTheme } from '../../theme';
 import { gradients, type GradientName } from '../../theme/colors';
 import { Row } from '../layout/Stack';
-import { drawingOfCuisines, drawingOfDish, type Drawing } from './drawings';
+import { drawingOfDish, drawingOfVenue, type Drawing, type PicturedVenue } from './drawings';
 import { Illustration } from './Illustration';
 
 /** Fills its parent. A blurred copy stands in while it loads. */
@@ -72,12 +72,12 @@ function Picture({ photo, drawing: [illustration, gradient], size }: PictureProp
 }
 
 interface VenuePictureProps {
-  venue: Pick<VenueBrief, 'cuisines' | 'cover'>;
+  venue: PicturedVenue & Pick<VenueBrief, 'cover'>;
   size?: number;
 }
 
 export function VenuePicture({ venue, size = 52 }: VenuePictureProps): ReactElement {
-  return <Picture photo={venue.cover} drawing={drawingOfCuisines(venue.cuisines)} size={size} />;
+  return <Picture photo={venue.cover} drawing={drawingOfVenue(venue)} size={size} />;
 }
 
 interface DishPictureProps {
@@ -91,8 +91,8 @@ export function DishPicture({ name, photo, size = 72 }: DishPictureProps): React
 }
 
 /** Fills its parent with a laid table, for a venue that has no photos. */
-export function VenueBanner({ cuisines }: Pick<VenueBrief, 'cuisines'>): ReactElement {
-  const [dish, gradient] = drawingOfCuisines(cuisines);
+export function VenueBanner(venue: PicturedVenue): ReactElement {
+  const [dish, gradient] = drawingOfVenue(venue);
   return (
     <Ground gradient={gradient}>
       <Row gap="side" align="flex-end" style={styles.table}>

@@ -1,11 +1,28 @@
-import type { CuisineId } from '@samobranka/core/catalogue/cuisines';
-import type { GradientName } from '../../theme/colors';
+import { cuisineByName, type CuisineId } from '@samobranka/core/catalogue/cuisines';
+import { foldedWords } from '@samobranka/core/rules/folding';
+import { sum } from '@samobranka/core/rules/money';
+import { gradients, type GradientName } from '../../theme/colors';
 import type { IllustrationName } from './illustrations';
 
 /** What stands in for a photo: a dish on a gradient. */
 export type Drawing = readonly [IllustrationName, GradientName];
 
 const PLAIN: Drawing = ['plate', 'herb'];
+
+/** For venues of which only a name is known. None promises a dish. */
+const NEUTRAL = (['plate', 'serviceBell', 'teapot'] as const).flatMap((illustration) =>
+  (Object.keys(gradients) as GradientName[]).map((gradient): Drawing => [illustration, gradient]),
+);
+
+/** Cuisines that name one dish, which says more of a venue than a country does. */
+const SPECIALITIES: string[] = [
+  'dumplings',
+  'pancakes',
+  'noodles',
+  'pizza',
+  'sushi',
+  'burgers',
+] satisfies CuisineId[];
 
 const BY_CUISINE: Record<string, Drawing> = {
   russian: ['pie', 'honey'],
@@ -90,8 +107,18 @@ const BY_DISH_NAME: [RegExp, ...Drawing][] = [
   [/ сыр/, 'cheese', 'herb'],
 ];
 
-export function drawingOfCuisines(cuisines: readonly string[]): Drawing {
-  return cuisines.map((cuisine) => BY_CUISINE[cuisine]).find(Boolean) ?? PLAIN;
+export interface PicturedVenue {
+  cuisines: readonly string[];
+  name?: string;
+}
+
+export function drawingOfVenue({ cuisines, name = '' }: PicturedVenue): Drawing {
+  const cuisine =
+    cuisines.find((id) => SPECIALITIES.includes(id)) ??
+    cuisines[0] ??
+    foldedWords(name).map(cuisineByName).find(Boolean);
+  const lot = sum(Array.from(name, (letter) => letter.charCodeAt(0))) % NEUTRAL.length;
+  return (cuisine ? BY_CUISINE[cuisine] : NEUTRAL[lot]) ?? PLAIN;
 }
 
 export function drawingOfDish(name: string): Drawing {

@@ -4,12 +4,13 @@ import { Scroll } from '../page/Scroll';
 import { Failure } from './Failure';
 import { CardBones, Skeleton } from './Skeleton';
 
-interface Awaited extends Pick<UseQueryResult, 'error' | 'fetchStatus'> {
+export interface Loadable<Data> extends Pick<UseQueryResult, 'error' | 'fetchStatus'> {
+  data: Data | undefined;
   refetch: () => Promise<unknown>;
 }
 
 interface NotLoadedProps {
-  query: Awaited;
+  query: Loadable<unknown>;
   /** Bones in the shape of what is coming. */
   skeleton?: ReactNode;
 }
@@ -28,7 +29,7 @@ export function NotLoaded({ query, skeleton = <CardBones /> }: NotLoadedProps): 
 }
 
 interface LoadedProps<Data> extends NotLoadedProps {
-  query: Awaited & { data: Data | undefined };
+  query: Loadable<Data>;
   /** For a part of a page or a sheet that already scrolls and has its margins. */
   inline?: boolean;
   children: (data: Data) => ReactNode;

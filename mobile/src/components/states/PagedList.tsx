@@ -10,20 +10,31 @@ import { Stack } from '../layout/Stack';
 import { usePageMargins } from '../page/usePageMargins';
 import { usePullToRefresh } from '../page/usePullToRefresh';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { NotLoaded } from './Loaded';
+import { NotLoaded, type Loadable } from './Loaded';
 
-function NextPage({ query }: { query: PagedQuery<unknown> }): ReactElement | null {
+type Paging = 'hasNextPage' | 'fetchNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError';
+
+/** From `usePages`, or from `useRead` for a list that comes whole. */
+type ListQuery<Item> = Loadable<readonly Item[]> & Partial<Pick<PagedQuery<unknown>, Paging>>;
+
+function NextPage({ query }: { query: ListQuery<unknown> }): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (query.isFetchingNextPage) {
     return <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />;
   }
   if (!query.isFetchNextPageError) return null;
-  return <Button variant="secondary" label={t('common.showMore')} onPress={query.fetchNextPage} />;
+  return (
+    <Button
+      variant="secondary"
+      label={t('common.showMore')}
+      onPress={() => query.fetchNextPage?.()}
+    />
+  );
 }
 
 interface PagedListProps<Item> {
-  query: PagedQuery<Item>;
+  query: ListQuery<Item>;
   /** Shown in place of the query's own items, when the screen sorts or filters them. */
   items?: readonly Item[];
   /** Needed only for items that have no `id`. */
@@ -91,7 +102,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
           {footer}
         </Stack>
       }
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => query.hasNextPage && void query.fetchNextPage?.({ cancelRefetch: false })}
       onEndReachedThreshold={1}
       refreshControl={usePullToRefresh(query.refetch)}
       maintainVisibleContentPosition={KEEP_POSITION}

@@ -5,14 +5,18 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Card, Divider } from '../../src/components';
-import { useTheme } from '../../src/theme';
+import { useTheme, type Space } from '../../theme';
+import { Card } from './Card';
+import { Divider } from './Divider';
 
 /** A card of rows with a line between each two. */
-export function RowGroup({ children }: PropsWithChildren): ReactElement {
+export function RowGroup({
+  gap = 's',
+  children,
+}: PropsWithChildren<{ gap?: Space }>): ReactElement {
   const { space } = useTheme();
   return (
-    <Card gap="s" style={{ paddingVertical: space.s }}>
+    <Card gap={gap} style={{ paddingVertical: space[gap] }}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
