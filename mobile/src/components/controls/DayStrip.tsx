@@ -1,11 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { makeStyles } from '../../theme';
 import { Text } from '../display/Text';
 import { Strip } from '../layout/Strip';
 import { Tap } from './Tap';
+import { useReveal } from './useReveal';
 
 interface DayStripProps {
   /** Each is `YYYY-MM-DD`. */
@@ -23,11 +24,7 @@ export function DayStrip(props: DayStripProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const strip = useRef<ScrollView>(null);
-
-  // Some of the day before stays in sight, to show that the strip scrolls both ways.
-  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    strip.current?.scrollTo({ x: Math.max(layout.x - 2 * layout.width, 0), animated: false });
-  }
+  const measure = useReveal(strip, value);
 
   return (
     <Strip ref={strip} role="radiogroup" aria-label={t('common.date')}>
@@ -43,7 +40,7 @@ export function DayStrip(props: DayStripProps): ReactElement {
             aria-label={[format.weekday(date), format.date(date), note?.label]
               .filter(Boolean)
               .join(', ')}
-            onLayout={(event) => selected && reveal(event)}
+            onLayout={measure(date)}
             disabled={isDisabled?.(date)}
             haptic
             onPress={() => onChange(date)}

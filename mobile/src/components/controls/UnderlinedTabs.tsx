@@ -1,16 +1,20 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Text } from '../display/Text';
 import type { ChoiceProps } from './choice';
 import { Tap } from './Tap';
+import { useReveal } from './useReveal';
 
 /** Runs from edge to edge, on the colour of a card. */
 export function UnderlinedTabs<Value>(props: ChoiceProps<Value>): ReactElement {
   const { label, options, value, onChange } = props;
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const measure = useReveal(strip, value);
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       role="tablist"
@@ -26,6 +30,7 @@ export function UnderlinedTabs<Value>(props: ChoiceProps<Value>): ReactElement {
             role="tab"
             aria-selected={selected}
             haptic
+            onLayout={measure(option.value)}
             onPress={() => onChange(option.value)}
             style={[styles.tab, selected && styles.selected]}
           >
