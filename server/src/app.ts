@@ -6,9 +6,10 @@ import type { Context } from './context';
 import { endpoints } from './endpoints';
 import { servePages } from './pages/serve-pages';
 import { serveApi } from './plugins/api';
-import { answerErrors } from './plugins/errors';
+import { answerError } from './plugins/errors';
 import { serveLiveUpdates } from './plugins/live';
 import { shedLoad } from './plugins/shed-load';
+import { notFound } from './refusal';
 
 const MAX_BODY_BYTES = 128 * 1024;
 
@@ -19,9 +20,11 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
+    frameworkErrors: answerError,
   });
 
-  answerErrors(app);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => Promise.reject(notFound()));
   if (settings.CORS_ORIGINS.length > 0) {
     await app.register(cors, {
       origin: settings.CORS_ORIGINS,

@@ -5,11 +5,9 @@ import { defineRoutes } from './route';
 
 const MAX_CHARTED_DAYS = 366;
 
-const reportDate = calendarDate.startsWith('20', { abort: true });
-
 /** Both days are part of it, by the venue's calendar. */
 export const period = z
-  .object({ from: reportDate, to: reportDate })
+  .object({ from: calendarDate, to: calendarDate })
   .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Must not be before `from`' });
 export type Period = z.output<typeof period>;
 

@@ -7,6 +7,7 @@ import { keepLiveSocket } from '../services/live-socket';
 const LIVE_SUBJECTS: Subject[] = [
   'me',
   'inbox',
+  'menus',
   'bookings',
   'preorders',
   'bills',

@@ -1,4 +1,4 @@
-import type { Page } from '@samobranka/core/contract/common';
+import { instant, type Page } from '@samobranka/core/contract/common';
 import { asc, desc, sql, type AnyColumn, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidInput } from '../refusal';
@@ -26,7 +26,7 @@ export function toPage<Row, Item>(
   };
 }
 
-const timeKey = z.tuple([z.iso.datetime().startsWith('2'), z.uuid()]);
+const timeKey = z.tuple([instant, z.uuid()]);
 
 /** Pages by a time with the id to break ties. Its key for `toPage` is `[time, id]`. */
 export function byTime(
@@ -37,7 +37,8 @@ export function byTime(
   const key = readCursor(timeKey, cursor);
   const [order, beyond] = direction === 'newest' ? [desc, sql`<`] : [asc, sql`>`];
   return {
-    where: key && sql`(${time}, ${id}) ${beyond} (${key[0]}::timestamptz, ${key[1]}::uuid)`,
+    where:
+      key && sql`(${time}, ${id}) ${beyond} (${new Date(key[0])}::timestamptz, ${key[1]}::uuid)`,
     orderBy: [order(time), order(id)],
   };
 }

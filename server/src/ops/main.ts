@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { DrizzleQueryError } from 'drizzle-orm';
+import { driverError } from '../db/driver-error';
 import { migrate } from '../db/migrate';
 import { readDatabaseUrl } from '../settings';
 import { applicationsCommand } from './applications';
@@ -14,8 +14,7 @@ import { venuesCommand } from './venues';
 const UNDEFINED_TABLE = '42P01';
 
 function explain(error: unknown): string {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  const { code, message } = cause as NodeJS.ErrnoException;
+  const { code, message = String(error) } = driverError(error);
   if (code === UNDEFINED_TABLE) return 'The database is not set up. Run: npm run ops -- migrate';
   if (code === 'ECONNREFUSED') return 'Nothing answers at DATABASE_URL. Is PostgreSQL running?';
   return message;

@@ -1,8 +1,7 @@
-import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
-import type { DatabaseError } from 'pg';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { driverError } from '../db/driver-error';
 import { languageOf } from '../http/language';
-import { busy, invalidInput, notFound, Refusal } from '../refusal';
+import { busy, invalidInput, Refusal } from '../refusal';
 
 const MAX_FAULTS_NAMED = 10;
 
@@ -12,8 +11,7 @@ const LOST_CONNECTION = /ECONN|EPIPE|connection (terminated|error)|trying to con
 const FOREIGN_KEY_VIOLATION = '23503';
 
 function databaseRefusal(error: Error): Refusal | null {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  const { code = '', message = '', severity, constraint } = (cause ?? {}) as Partial<DatabaseError>;
+  const { code = '', message = '', severity, constraint } = driverError(error);
   // Deletion is immediate, so it can fall in the middle of a request that names that person.
   if (code === FOREIGN_KEY_VIOLATION && constraint?.endsWith('_users_id_fk')) {
     return new Refusal(409, 'account_deleted', {
@@ -62,14 +60,12 @@ export function refusalOf(error: FastifyError, request: FastifyRequest): Refusal
   return refusal;
 }
 
-export function answerErrors(app: FastifyInstance): void {
-  app.setNotFoundHandler(() => {
-    throw notFound();
-  });
-
-  app.setErrorHandler((error: FastifyError, request, reply) => {
-    const { status, code, reason, details } = refusalOf(error, request);
-    const message = reason[languageOf(request)];
-    return reply.code(status).type('application/json').send({ code, message, details });
-  });
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, reason, details } = refusalOf(error, request);
+  const message = reason[languageOf(request)];
+  void reply.code(status).type('application/json').send({ code, message, details });
 }
