@@ -2,7 +2,7 @@ import type { Purchase, ReceiptLine } from '@samobranka/core/contract/payments';
 import { formatPart, lineTitle } from '@samobranka/core/rules/line-status';
 import { formatRoubles, ROUBLE } from '@samobranka/core/rules/money';
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, MoneyRow, Stack, Text } from '../../src/components';
 import { tableTitle } from '../bills/wording';
@@ -20,7 +20,7 @@ function causeOf(adjustment: number): 'rounding' | 'alreadyPaid' | 'remainder' {
   return adjustment < 0 ? 'alreadyPaid' : 'remainder';
 }
 
-interface PurchaseLinesProps {
+interface PurchaseLinesProps extends PropsWithChildren {
   purchase: Purchase;
   /** What the guest saw before the total changed. */
   seen?: ReceiptLine[];
@@ -29,6 +29,7 @@ interface PurchaseLinesProps {
 export function PurchaseLines({
   purchase: { lines, adjustment },
   seen,
+  children,
 }: PurchaseLinesProps): ReactElement {
   const { t } = useTranslation();
 
@@ -56,6 +57,7 @@ export function PurchaseLines({
       {adjustment !== 0 && (
         <MoneyRow label={t(`checkout.${causeOf(adjustment)}`)} amount={adjustment} tone="quiet" />
       )}
+      {children}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
 export type OrderParams = {
   Menu: { venueId: string };
+  Cart: undefined;
 };

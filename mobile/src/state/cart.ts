@@ -1,57 +1,81 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { CartLine, PreorderTarget } from '@samobranka/core/contract/preorders';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { OrderLine, PreorderTarget } from '@samobranka/core/contract/preorders';
 import { newId } from '../services/new-id';
 import { paymentEnded } from './payment';
 import { signedOut } from './signed-out';
 
-/** One venue's order in the making. Its id stays through retries, so they pay for the same order. */
-type Order = Omit<PreorderTarget, 'type'>;
-export type PickupDetails = Pick<Order, 'pickupAt' | 'pickupName' | 'note'>;
+type Pickup = Pick<PreorderTarget, 'pickupAt' | 'pickupName' | 'note'>;
 
-const initialState: { order: Order | null } = { order: null };
+/** One venue's order in the making. */
+export interface Cart extends Pickup {
+  /** Stays through retries, so that they pay for the same order. */
+  id: string;
+  venueId: string;
+  venueName: string;
+  /** With the names and prices that the guest saw, to tell them what has changed since. */
+  lines: OrderLine[];
+}
+
+export type CartVenue = Pick<Cart, 'venueId' | 'venueName'>;
+/** Without an id, it is a new order. */
+export type Refill = CartVenue & Pick<Cart, 'lines'> & Partial<Cart>;
+
+const initialState: { cart: Cart | null } = { cart: null };
 
 function withNewId<Payload>(payload: Payload): { payload: Payload & { id: string } } {
   return { payload: { id: newId(), ...payload } };
 }
 
-type Chosen = CartLine & { venueId: string };
-type Refill = Partial<Order> & Pick<Order, 'venueId' | 'lines'>;
+function unlessEmpty(cart: Cart, lines: OrderLine[]): Cart | null {
+  return lines.length > 0 ? { ...cart, lines } : null;
+}
 
 export const cartSlice = createSlice({
   name: 'cart',
   initialState,
   reducers: (create) => ({
     /** A dish from another venue starts a new cart. */
-    dishCounted: create.preparedReducer(withNewId<Chosen>, (state, { payload }) => {
-      const { id, venueId, ...line } = payload;
-      const order: Order =
-        state.order?.venueId === venueId ? state.order : { id, venueId, lines: [], pickupAt: null };
-      const place = order.lines.findIndex(({ menuItemId }) => menuItemId === line.menuItemId);
-      order.lines[place < 0 ? order.lines.length : place] = line;
-      order.lines = order.lines.filter(({ qty }) => qty > 0);
-      state.order = order.lines.length > 0 ? order : null;
+    dishCounted: create.preparedReducer(
+      withNewId<CartVenue & { line: OrderLine }>,
+      (state, { payload: { line, ...fresh } }) => {
+        const isSameVenue = state.cart?.venueId === fresh.venueId;
+        const cart: Cart = (isSameVenue && state.cart) || { ...fresh, lines: [], pickupAt: null };
+        const place = cart.lines.findIndex(({ menuItemId }) => menuItemId === line.menuItemId);
+        cart.lines[place < 0 ? cart.lines.length : place] = line;
+        const counted = cart.lines.filter(({ qty }) => qty > 0);
+        state.cart = unlessEmpty(cart, counted);
+      },
+    ),
+    dishesRemoved: create.reducer((state, { payload: ids }: PayloadAction<string[]>) => {
+      if (!state.cart) return;
+      const kept = state.cart.lines.filter(({ menuItemId }) => !ids.includes(menuItemId));
+      state.cart = unlessEmpty(state.cart, kept);
     }),
-    /** Without an id, it is a new order. */
+    pickupChosen: create.reducer((state, { payload }: PayloadAction<Partial<Pickup>>) => {
+      if (state.cart) Object.assign(state.cart, payload);
+    }),
     cartFilled: create.preparedReducer(withNewId<Refill>, (state, { payload }) => {
-      state.order = { pickupAt: null, ...payload };
+      state.cart = { pickupAt: null, ...payload };
     }),
-    pickupChosen: create.reducer((state, { payload }: PayloadAction<Partial<PickupDetails>>) => {
-      if (state.order) Object.assign(state.order, payload);
+    /** An order that was cancelled unpaid can never be paid, so its dishes become a new one. */
+    orderLapsed: create.preparedReducer(withNewId<{ lapsedId: string }>, (state, { payload }) => {
+      if (state.cart?.id === payload.lapsedId) state.cart.id = payload.id;
     }),
+    cartEmptied: create.reducer(() => initialState),
   }),
   extraReducers: (builder) =>
     builder
       .addCase(signedOut, () => initialState)
       .addCase(paymentEnded, (state, { payload }) =>
-        payload.paidFor === state.order?.id ? initialState : state,
+        payload.paidFor === state.cart?.id ? initialState : state,
       ),
   selectors: {
-    selectCart: createSelector(
-      (state: typeof initialState) => state.order,
-      (order): PreorderTarget | null => order && { type: 'preorder', ...order },
-    ),
+    selectCart: ({ cart }) => cart,
+    selectQty: ({ cart }, dishId: string) =>
+      cart?.lines.find(({ menuItemId }) => menuItemId === dishId)?.qty ?? 0,
   },
 });
 
-export const { dishCounted, cartFilled, pickupChosen } = cartSlice.actions;
-export const { selectCart } = cartSlice.selectors;
+export const { dishCounted, dishesRemoved, pickupChosen, cartFilled, orderLapsed, cartEmptied } =
+  cartSlice.actions;
+export const { selectCart, selectQty } = cartSlice.selectors;

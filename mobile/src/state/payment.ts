@@ -2,19 +2,31 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedOut } from './signed-out';
 
 interface PaymentProgress {
-  /** Saved before the request is sent, so that its outcome can be read after a restart. */
-  underWayId: string | null;
+  /**
+   * Each is saved before its request is sent, so that the outcome can be read after a restart.
+   * There may be several: a guest can leave an order's payment waiting and pay a bill.
+   */
+  underWayIds: string[];
 }
 
-const initialState: PaymentProgress = { underWayId: null };
+interface Ending {
+  id: string;
+  /** The bill or order, when the money was taken. */
+  paidFor: string | null;
+}
+
+const initialState: PaymentProgress = { underWayIds: [] };
 
 export const paymentSlice = createSlice({
   name: 'payment',
   initialState,
   reducers: {
-    paymentBegan: (_state, { payload }: PayloadAction<string>) => ({ underWayId: payload }),
-    /** `paidFor` is the bill or order, when the money was taken. */
-    paymentEnded: (_state, _action: PayloadAction<{ paidFor: string | null }>) => initialState,
+    paymentBegan(state, { payload: id }: PayloadAction<string>) {
+      if (!state.underWayIds.includes(id)) state.underWayIds.push(id);
+    },
+    paymentEnded(state, { payload }: PayloadAction<Ending>) {
+      state.underWayIds = state.underWayIds.filter((id) => id !== payload.id);
+    },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });

@@ -1,33 +1,33 @@
 import type { Target } from '@samobranka/core/contract/checkout';
 import { formatRoubles } from '@samobranka/core/rules/money';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomBar,
   CardBones,
-  EmptyState,
   Loaded,
   MainAction,
   Notice,
   Page,
   Scroll,
 } from '../../../src/components';
-import { selectCart } from '../../../src/state/cart';
-import { useAppStore } from '../../../src/state/store';
 import type { ScreenProps } from '../../navigation/params';
 import { PaymentUnderWay } from '../PaymentUnderWay';
 import { placeOf, PurchaseLines } from '../PurchaseLines';
 import { Sums } from '../Sums';
 import { MethodCard } from './MethodCard';
+import { PickupRow } from './PickupRow';
 import { PointsCard } from './PointsCard';
+import { Refused } from './Refused';
 import { TipCard } from './TipCard';
 import { useCheckout } from './useCheckout';
 import { useCheckoutForm } from './useCheckoutForm';
+import { useTarget } from './useTarget';
 
-function Checkout({ target, onBack }: { target: Target; onBack: () => void }): ReactElement {
+function Checkout({ target }: { target: Target }): ReactElement {
   const { t } = useTranslation();
   const checkout = useCheckout(target);
-  const { quote, failure, refusal } = checkout;
+  const { quote, failure, refusal, seenLines } = checkout;
   const { form, figures, obstacle, submit } = useCheckoutForm(quote.data, checkout.pay);
   const frame = { title: t('checkout.title'), subtitle: quote.data && placeOf(t, quote.data) };
 
@@ -41,48 +41,39 @@ function Checkout({ target, onBack }: { target: Target; onBack: () => void }): R
   if (refusal) {
     return (
       <Page {...frame}>
-        <Scroll>
-          <EmptyState
-            illustration="receipt"
-            title={refusal}
-            text={t('checkout.notCharged')}
-            action={{ label: t(`checkout.backTo.${target.type}`), onPress: onBack }}
-          />
-        </Scroll>
+        <Refused target={target} refusal={refusal} onMended={checkout.forgetFailure} />
       </Page>
     );
   }
 
+  const scope = target.type === 'bill' ? target.scope : target.type;
   const amount = quote.data ? formatRoubles(figures.total) : '';
   const action = figures.total === 0 && figures.pointsUsed > 0 ? 'payWithPoints' : 'pay';
+  // A changed total is agreed to afresh, not tried again.
+  const isRetry = failure && !seenLines;
   return (
     <Page {...frame}>
       <Loaded query={quote} skeleton={<CardBones count={4} lines={3} />}>
         {(purchase) => (
           <Scroll>
-            <PurchaseLines purchase={purchase} seen={checkout.seenLines} />
-            {purchase.maxPointsPct > 0 && (
-              <PointsCard form={form} quote={purchase} tip={figures.tip} />
-            )}
+            <PurchaseLines purchase={purchase} seen={seenLines}>
+              {target.type === 'preorder' && <PickupRow order={target} venue={purchase.venue} />}
+            </PurchaseLines>
+            <PointsCard form={form} quote={purchase} scope={scope} tip={figures.tip} />
             <TipCard form={form} />
-            <Sums
-              subtotalLabel={t(
-                `checkout.subtotal.${target.type === 'bill' ? target.scope : target.type}`,
-              )}
-              figures={figures}
-            />
+            <Sums subtotalLabel={t(`checkout.subtotal.${scope}`)} figures={figures} />
             {figures.total > 0 && <MethodCard form={form} options={purchase.options} />}
           </Scroll>
         )}
       </Loaded>
       <BottomBar>
-        {failure && <Notice tone="bad" text={failure} />}
+        {failure && <Notice tone={isRetry ? 'bad' : 'waiting'} text={failure} />}
         <MainAction
           icon="lock"
-          label={t(`checkout.${failure ? 'retry' : action}`, { amount }).trim()}
+          label={t(`checkout.${isRetry ? 'retry' : action}`, { amount }).trim()}
           disabled={!quote.data}
           blockedBy={obstacle}
-          loading={checkout.sending}
+          loading={checkout.busy}
           onPress={submit}
         />
       </BottomBar>
@@ -90,12 +81,7 @@ function Checkout({ target, onBack }: { target: Target; onBack: () => void }): R
   );
 }
 
-export function CheckoutScreen({
-  route: { params },
-  navigation,
-}: ScreenProps<'Checkout'>): ReactElement | null {
-  const store = useAppStore();
-  // Read once: paying empties the cart while this screen still has to show the result.
-  const [target] = useState(() => (params.type === 'bill' ? params : selectCart(store.getState())));
-  return target && <Checkout target={target} onBack={navigation.goBack} />;
+export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactElement | null {
+  const target = useTarget(route.params);
+  return target && <Checkout target={target} />;
 }

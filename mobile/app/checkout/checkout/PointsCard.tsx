@@ -1,15 +1,19 @@
-import type { Quote } from '@samobranka/core/contract/checkout';
+import type { BillTarget, Quote } from '@samobranka/core/contract/checkout';
 import { groupDigits, type Kopecks } from '@samobranka/core/rules/money';
 import { mostPoints } from '@samobranka/core/rules/points';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button, Card, NumberField, Row, SectionTitle, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { useTheme } from '../../../src/theme';
 import type { CheckoutFields } from './useCheckoutForm';
 
 interface PointsCardProps {
   form: CheckoutFields;
   quote: Quote;
+  scope: BillTarget['scope'] | 'preorder';
   tip: Kopecks;
 }
 
@@ -19,12 +23,16 @@ function limitOf({ balance, spendable, pointsCap }: Quote): 'none' | 'cap' | 'no
   return spendable < balance ? 'notYet' : 'balance';
 }
 
-export function PointsCard({ form, quote, tip }: PointsCardProps): ReactElement {
+export function PointsCard({ form, quote, scope, tip }: PointsCardProps): ReactElement | null {
   const { t } = useTranslation();
+  const { size } = useTheme();
   const format = useFormat();
-  const balance = t('checkout.points.youHave', { balance: groupDigits(quote.balance) });
+  const typed = useWatch({ control: form.control, name: 'points' });
   // Points typed earlier stay in sight, to be corrected, even if none can be spent any more.
-  const editable = quote.maxPoints > 0 || form.getValues('points') !== null;
+  const editable = quote.maxPoints > 0 || typed !== null;
+  if (!editable && quote.maxPointsPct === 0) return null;
+
+  const balance = t('checkout.points.youHave', { balance: groupDigits(quote.balance) });
   return (
     <Card>
       <SectionTitle
@@ -37,21 +45,29 @@ export function PointsCard({ form, quote, tip }: PointsCardProps): ReactElement 
             control={form.control}
             name="points"
             label={t('checkout.points.spend')}
+            invalid={t(
+              Number.isNaN(typed) ? 'checkout.points.notWhole' : 'checkout.points.tooMany',
+            )}
             grow
           />
-          <Button
-            variant="secondary"
-            label={t('checkout.points.maximum')}
-            onPress={() =>
-              form.setValue('points', mostPoints(quote, tip), { shouldValidate: true })
-            }
-          />
+          <View style={{ minHeight: size.input }}>
+            <Button
+              variant="secondary"
+              compact
+              grow
+              label={t('checkout.points.maximum')}
+              onPress={() =>
+                form.setValue('points', mostPoints(quote, tip), { shouldValidate: true })
+              }
+            />
+          </View>
         </Row>
       )}
       <Text variant="caption">
         {t(`checkout.points.limit.${limitOf(quote)}`, {
           most: groupDigits(quote.maxPoints),
           percent: format.percent(quote.maxPointsPct),
+          of: t(`checkout.points.of.${scope}`),
         })}
       </Text>
     </Card>

@@ -3,6 +3,7 @@ import { kopecks } from '@samobranka/core/contract/common';
 import { formatRoubles, MAXIMUM_CHARGE } from '@samobranka/core/rules/money';
 import { cardCharge, isTooSmallToCharge, pointsEarned } from '@samobranka/core/rules/points';
 import { percentTip, TIP_PERCENTS, tipNeedsConfirming } from '@samobranka/core/rules/tips';
+import { useEffect } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -45,7 +46,7 @@ function figuresOf(quote: Quote | undefined, { points, tipChoice, customTip }: V
 interface CheckoutForm {
   form: CheckoutFields;
   figures: Figures;
-  /** Why the card cannot take this total. */
+  /** Why this cannot be sent. */
   obstacle: string | false;
   submit: () => Promise<void>;
 }
@@ -63,6 +64,11 @@ export function useCheckoutForm(
   const form = useSchemaForm(fields.extend({ points }), { defaultValues, mode: 'onChange' });
   const figures = figuresOf(quote, useWatch({ control: form.control }) as Values);
   const { subtotal, pointsUsed, tip, total } = figures;
+  const { errors } = form.formState;
+
+  // A new quote can make the points already typed too many, or no longer so.
+  const { trigger } = form;
+  useEffect(() => void trigger('points'), [trigger, quote?.maxPoints]);
 
   const confirmTip = (): Promise<boolean> =>
     confirm({
@@ -71,12 +77,19 @@ export function useCheckoutForm(
       confirmLabel: t('checkout.tip.confirm'),
     });
 
+  function obstacle(): string | false {
+    if (errors.points) return t('checkout.checkPoints');
+    if (errors.customTip) return t('checkout.checkTip');
+    if (isTooSmallToCharge(total)) return t('checkout.tooSmall');
+    return (
+      total > MAXIMUM_CHARGE && t('checkout.tooLarge', { amount: formatRoubles(MAXIMUM_CHARGE) })
+    );
+  }
+
   return {
     form,
     figures,
-    obstacle: isTooSmallToCharge(total)
-      ? t('checkout.tooSmall')
-      : total > MAXIMUM_CHARGE && t('checkout.tooLarge', { amount: formatRoubles(MAXIMUM_CHARGE) }),
+    obstacle: obstacle(),
     submit: form.handleSubmit(async ({ method }) => {
       if (!quote || (tipNeedsConfirming(tip, subtotal) && !(await confirmTip()))) return;
       pay({ pointsUsed, tip, expectedTotal: total, method: method ?? usualMethod(quote.options) });

@@ -8,6 +8,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { keyOf } from '../../../src/hooks/requests';
 import { useSession } from '../../../src/hooks/services';
 import { ApiError } from '../../../src/services/api';
+import { haptics } from '../../../src/services/haptics';
 import { newId } from '../../../src/services/new-id';
 import { paymentBegan, paymentEnded } from '../../../src/state/payment';
 import { useAppStore } from '../../../src/state/store';
@@ -30,6 +31,7 @@ export function useSendPayment(target: Target): UseMutationResult<string, ApiErr
 
   return useMutation({
     mutationKey: PAYING,
+    onError: haptics.failure,
     async mutationFn(choices: Choices) {
       const id = newId();
       store.dispatch(paymentBegan(id));
@@ -40,7 +42,7 @@ export function useSendPayment(target: Target): UseMutationResult<string, ApiErr
         openCardPage(payment);
       } catch (error) {
         if (!certainlyRefused(error)) return id;
-        store.dispatch(paymentEnded({ paidFor: null }));
+        store.dispatch(paymentEnded({ id, paidFor: null }));
         throw error;
       }
       return id;

@@ -8,13 +8,15 @@ import { useAppSelector } from '../../../src/state/store';
 import type { ScreenProps } from '../../navigation/params';
 import { PaymentUnderWay } from '../PaymentUnderWay';
 import { placeOf } from '../PurchaseLines';
-import { neverArrived, usePayment } from '../usePayment';
+import { usePayment } from '../usePayment';
 import { Receipt, RefundNotice } from './Receipt';
 
 /** Any payment by its id: the receipt, or else how it stands. */
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactElement {
   const { t } = useTranslation();
-  const query = usePayment(route.params.paymentId);
+  const { paymentId, paying } = route.params;
+  const query = usePayment(paymentId);
+  const isFollowed = useAppSelector((state) => state.payment.underWayIds.includes(paymentId));
   const cart = useAppSelector(selectCart);
 
   function openTarget({ targetType, targetId }: Payment): void {
@@ -25,7 +27,25 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
     else navigation.popTo('Bill', { billId: targetId });
   }
 
-  function body(payment: Payment): ReactElement {
+  function body(payment: Payment | null): ReactElement {
+    if (!payment) {
+      return (
+        <>
+          <Scroll>
+            <EmptyState
+              illustration="card"
+              title={t('checkout.failed')}
+              text={t('checkout.lost')}
+            />
+          </Scroll>
+          <BottomAction
+            label={t('common.close')}
+            needsNetwork={false}
+            onPress={navigation.goBack}
+          />
+        </>
+      );
+    }
     if (isUnresolved(payment.state)) return <PaymentUnderWay payment={payment} />;
     const failed = payment.state === 'failed';
     return (
@@ -45,7 +65,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
         <BottomAction
           label={t(failed ? 'common.retry' : 'common.done')}
           needsNetwork={failed}
-          onPress={() => openTarget(payment)}
+          onPress={() => (paying || failed ? openTarget(payment) : navigation.goBack())}
         />
       </>
     );
@@ -56,15 +76,8 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
       title={t(query.data?.capturedAt ? 'checkout.receipt' : 'checkout.title')}
       subtitle={query.data && placeOf(t, query.data)}
     >
-      {neverArrived(query.error) ? (
-        <Scroll>
-          <EmptyState
-            illustration="card"
-            title={t('checkout.failed')}
-            text={t('checkout.lost')}
-            action={{ label: t('common.close'), onPress: navigation.goBack }}
-          />
-        </Scroll>
+      {isFollowed && query.data === undefined ? (
+        <PaymentUnderWay />
       ) : (
         <Loaded query={query} skeleton={<CardBones count={3} lines={3} />}>
           {body}

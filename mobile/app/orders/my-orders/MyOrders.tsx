@@ -1,3 +1,66 @@
-export function MyOrders(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { preorderRoutes, type Preorder } from '@samobranka/core/contract/preorders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, CardBones, ListRow, PagedList } from '../../../src/components';
+import { usePages } from '../../../src/hooks/requests';
+import { selectCart, type Cart } from '../../../src/state/cart';
+import { useAppSelector } from '../../../src/state/store';
+import { dishCount } from '../cart/price-cart';
+import { OrderUnderWay } from './OrderUnderWay';
+import { PastOrder } from './PastOrder';
+
+function isPast(state: Preorder['state']): state is 'collected' | 'cancelled' | 'refunded' {
+  return state === 'collected' || state === 'cancelled' || state === 'refunded';
+}
+
+function WaitingCart({ cart }: { cart: Cart }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dishes = t('orders.menu.dishes', { count: dishCount(cart.lines) });
+  return (
+    <Card variant="offer">
+      <ListRow
+        icon="shopping-bag"
+        title={t('orders.mine.inCart', { dishes })}
+        subtitle={cart.venueName}
+        onPress={() => navigation.navigate('Cart')}
+      />
+    </Card>
+  );
+}
+
+export function MyOrders(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const orders = usePages(preorderRoutes.mine, {}, { keepOffline: true });
+  const cart = useAppSelector(selectCart);
+  const isListedUnpaid = orders.data?.some(
+    ({ id, state }) => id === cart?.id && state === 'pending_payment',
+  );
+
+  return (
+    <PagedList
+      query={orders}
+      header={cart && !isListedUnpaid && <WaitingCart cart={cart} />}
+      sectionOf={({ state }) => (isPast(state) ? t('orders.mine.earlier') : null)}
+      row={(order) =>
+        isPast(order.state) ? (
+          <PastOrder order={order} state={order.state} />
+        ) : (
+          <OrderUnderWay order={order} state={order.state} />
+        )
+      }
+      skeleton={<CardBones picture={52} button />}
+      empty={{
+        illustration: 'takeaway',
+        title: t('orders.mine.empty'),
+        text: t('orders.mine.emptyHint'),
+        action: {
+          label: t('orders.mine.find'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
+        },
+      }}
+    />
+  );
 }

@@ -16,10 +16,14 @@ export const checkout = {
     youHave: 'You have {{balance}}',
     spend: 'Spend',
     maximum: 'Maximum',
+    tooMany: 'Too many',
+    notWhole: 'Enter a whole number',
+    of: { share: 'of your share', all: 'of the bill', preorder: 'of the order' },
     limit: {
-      none: 'Once you have some, they can pay up to {{percent}}',
-      cap: 'At most {{most}}: that is {{percent}} of the sum before the tip',
-      notYet: '{{most}} can be spent now: the rest wait for another order or payment',
+      none: 'Once you have some, they can pay up to {{percent}} {{of}}',
+      cap: 'At most {{most}}: that is {{percent}} {{of}}',
+      notYet:
+        '{{most}} can be spent now: the rest once your order is accepted or another payment ends',
       balance: 'You can spend them all. A point is a rouble',
     },
   },
@@ -41,9 +45,13 @@ export const checkout = {
   pay: 'Pay {{amount}}',
   payWithPoints: 'Pay with points',
   retry: 'Retry · {{amount}}',
+  checkPoints: 'Check how many points to spend',
+  checkTip: 'Check the tip',
   tooSmall: 'A card cannot be charged less than a rouble. Change the points or the tip',
   tooLarge: 'A card can pay at most {{amount}} at once',
-  notCharged: 'We have not charged you just now.',
+  notCharged: 'Nothing was charged for this attempt.',
+  withoutDish: 'Remove it and continue',
+  lapsed: 'The order waited too long for payment and was cancelled. Retry to place a new one',
   backTo: { bill: 'Back to the bill', preorder: 'Back to the order' },
 
   waiting: {

@@ -1,6 +1,5 @@
 export const orders = {
-  by: 'by {{time}}',
-  dayBy: '{{day}} by {{time}}',
+  by: { today: 'by {{time}}', tomorrow: 'tomorrow by {{time}}', day: '{{day}} by {{time}}' },
   notTaking: 'The venue is not taking pre-orders now',
 
   dish: {
@@ -30,6 +29,8 @@ export const orders = {
     title: 'Cart',
     empty: 'Your cart is empty',
     emptyHint: 'Pick dishes from a menu, and they will be ready when you come',
+    gone: 'Not available now',
+    leave: 'Go back',
     addMore: 'Add from the menu',
     clear: 'Empty the cart',
     clearTitle: 'Empty the cart?',
@@ -47,7 +48,7 @@ export const orders = {
     title: 'Pickup time',
     soonest: 'As soon as possible',
     readyBy: 'Ready {{when}}',
-    under: 'Under {{name}}',
+    under: '{{when}} · under {{name}}',
     time: 'Time',
     chooseAnother: 'Choose another time',
     too_soon: 'The kitchen can no longer make it by then',
@@ -74,15 +75,15 @@ export const orders = {
     ended: {
       collected: 'Collected',
       cancelled: 'Cancelled',
+      refunding: 'Refunding',
       refunded: 'Refunded',
     },
     cause: {
-      guest: 'You cancelled the order.',
       staff: 'The venue cancelled the order: “{{reason}}”.',
       unpaid: 'The order was left unpaid.',
       unanswered: 'The venue did not answer in time.',
     },
-    refunding: 'Your money is on its way back.',
+    keep: 'Keep it',
     pay: 'Pay',
     cancel: 'Cancel',
     cancelTitle: 'Cancel the order?',
@@ -96,13 +97,13 @@ export const orders = {
     empty: 'No orders yet',
     emptyHint: 'Paid pre-orders appear here by themselves',
     stopList: 'Sold-out list',
-    stopListHint: 'Mark what has run out',
     number: 'No.\u00a0{{number}}',
     state: { paid: 'New', accepted: 'Preparing', ready: 'Awaiting the guest' },
     late: '{{minutes}}\u00a0min late',
     steps: { accept: 'Accept', ready: 'Ready', collect: 'Collected' },
     cancel: 'Cancel the order',
     cancelTitle: 'Cancel order no.\u00a0{{number}}',
+    cancelConfirm: 'Cancel and refund',
     cancelHint: 'The guest sees the reason and gets the money back',
     reasons: {
       soldOut: 'A dish has sold out',

@@ -1,6 +1,5 @@
 export const orders = {
-  by: 'к {{time}}',
-  dayBy: '{{day}} к {{time}}',
+  by: { today: 'к {{time}}', tomorrow: 'завтра к {{time}}', day: '{{day}} к {{time}}' },
   notTaking: 'Сейчас заведение не принимает предзаказы',
 
   dish: {
@@ -32,6 +31,8 @@ export const orders = {
     title: 'Корзина',
     empty: 'В корзине пусто',
     emptyHint: 'Выберите блюда в меню, и их приготовят к вашему приходу',
+    gone: 'Сейчас нет в меню',
+    leave: 'Вернуться',
     addMore: 'Добавить из меню',
     clear: 'Очистить корзину',
     clearTitle: 'Очистить корзину?',
@@ -49,7 +50,7 @@ export const orders = {
     title: 'Когда заберёте',
     soonest: 'Как можно скорее',
     readyBy: 'Приготовят {{when}}',
-    under: 'На имя {{name}}',
+    under: '{{when}} · на имя {{name}}',
     time: 'Время',
     chooseAnother: 'Выберите другое время',
     too_soon: 'К этому времени кухня уже не успеет',
@@ -75,15 +76,15 @@ export const orders = {
     ended: {
       collected: 'Выдан',
       cancelled: 'Отменён',
+      refunding: 'Вернём деньги',
       refunded: 'Деньги вернули',
     },
     cause: {
-      guest: 'Вы отменили заказ.',
       staff: 'Заведение отменило заказ: «{{reason}}».',
       unpaid: 'Заказ остался без оплаты.',
       unanswered: 'Заведение не ответило вовремя.',
     },
-    refunding: 'Возвращаем деньги.',
+    keep: 'Оставить',
     pay: 'Оплатить',
     cancel: 'Отменить',
     cancelTitle: 'Отменить заказ?',
@@ -97,13 +98,13 @@ export const orders = {
     empty: 'Заказов пока нет',
     emptyHint: 'Оплаченные предзаказы появятся здесь сами',
     stopList: 'Стоп-лист',
-    stopListHint: 'Отметить, что закончилось',
     number: '№\u00a0{{number}}',
     state: { paid: 'Новый', accepted: 'Готовится', ready: 'Ждёт гостя' },
     late: 'Опаздываем на {{minutes}}\u00a0мин',
     steps: { accept: 'Принять', ready: 'Готов', collect: 'Выдан' },
     cancel: 'Отменить заказ',
     cancelTitle: 'Отменить заказ №\u00a0{{number}}',
+    cancelConfirm: 'Отменить и вернуть деньги',
     cancelHint: 'Гость увидит причину и получит деньги назад',
     reasons: {
       soldOut: 'Блюдо закончилось',

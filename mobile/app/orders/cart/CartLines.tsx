@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { WholeMenu } from '@samobranka/core/contract/menus';
+import { formatRoubles } from '@samobranka/core/rules/money';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  DishPicture,
+  Divider,
+  IconButton,
+  ListRow,
+  Money,
+  Row,
+  Stack,
+  Text,
+} from '../../../src/components';
+import { dishesRemoved } from '../../../src/state/cart';
+import { useAppDispatch } from '../../../src/state/store';
+import { DishCounter } from '../menu/DishCounter';
+import type { PricedLine } from './price-cart';
+
+export const LINE_PICTURE = 44;
+
+type Venue = WholeMenu['venue'];
+
+function Line({ line, venue }: { line: PricedLine; venue: Venue }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { menuItemId, dish, name, qty, price, seenPrice, orderable } = line;
+  const picture = <DishPicture name={name} photo={dish?.photo} size={LINE_PICTURE} />;
+
+  if (!dish || !orderable) {
+    return (
+      <ListRow
+        leading={picture}
+        title={name}
+        subtitle={t('orders.cart.gone')}
+        tone="bad"
+        trailing={
+          <IconButton
+            icon="trash-2"
+            variant="muted"
+            label={t('orders.cart.remove', { name })}
+            onPress={() => dispatch(dishesRemoved([menuItemId]))}
+          />
+        }
+      />
+    );
+  }
+  return (
+    <Row gap="m" align="flex-start">
+      {picture}
+      <Stack gap="none" grow>
+        <Text variant="label">{name}</Text>
+        <Row gap="none" justify="space-between" wrap>
+          <Stack gap="none">
+            <Money amount={price * qty} />
+            {price !== seenPrice && (
+              <Text variant="caption" tone="accent">
+                {t('checkout.was', { amount: formatRoubles(seenPrice * qty) })}
+              </Text>
+            )}
+          </Stack>
+          <DishCounter dish={dish} venue={venue} />
+        </Row>
+      </Stack>
+    </Row>
+  );
+}
+
+export function CartLines({ lines, venue }: { lines: PricedLine[]; venue: Venue }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      {lines.map((line) => (
+        <Fragment key={line.menuItemId}>
+          <Line line={line} venue={venue} />
+          <Divider />
+        </Fragment>
+      ))}
+      <ListRow
+        icon="plus"
+        title={t('orders.cart.addMore')}
+        onPress={() => navigation.navigate('Menu', { venueId: venue.id }, { pop: true })}
+      />
+    </Card>
+  );
+}

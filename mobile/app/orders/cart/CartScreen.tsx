@@ -1,0 +1,65 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  CardBones,
+  EmptyState,
+  IconButton,
+  Loaded,
+  Page,
+  Scroll,
+  useConfirm,
+} from '../../../src/components';
+import { cartEmptied, selectCart, type Cart } from '../../../src/state/cart';
+import { useAppDispatch, useAppSelector } from '../../../src/state/store';
+import type { ScreenProps } from '../../navigation/params';
+import { useMenu } from '../menu/useMenu';
+import { CartForm } from './CartForm';
+import { LINE_PICTURE } from './CartLines';
+
+function FilledCart({ cart }: { cart: Cart }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const query = useMenu(cart.venueId);
+
+  // A dish may have sold out while the guest was choosing, or was at Checkout.
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  async function clear(): Promise<void> {
+    const title = t('orders.cart.clearTitle');
+    if (await confirm({ title, confirmLabel: t('common.clear'), danger: true })) {
+      dispatch(cartEmptied());
+    }
+  }
+
+  return (
+    <Page
+      title={t('orders.cart.title')}
+      subtitle={cart.venueName}
+      actions={<IconButton icon="trash-2" label={t('orders.cart.clear')} onPress={clear} />}
+    >
+      <Loaded query={query} skeleton={<CardBones picture={LINE_PICTURE} />}>
+        {(menu) => <CartForm key={cart.id} cart={cart} menu={menu} />}
+      </Loaded>
+    </Page>
+  );
+}
+
+export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
+  const { t } = useTranslation();
+  const cart = useAppSelector(selectCart);
+  if (cart) return <FilledCart cart={cart} />;
+  return (
+    <Page title={t('orders.cart.title')}>
+      <Scroll>
+        <EmptyState
+          title={t('orders.cart.empty')}
+          text={t('orders.cart.emptyHint')}
+          action={{ label: t('orders.cart.leave'), onPress: navigation.goBack }}
+        />
+      </Scroll>
+    </Page>
+  );
+}
