@@ -227,6 +227,10 @@ test('deleting an account refunds what staff have not accepted, and leaves no na
   const named = { ...order, pickupName: 'Аполлинария', note: 'Аллергия на кинзу' };
   const accepted = await pay(world, guest, named);
   await manager.call(preorderRoutes.accept, the(named));
+  const dropped = another(named);
+  await pay(world, guest, dropped);
+  const body = { reason: 'Аполлинария попросила по телефону' };
+  await manager.call(preorderRoutes.staffCancel, { ...the(dropped), body });
   const waiting = await pay(world, guest, another(named));
   spoil(world, 'capture', { acts: true, answer: 'lost' });
   const capturing = await pay(world, guest, another(named));

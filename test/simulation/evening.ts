@@ -74,10 +74,10 @@ async function calmDown({ around }: Town, agenda: Agenda): Promise<void> {
   await agenda.pass(MINUTE);
 }
 
-/** Deadlocks and failed jobs are retried and leave no other trace. */
+/** Deadlocks and failed jobs are retried and leave no other trace. A refusal is no error. */
 function errorsLogged({ logLines }: World): string[] {
   return logLines
-    .filter((line) => line.startsWith('{"level":50') && !line.includes('"payments_unavailable"'))
+    .filter((line) => line.startsWith('{"level":50') && !line.includes('"type":"Refusal"'))
     .map((line) => {
       const { msg, req, job, err } = JSON.parse(line);
       const { type, code, constraint } = err?.cause ?? err ?? {};

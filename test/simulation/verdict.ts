@@ -1,3 +1,6 @@
+import { reportRoutes } from '@samobranka/core/contract/reports';
+import { sum } from '@samobranka/core/rules/money';
+import { addDays, venueDate } from '@samobranka/core/rules/time';
 import { audit } from '@samobranka/server/modules/checkout/audit';
 import { payments, refunds, type PaymentRow } from '@samobranka/server/db/tables/payments';
 import { venues } from '@samobranka/server/db/tables/venues';
@@ -69,6 +72,25 @@ async function lostRows({ around, journal }: Town): Promise<string[]> {
   return problems;
 }
 
+/** What the operator owes each venue must be what its guests' cards have lost. */
+async function wrongPayouts(town: Town): Promise<string[]> {
+  const { db, clock, paymentService } = town.around;
+  const today = venueDate(clock.now(), 0);
+  const query = { from: addDays(today, -30), to: addDays(today, 1) };
+  const problems: string[] = [];
+  for (const { id, manager } of town.places) {
+    const made = await db
+      .select({ id: payments.id })
+      .from(payments)
+      .where(eq(payments.venueId, id));
+    const charged = sum(made.map((payment) => paymentService.ledger.charged(payment.id)));
+    const payout = (await town.ask(manager, reportRoutes.takings, { query }))?.payout;
+    if (payout !== charged)
+      problems.push(`Venue ${id} is owed ${payout}, but cards paid ${charged}`);
+  }
+  return problems;
+}
+
 async function overbookings({ around }: Town): Promise<string[]> {
   const { rows } = await around.db.$client.query<{ id: string }>(`
     select b.id from bookings b
@@ -93,6 +115,7 @@ export async function verdict(town: Town): Promise<string[]> {
     ...town.journal.problems,
     ...(await brokenInvariants(town)),
     ...(await wrongPayments(town)),
+    ...(await wrongPayouts(town)),
     ...(await lostRows(town)),
     ...(await overbookings(town)),
   ];

@@ -3,7 +3,7 @@ import { checkoutRoutes } from '@samobranka/core/contract/checkout';
 import { paymentRoutes } from '@samobranka/core/contract/payments';
 import { preorderRoutes } from '@samobranka/core/contract/preorders';
 import { DAY, HOUR, MINUTE, SECOND } from '@samobranka/core/rules/time';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { readBill } from '../../support/bills';
 import { finishPayment, pay, paymentBody, startPayment } from '../../support/payments';
 import { atCounter, payingWorld, read, spoil, storedState, wait } from '../../support/counter';
@@ -50,6 +50,28 @@ test('when the service captures but times out, Retry gives the receipt and one c
   expect(states).toEqual(['created', 'authorised', 'captured', 'captured']);
   expect(service.ledger.charged(body.id)).toBe(100_000);
   expect(await ledger()).toEqual(['earn 50']);
+});
+
+test('a request gives a silent service ten seconds in all, and leaves the rest to the sweep', async () => {
+  const { guest, order } = await atCounter(world);
+  const deadline = new AbortController();
+  const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(deadline.signal);
+  onTestFinished(() => timeout.mockRestore());
+  await service.setMode('capture');
+  service.behave({
+    fault({ kind }) {
+      if (kind !== 'capture') return undefined;
+      deadline.abort();
+      return { acts: true, answer: 'silence' };
+    },
+  });
+
+  const payment = await startPayment(guest, order);
+  expect(payment.state).toBe('authorised');
+  expect(timeout.mock.calls).toEqual([[10 * SECOND]]);
+
+  await wait(world, 10 * SECOND);
+  expect(await storedState(world, payment)).toBe('captured');
 });
 
 test('a card approved after the app was closed puts the order in the queue', async () => {

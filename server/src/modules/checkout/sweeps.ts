@@ -1,5 +1,5 @@
 import { after, MINUTE, SECOND } from '@samobranka/core/rules/time';
-import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { payments, refunds } from '../../db/tables/payments';
 import { refreshPayment, stopPayment } from '../payments/follow-payment';
@@ -50,7 +50,10 @@ export function expirePayments(context: Context): Promise<void> {
   );
 }
 
-/** Moving `checkAt` on is what takes a row, so copies of the server share the work. */
+/**
+ * Moving `checkAt` on is what takes a row, so copies of the server share the work. The ids go
+ * through an array because `in` may run its subquery again and take more than a batch.
+ */
 export function checkPayments(context: Context): Promise<void> {
   const { db } = context;
   const now = context.clock.now();
@@ -65,7 +68,12 @@ export function checkPayments(context: Context): Promise<void> {
     then ${after(now, FAILED_PAUSE)}::timestamptz else ${after(now, UNRESOLVED_PAUSE)} end`;
   return drain(
     context,
-    () => db.update(payments).set({ checkAt }).where(inArray(payments.id, due)).returning(),
+    () =>
+      db
+        .update(payments)
+        .set({ checkAt })
+        .where(sql`${payments.id} = any(array${due})`)
+        .returning(),
     (payment) => refreshPayment(context, payables[payment.targetType], payment),
   );
 }
@@ -83,7 +91,12 @@ export function checkRefunds(context: Context): Promise<void> {
   const checkAt = after(now, REFUND_PAUSE);
   return drain(
     context,
-    () => db.update(refunds).set({ checkAt }).where(inArray(refunds.id, due)).returning(),
+    () =>
+      db
+        .update(refunds)
+        .set({ checkAt })
+        .where(sql`${refunds.id} = any(array${due})`)
+        .returning(),
     (refund) => sendRefund(context, eq(refunds.id, refund.id)),
   );
 }

@@ -2,8 +2,8 @@ import type { PaymentMethod, PaymentRequest } from '@samobranka/core/contract/ch
 import { readContact, type Contact } from '@samobranka/core/contract/contacts';
 import { linkTo } from '@samobranka/core/contract/links';
 import type { Kopecks } from '@samobranka/core/rules/money';
-import { eq } from 'drizzle-orm';
-import type { Executor } from '../../db/connection';
+import { eq, sql } from 'drizzle-orm';
+import { prepared, type Executor } from '../../db/connection';
 import { users } from '../../db/tables/accounts';
 import type { Charge } from '../../gateways/payment-service';
 import type { Caller } from '../../http/caller';
@@ -33,11 +33,16 @@ async function findSource(
   return { type: 'saved_card', ref };
 }
 
-async function findCustomer(db: Executor, payer: Caller, typed?: string): Promise<Contact> {
-  const [user] = await db
+const contactsOf = prepared((db) =>
+  db
     .select({ email: users.email, phone: users.phone })
     .from(users)
-    .where(eq(users.id, payer.id));
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('payer_contacts'),
+);
+
+async function findCustomer(db: Executor, payer: Caller, typed?: string): Promise<Contact> {
+  const [user] = await contactsOf(db).execute({ userId: payer.id });
   const contact = readContact(typed ?? user?.email ?? user?.phone ?? '');
   if (!contact) throw contactNeeded();
   return contact;

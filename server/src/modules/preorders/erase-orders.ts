@@ -20,5 +20,5 @@ export async function eraseOrders(tx: Transaction, user: { id: string }, now: Da
     }
     if (order) await signalOrder(tx, order);
   }
-  await tx.update(preorders).set({ pickupName: '', note: '' }).where(isTheirs);
+  await tx.update(preorders).set({ pickupName: '', note: '', cancelReason: null }).where(isTheirs);
 }

@@ -6,9 +6,16 @@ import { signal } from '../../live/signal';
 import { found } from '../../refusal';
 import { withTargetLocked } from '../payments/payable';
 
+const orderLock = prepared((db) =>
+  db
+    .select({ locked: sql`true` })
+    .from(sql`pg_advisory_xact_lock(hashtextextended(${sql.placeholder('orderId')}, 0))`)
+    .prepare('lock_order'),
+);
+
 /** Locks the id, not the row, since it is paying that creates the row. */
 export function lockOrder(tx: Transaction, orderId: string): Promise<unknown> {
-  return tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${orderId}, 0))`);
+  return orderLock(tx).execute({ orderId });
 }
 
 const orderById = prepared((db) =>
