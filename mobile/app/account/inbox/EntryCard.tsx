@@ -54,7 +54,7 @@ export function EntryCard({ entry, time, isNew, onPress }: EntryCardProps): Reac
         </View>
         <Stack gap="xxs" grow>
           <Row align="flex-start">
-            <Text variant={isNew ? 'strong' : 'label'} grow>
+            <Text variant={isNew ? 'strong' : 'label'} lines={3} grow>
               {entry.title}
             </Text>
             <Row gap="xs">

@@ -3,13 +3,16 @@ import { formatPhone } from '@samobranka/core/rules/phone';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OtpInputRef } from 'react-native-otp-entry';
-import { CodeInput, Page, Scroll, showSuccess, Text } from '../../../src/components';
+import { Button, CodeInput, Page, Scroll, showSuccess, Text } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useSession, useSessionKeeper } from '../../../src/hooks/services';
+import type { ApiError } from '../../../src/services/api';
 import { haptics } from '../../../src/services/haptics';
 import type { ScreenProps } from '../../navigation/params';
 import { StepIntro } from '../StepIntro';
 import { ResendAction } from './ResendAction';
+
+const isWorthRetrying = ({ status }: ApiError): boolean => status === undefined || status >= 500;
 
 export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactElement {
   const { phone, waitSeconds } = route.params;
@@ -17,9 +20,9 @@ export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactEle
   const keeper = useSessionKeeper();
   const input = useRef<OtpInputRef>(null);
 
-  function onError(): void {
+  function onError(error: ApiError): void {
     haptics.failure();
-    input.current?.clear();
+    if (!isWorthRetrying(error)) input.current?.clear();
   }
   const signIn = useWrite(authRoutes.verifyPhone, {
     onError,
@@ -50,6 +53,9 @@ export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactEle
           onTextChange={() => verify.isError && verify.reset()}
           onFilled={(code) => verify.isPending || verify.mutate({ body: { phone, code } })}
         />
+        {verify.isError && isWorthRetrying(verify.error) && (
+          <Button label={t('common.retry')} onPress={() => verify.mutate(verify.variables)} />
+        )}
         <Text variant="caption" align="center" aria-live="polite">
           {t(verify.isPending ? 'account.code.checking' : 'account.code.hint')}
         </Text>

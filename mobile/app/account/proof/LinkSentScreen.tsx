@@ -6,6 +6,8 @@ import type { ScreenProps } from '../../navigation/params';
 import { StepIntro } from '../StepIntro';
 import { ResendAction } from './ResendAction';
 
+const PLACE_TO_WRAP = '\u200b';
+
 export function LinkSentScreen({ route, navigation }: ScreenProps<'LinkSent'>): ReactElement {
   const { email, waitSeconds } = route.params;
   const { t } = useTranslation();
@@ -18,7 +20,11 @@ export function LinkSentScreen({ route, navigation }: ScreenProps<'LinkSent'>): 
   return (
     <Page title={t('account.link.title')}>
       <Scroll>
-        <StepIntro illustration="envelope" lead={t('account.link.sentTo')} headline={email} />
+        <StepIntro
+          illustration="envelope"
+          lead={t('account.link.sentTo')}
+          headline={email.replace('@', `${PLACE_TO_WRAP}@`)}
+        />
         <Notice tone="neutral" text={t('account.link.hint')} />
       </Scroll>
       <ResendAction contact={{ email }} waitSeconds={waitSeconds} />

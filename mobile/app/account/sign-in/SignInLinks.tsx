@@ -43,5 +43,12 @@ export function SignInLinks(): null {
     return links.watch((url) => follow(url));
   }, [links]);
 
+  const checking = signIn.isPending || attach.isPending;
+  useEffect(() => {
+    if (!checking) return;
+    const shown = toast.loading(t('account.link.checking'));
+    return () => void toast.dismiss(shown);
+  }, [checking, t]);
+
   return null;
 }
