@@ -101,7 +101,7 @@ describe('a change', () => {
   test('that fits is made at once with autoConfirm, counting its own seats as free', async () => {
     const { venue, guest } = await scene({ autoConfirm: true });
     const { id } = await book(guest, venue, { partySize: 8 });
-    expect((await slotsFor(guest, venue, { partySize: 10, changing: id })).full).toEqual([]);
+    expect((await slotsFor(guest, venue, { partySize: 10, bookingId: id })).full).toEqual([]);
 
     const body = { startAt: at('19:30'), partySize: 10 };
     const changed = await guest.call(bookingRoutes.change, { params: { id }, body });

@@ -82,8 +82,8 @@ export type Slot = z.output<typeof slot>;
 const slotsQuery = longPageQuery.extend({
   date: calendarDate,
   partySize: partySizeInQuery.default(1),
-  /** The caller's booking that is being moved, whose seats count as free. */
-  changing: id.optional(),
+  /** The booking being made or moved. Seats that it already holds count as free. */
+  bookingId: id.optional(),
 });
 export type SlotsQuery = z.output<typeof slotsQuery>;
 

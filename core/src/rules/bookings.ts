@@ -85,15 +85,8 @@ export function bookingDates(today: string, daysBack = 0): string[] {
 
 export type SlotFault = 'too_soon' | 'too_far' | 'outside_hours';
 
-function timingFault(
-  { utcOffsetMinutes }: Schedule,
-  startAt: Date,
-  now: Date,
-  booker: Booker,
-): SlotFault | null {
-  if (startAt < after(now, notice[booker])) return 'too_soon';
-  const lastDate = addDays(venueDate(now, utcOffsetMinutes), BOOKING_DAYS_AHEAD);
-  return venueDate(startAt, utcOffsetMinutes) > lastDate ? 'too_far' : null;
+function isTooFar(date: string, { utcOffsetMinutes }: Schedule, now: Date): boolean {
+  return date > addDays(venueDate(now, utcOffsetMinutes), BOOKING_DAYS_AHEAD);
 }
 
 /** The times of a calendar date that can be booked, seats aside. */
@@ -103,9 +96,9 @@ export function slotsOn(
   now: Date,
   booker: Booker = 'guest',
 ): Date[] {
-  return openTimesOn(schedule, date, SLOT_MINUTES).filter(
-    (startAt) => !timingFault(schedule, startAt, now, booker),
-  );
+  if (isTooFar(date, schedule, now)) return [];
+  const soonest = after(now, notice[booker]);
+  return openTimesOn(schedule, date, SLOT_MINUTES).filter((startAt) => startAt >= soonest);
 }
 
 /** Why a time is not among `slotsOn` its date. */
@@ -113,13 +106,12 @@ export function slotFault(
   schedule: Schedule,
   startAt: Date,
   now: Date,
-  booker: Booker = 'guest',
+  booker: Booker,
 ): SlotFault | null {
-  const fault = timingFault(schedule, startAt, now, booker);
-  if (fault) return fault;
   const date = venueDate(startAt, schedule.utcOffsetMinutes);
-  const times = openTimesOn(schedule, date, SLOT_MINUTES);
-  return times.some((time) => sameMoment(time, startAt)) ? null : 'outside_hours';
+  if (slotsOn(schedule, date, now, booker).some((slot) => sameMoment(slot, startAt))) return null;
+  if (startAt < after(now, notice[booker])) return 'too_soon';
+  return isTooFar(date, schedule, now) ? 'too_far' : 'outside_hours';
 }
 
 const SUGGESTED_SLOTS = 3;

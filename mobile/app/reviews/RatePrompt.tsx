@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Divider, Icon, ListRow, Row, StarPicker, Stars, Text } from '../../src/components';
 import { useMe } from '../../src/hooks/useMe';
+import { makeStyles } from '../../src/theme';
 
 interface RatePromptProps {
   visitRef: `${VisitKind}:${string}`;
@@ -14,6 +15,7 @@ interface RatePromptProps {
 /** The foot of a finished visit's card: five stars to tap, or the way to the review given. */
 export function RatePrompt({ visitRef, venue, review }: RatePromptProps): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   const worksThere = useMe().data?.venueId === venue.id;
   const venueName = venue.name;
@@ -34,7 +36,7 @@ export function RatePrompt({ visitRef, venue, review }: RatePromptProps): ReactE
           onPress={() => navigation.navigate('OwnReview', { reviewId: review.id, venueName })}
         />
       ) : (
-        <Row gap="none" justify="space-between" wrap>
+        <Row gap="none" justify="space-between" wrap style={styles.prompt}>
           <Text variant="action">{t('reviews.rate')}</Text>
           <StarPicker
             value={0}
@@ -45,3 +47,6 @@ export function RatePrompt({ visitRef, venue, review }: RatePromptProps): ReactE
     </>
   );
 }
+
+// The last star, not its larger touch area, lines up with the card's edge.
+const useStyles = makeStyles(({ space }) => ({ prompt: { marginRight: -space.s } }));

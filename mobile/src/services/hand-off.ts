@@ -1,3 +1,4 @@
+import { formatPhone } from '@samobranka/core/rules/phone';
 import { Linking, Share } from 'react-native';
 import { toast } from 'sonner-native';
 import { i18n } from '../i18n';
@@ -5,7 +6,7 @@ import { i18n } from '../i18n';
 /** Opens the dialler. A tablet has none. */
 export function dial(phone: string): void {
   Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`).catch(() =>
-    toast.error(i18n.t('discovery.venue.cannotCall', { phone })),
+    toast.error(i18n.t('discovery.venue.cannotCall', { phone: formatPhone(phone) })),
   );
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { bookingRoutes, type Seating } from '@samobranka/core/contract/bookings';
 import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { guestMayCancel, takesBookings } from '@samobranka/core/rules/bookings';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomAction,
@@ -14,7 +14,6 @@ import {
 import { useWrite } from '../../../src/hooks/requests';
 import { useNow } from '../../../src/hooks/useNow';
 import { dial } from '../../../src/services/hand-off';
-import { newId } from '../../../src/services/new-id';
 import type { ScreenProps } from '../../navigation/params';
 import { useSeatingWords } from '../seating/useSeatingWords';
 import { VenueFormPage } from '../seating/VenueFormPage';
@@ -27,10 +26,8 @@ function NewBooking({ venue, wanted }: { venue: VenueDetail; wanted?: Seating })
   const now = useNow();
   const words = useSeatingWords(venue.utcOffsetMinutes);
   const draft = useBookingDraft(venue, wanted);
-  const { form, seating } = draft;
+  const { id, form, seating } = draft;
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
-  // One id for the life of the form, so that trying again after a lost reply cannot book twice.
-  const [id] = useState(newId);
 
   const request = useWrite(bookingRoutes.request, {
     onError: draft.explainRefusal,

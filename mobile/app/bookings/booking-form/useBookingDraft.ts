@@ -8,7 +8,7 @@ import {
 } from '@samobranka/core/contract/bookings';
 import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { asksForMore } from '@samobranka/core/rules/bookings';
-import { MINUTE } from '@samobranka/core/rules/time';
+import { MINUTE, venueTime } from '@samobranka/core/rules/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -16,11 +16,14 @@ import { useTranslation } from 'react-i18next';
 import { showFailure, useRead } from '../../../src/hooks/requests';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import type { ApiError } from '../../../src/services/api';
+import { newId } from '../../../src/services/new-id';
 import { useSeatingChoice, type SeatingChoice } from '../seating/useSeatingChoice';
 
 const typedFields = newBooking.pick({ wishes: true });
 
 export interface BookingDraft {
+  /** One for the life of the form, so that trying again after a lost reply cannot book twice. */
+  id: string;
   venue: VenueDetail;
   choice: SeatingChoice;
   form: UseFormReturn<{ wishes?: string }, unknown, { wishes: string }>;
@@ -48,28 +51,34 @@ export function useBookingDraft(
   changing?: Booking,
 ): BookingDraft {
   const { t } = useTranslation();
+  const [id] = useState(() => changing?.id ?? newId());
   const choice = useSeatingChoice(venue, initial);
+  const { partySize } = choice;
   const form = useSchemaForm(typedFields, { defaultValues: { wishes: changing?.wishes ?? '' } });
   const [fullSlot, showFullSlot] = useState<Seating | null>(null);
   const slots = useRead(
     bookingRoutes.slots,
-    { params: { id: venue.id }, query: { date: choice.date, changing: changing?.id } },
+    { params: { id: venue.id }, query: { date: choice.date, bookingId: id } },
     { select: allSlots, staleTime: 0, refetchInterval: MINUTE },
   );
 
   function fits({ startAt, maxPartySize }: Slot): boolean {
-    const { partySize } = choice;
     const alreadyHeld = changing !== undefined && !asksForMore(changing, { startAt, partySize });
     return alreadyHeld || maxPartySize >= partySize;
   }
 
-  const slot = slots.data?.find(({ startAt }) => startAt === choice.seating?.startAt);
-  const seating = slot && fits(slot) ? choice.seating : null;
+  // Among the server's slots, since it is the server's clock that decides what is too soon.
+  const slot = slots.data?.find(
+    ({ startAt }) => venueTime(startAt, venue.utcOffsetMinutes) === choice.time,
+  );
+  const wanted = slot ? { startAt: slot.startAt, partySize } : null;
+  const seating = slot && fits(slot) ? wanted : null;
   const missing = slot
     ? t('bookings.full.title', { time: choice.time })
     : t('bookings.form.chooseTime');
 
   return {
+    id,
     venue,
     choice,
     form,
@@ -80,6 +89,6 @@ export function useBookingDraft(
     fullSlot,
     showFullSlot,
     explainRefusal: (error) =>
-      error.code === 'no_room' ? showFullSlot(choice.seating) : showFailure(error),
+      error.code === 'no_room' && wanted ? showFullSlot(wanted) : showFailure(error),
   };
 }

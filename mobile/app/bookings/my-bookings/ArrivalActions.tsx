@@ -1,7 +1,7 @@
 import { bookingRoutes, type Booking } from '@samobranka/core/contract/bookings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceSheet, Notice, Row } from '../../../src/components';
+import { Button, ChoiceSheet, Notice, Row, Surface } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { haptics } from '../../../src/services/haptics';
 
@@ -20,7 +20,7 @@ export function ArrivalActions({ booking }: { booking: Booking }): ReactElement 
 
   return (
     <>
-      {coming && <Notice tone="good" text={known} />}
+      <Surface kind="page">{coming && <Notice tone="good" text={known} />}</Surface>
       <Row wrap>
         {!coming && (
           <Button
@@ -34,7 +34,6 @@ export function ArrivalActions({ booking }: { booking: Booking }): ReactElement 
         )}
         <Button
           variant="secondary"
-          icon="clock"
           label={t('bookings.mine.late')}
           compact
           grow

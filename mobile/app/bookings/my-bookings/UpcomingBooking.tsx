@@ -4,7 +4,7 @@ import { guestMayAnswer } from '@samobranka/core/rules/bookings';
 import { venueDate } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, Notice, Row, Stack, Text } from '../../../src/components';
+import { Card, IconButton, Notice, Row, Stack, Surface, Text } from '../../../src/components';
 import { useDevice } from '../../../src/hooks/services';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useNow } from '../../../src/hooks/useNow';
@@ -52,11 +52,21 @@ export function UpcomingBooking({ booking }: { booking: Booking }): ReactElement
       <Stack gap="s">
         <Text variant="headline">{words.long(booking)}</Text>
         {zoneNote && <Text variant="caption">{zoneNote}</Text>}
-        <StateBadge booking={booking} />
+        <Surface kind="page">
+          <StateBadge booking={booking} />
+        </Surface>
       </Stack>
       {wishes ? <Text tone="quiet">{wishes}</Text> : null}
-      {change && <Notice text={t('bookings.change.pending', { seating: words.long(change) })} />}
-      {reason && <Notice tone="neutral" text={t('bookings.change.declined', { reason })} />}
+      <Surface kind="page">
+        {change && (
+          <Notice
+            icon="corner-down-right"
+            title={words.long(change)}
+            text={t('bookings.change.pending')}
+          />
+        )}
+        {reason && <Notice tone="neutral" text={t('bookings.change.declined', { reason })} />}
+      </Surface>
       {guestMayAnswer(booking, now) && <ArrivalActions booking={booking} />}
       <ChangeOrCancel booking={booking} />
     </Card>

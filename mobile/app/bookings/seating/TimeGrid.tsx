@@ -42,7 +42,7 @@ export function TimeGrid({ choice, offered = choice.times }: TimeGridProps): Rea
             label={title}
             columns={COLUMNS}
             options={options}
-            value={choice.seating && choice.time}
+            value={choice.time}
             onChange={(time) => choice.pick({ time })}
           />
         </Fragment>

@@ -49,18 +49,18 @@ export function useSeatingChoice(
   const firstDate = openDates[0] ?? venueDate(now, utcOffsetMinutes);
   const date = openDates.find((day) => day === picked.date) ?? firstDate;
   const times = slotsOn(schedule, date, now, booker).map((slot) => slot.toISOString());
-  const startAt = times.find((slot) => venueTime(slot, utcOffsetMinutes) === picked.time);
   // A time picked for a day that has since run out must not slip to another day.
-  const seating = startAt && date === picked.date ? { startAt, partySize: picked.partySize } : null;
+  const time = date === picked.date ? picked.time : undefined;
+  const startAt = times.find((slot) => venueTime(slot, utcOffsetMinutes) === time);
+  const shown = { date, time, partySize: picked.partySize };
 
   return {
-    ...picked,
-    date,
+    ...shown,
     dates,
     openDates,
     times,
-    seating,
+    seating: startAt ? { startAt, partySize: picked.partySize } : null,
     utcOffsetMinutes,
-    pick: (changes) => setPicked({ ...picked, date, ...changes }),
+    pick: (changes) => setPicked({ ...shown, ...changes }),
   };
 }

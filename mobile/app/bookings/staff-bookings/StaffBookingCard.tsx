@@ -71,7 +71,11 @@ export function StaffBookingCard({ booking, seats }: StaffBookingCardProps): Rea
         <Text variant="subheading" tone={isActive(booking) ? 'text' : 'quiet'}>
           {seating}
         </Text>
-        <StateBadge booking={booking} wording={wording} />
+        {change ? (
+          <Badge tone="waiting" label={t('bookings.staff.changing')} />
+        ) : (
+          <StateBadge booking={booking} wording={wording} />
+        )}
       </Row>
       <ListRow
         title={name}
@@ -98,7 +102,13 @@ export function StaffBookingCard({ booking, seats }: StaffBookingCardProps): Rea
         }
       />
       {wishes ? <Notice tone="neutral" icon="message-circle" text={wishes} /> : null}
-      {change && <Notice text={t('bookings.staff.asksFor', { seating: words.long(change) })} />}
+      {change && (
+        <Notice
+          icon="corner-down-right"
+          title={words.long(change)}
+          text={t('bookings.staff.asksFor')}
+        />
+      )}
       <LatestWord booking={booking} />
       {waiting && <GuestsAround booking={booking} seats={seats} />}
       {waiting && <AnswerButtons booking={booking} onRefuse={setRefusal} />}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { staffBookingRoutes } from '@samobranka/core/contract/bookings';
 import type { VenueBrief } from '@samobranka/core/contract/venue-brief';
-import { awaitsAnswer } from '@samobranka/core/rules/bookings';
 import { venueDate } from '@samobranka/core/rules/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +27,7 @@ function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
     <>
       <PagedList
         query={day}
-        items={day.data?.filter((booking) => !awaitsAnswer(booking))}
+        items={day.data?.filter(({ id }) => !waiting.some((above) => above.id === id))}
         header={
           <>
             {waiting.length > 0 && <SectionTitle title={t('bookings.staff.waiting')} />}

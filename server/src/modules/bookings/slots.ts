@@ -48,12 +48,12 @@ async function withRoom(
 export async function listSlots(
   { db, clock }: DataContext,
   venueId: string,
-  { date, partySize, changing, cursor, limit }: SlotsQuery,
+  { date, partySize, bookingId, cursor, limit }: SlotsQuery,
 ): Promise<DaySlots> {
   const now = clock.now();
   const venue = await findVenue(db, venueId);
   const times = takesBookings(venue) ? slotsOn(scheduleOf(venue, now), date, now) : [];
-  const slots = await withRoom(db, venue, times, changing);
+  const slots = await withRoom(db, venue, times, bookingId);
   const lastGiven = readCursor(instant, cursor) ?? '';
   const free = slots.filter((slot) => slot.maxPartySize >= partySize && slot.startAt > lastGiven);
   return {
