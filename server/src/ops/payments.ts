@@ -8,7 +8,7 @@ import type { Executor } from '../db/connection';
 import { payments, refunds } from '../db/tables/payments';
 import { findPerson } from '../modules/accounts/users';
 import { findRecords } from '../modules/payments/find-payments';
-import { retryRefund } from '../modules/payments/follow-refund';
+import { retryRefund } from '../modules/payments/refresh-refund';
 import type { PaymentRecord } from '../modules/payments/payment-view';
 import { describePayment } from './payment-history';
 import { withDatabase } from './with-database';

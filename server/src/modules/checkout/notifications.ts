@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { payments, refunds } from '../../db/tables/payments';
-import { refreshPayment } from '../payments/follow-payment';
+import { refreshPayment } from '../payments/refresh-payment';
 import { payables } from './payables';
 import { sendRefund } from './send-refund';
 

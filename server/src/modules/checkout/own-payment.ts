@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import { findOwnPayment } from '../payments/find-payments';
-import { refreshIfUnresolved, stopPayment } from '../payments/follow-payment';
+import { stopPayment } from '../payments/end-payment';
+import { refreshIfUnresolved } from '../payments/refresh-payment';
 import type { PaymentRecord } from '../payments/payment-view';
 import { payables } from './payables';
 

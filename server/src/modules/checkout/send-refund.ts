@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { payments, refunds } from '../../db/tables/payments';
-import { refreshRefund } from '../payments/follow-refund';
+import { refreshRefund } from '../payments/refresh-refund';
 import { payables } from './payables';
 
 /** Takes one refund a step on, if it is still pending. */

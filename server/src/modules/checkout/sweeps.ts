@@ -2,7 +2,8 @@ import { after, MINUTE, SECOND } from '@samobranka/core/rules/time';
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { payments, refunds } from '../../db/tables/payments';
-import { refreshPayment, stopPayment } from '../payments/follow-payment';
+import { stopPayment } from '../payments/end-payment';
+import { refreshPayment } from '../payments/refresh-payment';
 import { payables } from './payables';
 import { sendRefund } from './send-refund';
 

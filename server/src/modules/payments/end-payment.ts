@@ -1,9 +1,10 @@
+import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import type { PaymentRow } from '../../db/tables/payments';
 import { signal } from '../../live/signal';
 import { releaseHeldPoints } from '../loyalty/points';
-import { movePayment, noteAnswer, type Happening } from './store-payment';
-import type { Payable } from './payable';
+import { movePayment, noteAnswer, reloadPayment, type Happening } from './store-payment';
+import { withTargetLocked, type Payable } from './payable';
 
 /** Why we failed a payment ourselves. Any other failure reason is the service's. */
 export type EndReason =
@@ -35,6 +36,19 @@ export async function endPayment(
   const payment = await movePayment.end(tx, happening, now);
   if (payment) await freeReservation(tx, payable, payment, now);
   return payment;
+}
+
+/** `endPayment` in a transaction of its own. Resolves to the payment, ended or not. */
+export function stopPayment(
+  context: DataContext,
+  payable: Payable,
+  { id, targetId }: PaymentRow,
+  reason: EndReason,
+): Promise<PaymentRow> {
+  return withTargetLocked(context, payable, targetId, async (tx, now) => {
+    const ended = await endPayment(tx, payable, { paymentId: id, reason }, now);
+    return ended ?? reloadPayment(tx, id);
+  });
 }
 
 /** The service has cancelled the payment. The caller holds the target's lock. */

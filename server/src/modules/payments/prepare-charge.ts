@@ -10,9 +10,9 @@ import type { Caller } from '../../http/caller';
 import type { Settings } from '../../settings';
 import { fiscalItems } from './fiscal-items';
 import type { Price } from './payable';
-import type { Terms } from './quote';
 import { contactNeeded, methodUnavailable } from './refusals';
 import { canSaveCards, findCardRef } from './saved-cards';
+import type { Terms } from './terms';
 
 async function findSource(
   db: Executor,

@@ -9,10 +9,10 @@ import type { Caller } from '../../http/caller';
 import { keyedHash } from '../../limits/keyed-hash';
 import type { Settings } from '../../settings';
 import { holdPoints } from '../loyalty/points';
+import { findEarlierPayment } from './find-payments';
 import type { Payable, Price } from './payable';
 import type { PaymentRecord } from './payment-view';
 import { prepareCharge } from './prepare-charge';
-import { findEarlierPayment, findTerms, type Terms } from './quote';
 import {
   chargeTooLarge,
   chargeTooSmall,
@@ -21,6 +21,7 @@ import {
   totalChanged,
 } from './refusals';
 import { insertPayment } from './store-payment';
+import { findTerms, type Terms } from './terms';
 
 export interface Attempt {
   payable: Payable<Target>;

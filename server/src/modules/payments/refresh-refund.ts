@@ -7,7 +7,7 @@ import { serviceDeadline } from '../../gateways/payment-service';
 import { enqueue } from '../../jobs/job';
 import { signal } from '../../live/signal';
 import { notify } from '../inbox/notify';
-import { valueOf } from './follow-payment';
+import { answerIn } from './apply-answer';
 import { movePayment } from './store-payment';
 import { withTargetLocked, type Payable } from './payable';
 import { SEND_REFUND } from './request-refund';
@@ -91,7 +91,7 @@ export async function refreshRefund(
     return noteRefusal(context, refund, reply.cause);
   }
 
-  const answer = valueOf(context, payment, reply);
+  const answer = answerIn(reply, context, payment.id);
   if (answer?.status === 'succeeded') return confirm(context, payable, refunding, answer.ref);
   if (answer?.status === 'canceled') {
     return noteRefusal(context, refund, answer.declineReason ?? 'general_decline');
