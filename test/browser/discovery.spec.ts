@@ -1,7 +1,11 @@
 import type { Page } from '@playwright/test';
 import { favouriteRoutes } from '@samobranka/core/contract/favourites';
+import { staffPostRoutes } from '@samobranka/core/contract/posts';
+import { loyaltyBalances } from '@samobranka/server/db/tables/loyalty';
+import { addReview } from '../support/bookings';
 import { addListings, fromCentre } from '../support/discovery';
-import { addGuest } from '../support/people';
+import { addDishes } from '../support/menus';
+import { addGuest, addStaff } from '../support/people';
 import { addVenue, everyDay } from '../support/venues';
 import { expect, test, type PhoneOptions } from './support/fixtures';
 
@@ -245,4 +249,40 @@ test('a venue opens at once from its card, and offers only what it can do', asyn
   await button(page, 'Пышечная').click();
   await expect(button(page, 'Позвонить')).toBeVisible();
   await expect(button(page, 'Забронировать стол')).toBeHidden();
+});
+
+test('a venue shows its promotion, my points, its news and reviews, and a long menu by parts', async ({
+  world,
+  openPhone,
+}) => {
+  const venue = await addVenue(world);
+  const [guest, staff] = [await addGuest(world), await addStaff(world, venue)];
+  await staff.call(staffPostRoutes.publish, {
+    body: { kind: 'promotion', title: 'Чай в подарок', body: '' },
+  });
+  await staff.call(staffPostRoutes.publish, {
+    body: { kind: 'news', title: 'Открыли веранду', body: '' },
+  });
+  await addReview(world, await addGuest(world), venue, { stars: 4, text: 'Берите с судаком' });
+  await addDishes(
+    world,
+    venue,
+    Array.from({ length: 300 }, (_, dish) => ({ name: `Блюдо №${dish}`, price: 50_000 })),
+  );
+  await world.db
+    .insert(loyaltyBalances)
+    .values({ userId: guest.id, venueId: venue.id, balance: 21, changedAt: world.clock.now() });
+  const page = await openPhone(guest);
+
+  await button(page, 'Тесто и пар').click();
+  for (const words of ['Чай в подарок', 'У вас 21 балл', 'Берите с судаком']) {
+    await expect(page.getByText(words, { exact: true })).toBeVisible();
+  }
+  await tab(page, 'Новости').click();
+  await expect(page.getByText('Открыли веранду')).toBeVisible();
+  await tab(page, 'Отзывы').click();
+  await expect(page.getByRole('group', { name: 'Оценка' })).toContainText('4,0');
+  await tab(page, 'Меню').click();
+  await expect(page.getByText('Блюдо №0')).toBeVisible();
+  expect(await page.getByText('Блюдо №').count()).toBeLessThan(30);
 });

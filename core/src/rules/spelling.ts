@@ -15,6 +15,8 @@ const LATIN_SOUNDS: Record<string, string> = {
   cy: 'си',
   ij: 'и',
   yj: 'и',
+  yo: 'е',
+  ye: 'е',
   a: 'а',
   b: 'б',
   c: 'к',
@@ -46,8 +48,8 @@ const LATIN_SOUNDS: Record<string, string> = {
 // Sounds that transliterations disagree about.
 const LIKE_SOUNDS: [RegExp, string][] = [
   [/[ьъ]/g, ''],
+  [/э|й[ео]/g, 'е'],
   [/[ый]/g, 'и'],
-  [/э|и[ео]/g, 'е'],
   [/я/g, 'иа'],
   [/ю/g, 'иу'],
   [/щ/g, 'ш'],
@@ -65,16 +67,24 @@ export function spellingsOf(word: string): string[] {
   return sound === word || sound === '' ? [word] : [word, sound];
 }
 
+/** Whether the rest of `typed` agrees with `word`, whose letters stand `shift` places further on. */
+function agreesFrom(start: number, word: string, typed: string, shift: number): boolean {
+  for (let at = start; at < typed.length; at++) {
+    if (typed.charCodeAt(at) !== word.charCodeAt(at + shift)) return false;
+  }
+  return true;
+}
+
 /** Whether a word begins as typed, but for one letter that is wrong, missing, extra or swapped. */
 export function beginsAlmost(word: string, typed: string): boolean {
-  let same = 0;
-  while (same < typed.length && typed[same] === word[same]) same++;
-  const rest = typed.slice(same + 1);
-  const swapped = typed[same] === word[same + 1] && typed[same + 1] === word[same];
+  let typo = 0;
+  while (typed.charCodeAt(typo) === word.charCodeAt(typo)) typo++;
   return (
-    word.startsWith(rest, same + 1) ||
-    word.startsWith(typed.slice(same), same + 1) ||
-    word.startsWith(rest, same) ||
-    (swapped && word.startsWith(rest.slice(1), same + 2))
+    agreesFrom(typo + 1, word, typed, 0) ||
+    agreesFrom(typo, word, typed, 1) ||
+    agreesFrom(typo + 1, word, typed, -1) ||
+    (agreesFrom(typo + 2, word, typed, 0) &&
+      typed[typo] === word[typo + 1] &&
+      typed[typo + 1] === word[typo])
   );
 }

@@ -1,20 +1,20 @@
+import type { VenueBrief } from '@samobranka/core/contract/venue-brief';
 import { groupDigits } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text, VenuePicture } from '../../../src/components';
 import { makeStyles } from '../../../src/theme';
 
-export function VenuePin({
-  cuisines,
-  selected,
-}: {
-  cuisines: string[];
+interface VenuePinProps {
+  venue: Pick<VenueBrief, 'name' | 'cuisines'>;
   selected: boolean;
-}): ReactElement {
+}
+
+export function VenuePin({ venue, selected }: VenuePinProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.pin, selected && styles.selected]}>
-      <VenuePicture venue={{ cuisines, cover: null }} size={selected ? 48 : 38} />
+      <VenuePicture venue={{ ...venue, cover: null }} size={selected ? 48 : 38} />
     </View>
   );
 }

@@ -32,11 +32,7 @@ export function useMarkers({ groups, viewport, selectedId, onPress }: Pins): Map
       key: venue ? `${venue.id} ${selected}` : `${count} ${lat} ${lng}`,
       position: { lat, lng },
       label: venue?.name ?? t('discovery.map.places', { count }),
-      look: venue ? (
-        <VenuePin cuisines={venue.cuisines} selected={selected} />
-      ) : (
-        <ClusterPin count={count} />
-      ),
+      look: venue ? <VenuePin venue={venue} selected={selected} /> : <ClusterPin count={count} />,
       onPress: () => onPress(pin),
     };
   });

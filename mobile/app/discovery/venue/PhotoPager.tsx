@@ -9,7 +9,11 @@ import { makeStyles, scaled, useTheme } from '../../../src/theme';
 
 export const PHOTO_HEIGHT = scaled(210);
 
-export function PhotoPager({ venue: { photos, cuisines } }: { venue: VenueDetail }): ReactElement {
+export function PhotoPager({
+  venue: { photos, name, cuisines },
+}: {
+  venue: VenueDetail;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -21,7 +25,7 @@ export function PhotoPager({ venue: { photos, cuisines } }: { venue: VenueDetail
   if (photos.length === 0) {
     return (
       <View style={{ height }}>
-        <VenueBanner cuisines={cuisines} />
+        <VenueBanner name={name} cuisines={cuisines} />
       </View>
     );
   }

@@ -2,7 +2,8 @@ import type { VenueDetail } from '@samobranka/core/contract/venues';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
-import { PagedList } from '../../../src/components';
+import { CardBones, PagedList } from '../../../src/components';
+import { ReadOnlyDish } from '../../orders/dish/ReadOnlyDish';
 import { PostCard } from '../../posts/PostCard';
 import { PromotionCard } from '../../posts/PromotionCard';
 import { RatingSummary } from '../../reviews/RatingSummary';
@@ -26,7 +27,6 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
   });
 
   switch (tabs.current) {
-    case 'menu':
     case 'overview':
       return (
         <PagedList
@@ -36,6 +36,17 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
           empty={<></>}
           skeleton={null}
           footer={<Overview venue={venue} tabs={tabs} />}
+        />
+      );
+    case 'menu':
+      return (
+        <PagedList
+          {...list}
+          query={tabs.menu}
+          sectionOf={(dish) => dish.category}
+          row={(dish) => <ReadOnlyDish dish={dish} />}
+          empty={nothing('noMenu')}
+          skeleton={<CardBones picture={76} lines={3} />}
         />
       );
     case 'news':

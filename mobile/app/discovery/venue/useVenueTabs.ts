@@ -1,4 +1,5 @@
 import { loyaltyRoutes } from '@samobranka/core/contract/loyalty';
+import { menuRoutes, type MenuItem } from '@samobranka/core/contract/menus';
 import { postRoutes, type Post } from '@samobranka/core/contract/posts';
 import { reviewRoutes, type Review } from '@samobranka/core/contract/reviews';
 import { usePages, useRead, type PagedQuery } from '../../../src/hooks/requests';
@@ -7,6 +8,7 @@ import type { VenueTab } from '../params';
 export interface VenueTabs {
   current: VenueTab;
   promotions: PagedQuery<Post>;
+  menu: PagedQuery<MenuItem>;
   news: PagedQuery<Post>;
   reviews: PagedQuery<Review>;
   points: number;
@@ -19,6 +21,7 @@ export function useVenueTabs(venueId: string, current: VenueTab): VenueTabs {
   return {
     current,
     promotions: usePages(postRoutes.ofVenue, { params, query: { kind: 'promotion' } }),
+    menu: usePages(menuRoutes.list, { params }, { enabled: current === 'menu' }),
     news: usePages(postRoutes.ofVenue, { params }, { enabled: current === 'news' }),
     reviews: usePages(reviewRoutes.ofVenue, { params }),
     points: balances.data?.items[0]?.balance ?? 0,

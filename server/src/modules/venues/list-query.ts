@@ -52,6 +52,11 @@ function afterCursor({ sort }: Shape, distance: SQL): SQL {
   return sql`${rating} <= ${last} and (${rating} < ${last} or ${farther})`;
 }
 
+/** Worth keeping prepared, and safe to: a search has the same plan whatever is typed. */
+function isCommonSearch({ searched, filters, boxed, continued }: Shape): boolean {
+  return searched && filters.length === 0 && !boxed && !continued;
+}
+
 export const listQuery = byShape((db, shape: Shape) => {
   const source = sourceOf(shape);
   const distance = sql`${source.point} <-> point(${placeholder('x')}, ${placeholder('y')})`;
@@ -70,5 +75,5 @@ export const listQuery = byShape((db, shape: Shape) => {
     .from(sql`(${first}) as venues`)
     .orderBy(order, venues.id)
     .limit(rows)
-    .prepare(UNNAMED);
+    .prepare(isCommonSearch(shape) ? `venue_search_by_${shape.sort}` : UNNAMED);
 });

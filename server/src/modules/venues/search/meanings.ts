@@ -1,0 +1,50 @@
+import { spellingsOf } from '@samobranka/core/rules/spelling';
+import { likelyCuisineWords } from './cuisine-words';
+import { isDictionaryWord, isTypoOf } from './dictionary';
+import { cuisineTerm, quoted, wordTerm } from './terms';
+
+/** From this length on, letters with a typo in them still tell which longer word is being typed. */
+const TELLING_LENGTH = 7;
+
+/** The terms that one typed word may stand for. */
+interface Meanings {
+  exact: string[];
+  mistyped: string[];
+  /** Whether some word begins just so. One that merely holds the letters may be a coincidence. */
+  looksRight: boolean;
+}
+
+function meaningsOfSpelling(typed: string, city: string, cityWords: string[]): Meanings {
+  const inNames = cityWords
+    .filter((word) => word.includes(typed) || isTypoOf(typed, word))
+    .map((word) => ({ word, term: wordTerm(city, word) }));
+  const inCuisines = likelyCuisineWords(typed)
+    .filter(({ word }) => word.startsWith(typed) || isTypoOf(typed, word))
+    .map(({ word, cuisine }) => ({ word, term: cuisineTerm(city, cuisine) }));
+
+  const alike = [...inNames, ...inCuisines];
+  const near = alike.filter(({ word }) => !word.includes(typed));
+  // A few letters almost begin dozens of longer words, which would bury a whole one that was meant.
+  const likely = near.filter(
+    ({ word }) => word.length <= typed.length + 1 || typed.length >= TELLING_LENGTH,
+  );
+  return {
+    exact: alike.filter(({ word }) => word.includes(typed)).map(({ term }) => quoted(term)),
+    mistyped: (likely.length > 0 ? likely : near).map(({ term }) => quoted(term)),
+    looksRight: alike.some(({ word }) => word.startsWith(typed)),
+  };
+}
+
+export function meaningsOf(word: string, city: string, cityWords: string[]): Meanings {
+  const spellings = spellingsOf(word);
+  const beginnings = spellings.map((typed) => `${quoted(wordTerm(city, typed))}:*`);
+  const found = spellings
+    .filter(isDictionaryWord)
+    .map((typed) => meaningsOfSpelling(typed, city, cityWords));
+  return {
+    exact: [...beginnings, ...found.flatMap(({ exact }) => exact)],
+    // A like sound with a typo on top is a long way off, so typos in the letters themselves go first.
+    mistyped: found.find(({ mistyped }) => mistyped.length > 0)?.mistyped ?? [],
+    looksRight: !isDictionaryWord(word) || found.some(({ looksRight }) => looksRight),
+  };
+}
