@@ -13,10 +13,10 @@ export async function startServer(context: Context): Promise<RunningServer> {
   const { HOST, PORT, METRICS_HOST, METRICS_PORT } = context.settings;
   const app = await buildApp(context);
   const metrics = METRICS_PORT ? buildMetricsServer(context, app) : undefined;
+  const stopWorker = await startWorker(context, jobs);
 
   await metrics?.listen({ host: METRICS_HOST, port: METRICS_PORT });
   await app.listen({ host: HOST, port: PORT });
-  const stopWorker = await startWorker(context, jobs);
   return {
     async stop() {
       await Promise.all([app.close(), metrics?.close(), stopWorker()]);

@@ -17,12 +17,14 @@ export function MoneyScreen(): ReactElement {
   const payments = usePages(paymentRoutes.ofVenue, { query: period });
   const statement = useStatement();
   const [refunding, setRefunding] = useState<VenuePayment | null>(null);
+  // The list says why nothing loads; the summary need not say it again.
+  const stuck = !payments.data && !payments.isFetching;
 
   return (
     <Page title={t('reports.title')} header={<PeriodSwitch {...choice} />}>
       <PagedList
         query={payments}
-        header={<Summary period={period} />}
+        header={!stuck && <Summary period={period} />}
         sectionOf={() => t('reports.payments')}
         row={(payment) => <PaymentCard payment={payment} onRefund={() => setRefunding(payment)} />}
         skeleton={<CardBones count={2} />}
