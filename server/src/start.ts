@@ -19,7 +19,10 @@ export async function startServer(context: Context): Promise<RunningServer> {
   await app.listen({ host: HOST, port: PORT });
   return {
     async stop() {
+      // Closing drops only the connections idle at that moment; the rest would be kept alive.
+      const dropIdle = setInterval(() => app.server.closeIdleConnections(), 100);
       await Promise.all([app.close(), metrics?.close(), stopWorker()]);
+      clearInterval(dropIdle);
       await context.db.$client.end();
     },
   };
