@@ -118,13 +118,15 @@ test('a preview saves nothing, names an ambiguous price by row, and is what the 
 Горячее;Стерлядь;1 250 ₽;320;Рыба, молоко;
 ;Пельмени;365р;;;
 ;Блины;145/180;;;
-Бар;Медовуха;190,50;;;да
-;Сидр;300;;;слабый`;
+Бар;Сидр;300;;;слабый
+;Медовуха;190,50;;;да
+;Итого:;2 105,50;;;`;
   const preview = await upload(csv, true);
-  expect(preview.counts).toMatchObject({ added: 3, skipped: 2 });
+  expect(preview.counts).toMatchObject({ added: 3, skipped: 3 });
   expect(preview.remarks).toMatchObject([
     { row: 6, value: '145/180', skipped: true },
-    { row: 8, value: 'слабый', skipped: true },
+    { row: 7, value: 'слабый', skipped: true },
+    { row: 9, value: 'Итого:', skipped: true },
   ]);
   expect(await dishes()).toEqual([]);
 

@@ -53,7 +53,7 @@ function noteColumns(report: ImportReport, headers: string[], columns: ColumnPla
 
 /**
  * Streams the filled rows of a CSV, XLSX, JSON or GeoJSON file. JSON records name their own
- * columns, so a missing column is refused only after the last row: commit nothing before then.
+ * columns, so a missing column is refused only after the last row: save nothing before then.
  */
 export async function* readTable<Field extends string>(
   file: TableFile,

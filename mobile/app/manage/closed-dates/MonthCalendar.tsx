@@ -4,10 +4,10 @@ import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, IconButton, Row, Tap, Text } from '../../../src/components';
+import { Card, IconButton, Row, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
-import { makeStyles } from '../../../src/theme';
 import { WEEKDAYS } from '../hours/day-hours';
+import { DayToggle, WEEK_COLUMN } from '../hours/DayToggle';
 
 const MONTHS_AHEAD = 12;
 
@@ -19,7 +19,6 @@ interface MonthCalendarProps {
 
 export function MonthCalendar({ today, marked, onToggle }: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const format = useFormat();
   const [ahead, setAhead] = useState(0);
   const month = dayjs(today).startOf('month').add(ahead, 'month');
@@ -47,43 +46,25 @@ export function MonthCalendar({ today, marked, onToggle }: MonthCalendarProps): 
       </Row>
       <Row wrap gap="none">
         {WEEKDAYS.map((day) => (
-          <Text key={day} variant="caption" align="center" aria-hidden style={styles.column}>
+          <Text key={day} variant="caption" align="center" aria-hidden style={WEEK_COLUMN}>
             {t(`manage.hours.short.day${day}`)}
           </Text>
         ))}
         {WEEKDAYS.slice(1, isoWeekday(first)).map((blank) => (
-          <View key={blank} style={styles.column} />
+          <View key={blank} style={WEEK_COLUMN} />
         ))}
-        {dates.map((date) => {
-          const isMarked = marked.includes(date);
-          return (
-            <Tap
-              key={date}
-              role="checkbox"
-              aria-checked={isMarked}
-              aria-label={format.date(date)}
-              disabled={date < today}
-              haptic
-              onPress={() => onToggle(date)}
-              style={[styles.column, styles.cell]}
-            >
-              <View style={[styles.day, date === today && styles.today, isMarked && styles.marked]}>
-                <Text variant="label" tone={isMarked ? 'onSelected' : 'text'} tabular>
-                  {Number(date.slice(-2))}
-                </Text>
-              </View>
-            </Tap>
-          );
-        })}
+        {dates.map((date, index) => (
+          <DayToggle
+            key={date}
+            text={String(index + 1)}
+            label={format.date(date)}
+            checked={marked.includes(date)}
+            tinted={date === today}
+            disabled={date < today}
+            onPress={() => onToggle(date)}
+          />
+        ))}
       </Row>
     </Card>
   );
 }
-
-const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  column: { width: '14.28%' },
-  cell: { minHeight: size.touch + space.xs, padding: space.xxs },
-  day: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
-  today: { backgroundColor: colors.primaryTint },
-  marked: { backgroundColor: colors.selected },
-}));

@@ -1,7 +1,7 @@
 import type { OpeningHours } from '@samobranka/core/contract/hours';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChoiceGrid, FieldError, Row, Text } from '../../../src/components';
+import { Button, ChoiceGrid, FieldError, Row, Text } from '../../../src/components';
 import { toggled } from '../toggled';
 import {
   ALL_DAY,
@@ -14,6 +14,7 @@ import {
   type DayTimes,
   type Weekday,
 } from './day-hours';
+import { DayToggle } from './DayToggle';
 import { TimeInputs } from './TimeInputs';
 
 const KINDS = ['byHours', 'allDay', 'dayOff'] as const;
@@ -51,6 +52,7 @@ export function DayForm({ day, hours, onDone }: DayFormProps): ReactElement {
   return (
     <>
       <ChoiceGrid
+        columns={KINDS.length}
         label={t('manage.hours.title')}
         options={KINDS.map((value) => ({ value, label: t(`manage.hours.${value}`) }))}
         value={kind}
@@ -65,13 +67,14 @@ export function DayForm({ day, hours, onDone }: DayFormProps): ReactElement {
         </>
       )}
       <Text variant="strong">{t('manage.hours.sameOn')}</Text>
-      <Row wrap gap="xs" role="group" aria-label={t('manage.hours.sameOn')}>
+      <Row gap="none" role="group" aria-label={t('manage.hours.sameOn')}>
         {WEEKDAYS.map((other) => (
-          <Chip
+          <DayToggle
             key={other}
-            tall
-            label={t(`manage.hours.short.day${other}`)}
-            selected={days.includes(other)}
+            tinted
+            text={t(`manage.hours.short.day${other}`)}
+            label={t(`manage.hours.weekdays.day${other}`)}
+            checked={days.includes(other)}
             onPress={() => other !== day && setDays(toggled(days, other))}
           />
         ))}

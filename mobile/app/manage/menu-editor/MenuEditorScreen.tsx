@@ -45,7 +45,7 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
       }
     >
       <PagedList
-        query={menu as never}
+        query={menu}
         items={shown}
         header={
           hasDishes && (

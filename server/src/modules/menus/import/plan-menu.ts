@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { categoryName } from '@samobranka/core/contract/menus';
 import type { MenuItemRow } from '../../../db/tables/menus';
+import { oneLine } from '../../../importing/cells';
 import type { ImportReport, TableRow } from '../../../importing/report';
 import { enterCategory, type Category } from '../categories';
 import { menuKey } from '../menu-key';
@@ -52,10 +54,10 @@ export function planMenu(
   let categoryAbove = FIRST_CATEGORY;
 
   return rows.flatMap((row): PlannedDish | [] => {
+    categoryAbove = categoryName.safeParse(oneLine(row.cells.category ?? '')).data ?? categoryAbove;
     const listed = readDishRow(row, report);
     if (!listed) return [];
     const { name, category, ...details } = listed;
-    categoryAbove = category ?? categoryAbove;
 
     const identity = [name, categoryAbove, details.weight ?? ''].map(menuKey).join('\n');
     if (met.has(identity)) {
@@ -67,7 +69,10 @@ export function planMenu(
 
     const namesakes = unclaimed.get(menuKey(name)) ?? [];
     const [stored, rival] = candidatesFor(listed, namesakes, categoryAbove);
-    if (rival) return report.skip(row, WHICH_ONE, 'name') ?? [];
+    if (rival) {
+      report.skip(row, WHICH_ONE, 'name');
+      return [];
+    }
     if (!stored) {
       report.count('added');
       const place = enterCategory(menu.categories, categoryAbove);

@@ -16,6 +16,7 @@ export type ListedDish = Partial<DishFields> & Pick<DishFields, 'name' | 'price'
 
 const reasons = {
   noName: { ru: 'нет названия, или оно слишком длинное', en: 'the name is missing or too long' },
+  total: { ru: 'это итог таблицы, а не блюдо', en: "this is the table's total, not a dish" },
   noPrice: { ru: 'не указана цена', en: 'the price is missing' },
   unclearPrice: {
     ru: 'нужна одна цена в рублях, от 1 ₽',
@@ -47,6 +48,8 @@ const ALLERGEN_NAMES: Record<Allergen, RegExp> = {
   lupin: /^(lupin|люпин)$/,
 };
 
+const TOTAL = /^(итого?|всего|(sub|grand )?total)( по .*)?$/;
+
 const { shape } = dishFields;
 
 function readAllergens(row: TableRow<DishField>, report: ImportReport): Allergen[] | undefined {
@@ -74,12 +77,9 @@ export function readDishRow(row: TableRow<DishField>, report: ImportReport): Lis
   const alcohol = cells.alcohol === undefined ? undefined : parseYesNo(cells.alcohol);
 
   if (name === undefined) return report.skip(row, reasons.noName, 'name');
-  if (price === undefined)
-    return report.skip(
-      row,
-      cells.price ? reasons.unclearPrice : reasons.noPrice,
-      cells.price ? 'price' : 'name',
-    );
+  if (TOTAL.test(foldText(name))) return report.skip(row, reasons.total, 'name');
+  if (!cells.price) return report.skip(row, reasons.noPrice, 'name');
+  if (price === undefined) return report.skip(row, reasons.unclearPrice, 'price');
   // Left unknown, it could be pre-ordered.
   if (alcohol === null) return report.skip(row, reasons.unclearAlcohol, 'alcohol');
 
