@@ -1,5 +1,9 @@
 import { afterAll, expect, it, jest } from '@jest/globals';
 import { authRoutes, meRoutes, type User } from '@samobranka/core/contract/accounts';
+import { bookingRoutes, staffBookingRoutes } from '@samobranka/core/contract/bookings';
+import { favouriteRoutes } from '@samobranka/core/contract/favourites';
+import { loyaltyRoutes } from '@samobranka/core/contract/loyalty';
+import { venueRoutes } from '@samobranka/core/contract/venues';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { setItemAsync } from 'expo-secure-store';
 import { AppRegistry } from 'react-native';
@@ -66,6 +70,15 @@ it('signs in from the production entry and opens each tab', async () => {
   server.answer(authRoutes.startPhone, undefined);
   server.answer(authRoutes.verifyPhone, { token: 'session', user: waiter });
   server.answer(meRoutes.read, waiter);
+  for (const list of [
+    venueRoutes.list,
+    favouriteRoutes.list,
+    bookingRoutes.list,
+    loyaltyRoutes.balances,
+    staffBookingRoutes.list,
+  ]) {
+    server.answer(list, { items: [], nextCursor: null });
+  }
   startApp();
 
   fireEvent.changeText(await screen.findByLabelText('Номер телефона'), waiter.phone);
@@ -77,8 +90,11 @@ it('signs in from the production entry and opens each tab', async () => {
   expect(setItemAsync).toHaveBeenCalledWith('session-token', 'session', expect.anything());
 
   const shownOnTab = {
-    Визиты: 'Мои визиты',
-    Зал: 'Тесто и пар',
+    Места: 'Здесь пока нет заведений',
+    Избранное: 'В избранном пусто',
+    Визиты: 'Визитов пока нет',
+    Бонусы: 'Баллов пока нет',
+    Зал: 'На этот день броней нет',
     Профиль: 'Олег',
   };
   for (const [name, text] of Object.entries(shownOnTab)) {

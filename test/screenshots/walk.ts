@@ -2,7 +2,7 @@ import type { Locator, Page, ViewportSize } from '@playwright/test';
 import type { OpenPhone } from '../browser/support/fixtures';
 import type { World } from '../support/world';
 import type { Scene, Step } from './scene';
-import { Wire } from './wire';
+import { nextFrames, Wire } from './wire';
 
 export interface Phone {
   page: Page;
@@ -37,10 +37,7 @@ function control(page: Page, label: string | RegExp): Locator {
 
 export async function setTheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
   await page.emulateMedia({ colorScheme });
-  // One frame brings the change to the app, and by the end of the next it has drawn.
-  await page.evaluate(
-    'new Promise((done) => requestAnimationFrame(() => setTimeout(() => requestAnimationFrame(done))))',
-  );
+  await nextFrames(page);
 }
 
 export function walker<Stage>({ scene, stage, world, openPhone }: Setting<Stage>): Walker {

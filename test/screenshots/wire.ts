@@ -1,7 +1,14 @@
 import { expect, type Page, type Request, type Route } from '@playwright/test';
 
-const QUIET_MS = 200;
+const QUIET_MS = 150;
 const FAILURE = { code: 'internal', message: 'У нас что-то сломалось. Попробуйте ещё раз' };
+
+/** One frame brings a change to the app, and by the end of the next it has drawn. */
+export async function nextFrames(page: Page): Promise<void> {
+  await page.evaluate(
+    'new Promise((done) => requestAnimationFrame(() => setTimeout(() => requestAnimationFrame(done))))',
+  );
+}
 
 /** Stands between a phone and the server, to watch, stall, fail or rewrite what the phone reads. */
 export class Wire {
@@ -25,8 +32,14 @@ export class Wire {
   async settled(): Promise<void> {
     this.lastActive = Date.now();
     const isQuiet = () => this.underWay.size === 0 && Date.now() - this.lastActive > QUIET_MS;
-    await expect(this.page.getByRole('progressbar', { name: 'Загрузка' })).toHaveCount(0);
-    await expect.poll(isQuiet, { intervals: [50] }).toBe(true);
+    const skeletons = this.page.getByRole('progressbar', { name: 'Загрузка' });
+    const isSettled = async () => {
+      await nextFrames(this.page);
+      return (await skeletons.count()) === 0 && isQuiet();
+    };
+    await expect.poll(isSettled, { intervals: [20] }).toBe(true);
+    const sheet = this.page.getByRole('dialog').last();
+    if (await sheet.isVisible()) await expect(sheet).toBeInViewport();
   }
 
   stall(): Promise<void> {
@@ -35,7 +48,7 @@ export class Wire {
 
   /** Whether the screen is waiting for something that `stall` has held back. */
   async isStalling(): Promise<boolean> {
-    await this.page.waitForTimeout(3 * QUIET_MS);
+    await this.page.waitForTimeout(4 * QUIET_MS);
     return this.stalled.length > 0;
   }
 

@@ -39,8 +39,10 @@ export function OpenPendingLink(): null {
     if (kind === 'bill') navigation.navigate('PayBill', { token: value });
     if (kind === 'venue') navigation.navigate('Venue', { venueId: value });
     // An open checkout is already watching its payment, and shows the result itself.
-    const paying = navigation.getState()?.routes.at(-1)?.name === 'Checkout';
-    if (kind === 'paymentReturn' && !paying) navigation.navigate('Receipt', { paymentId: value });
+    const atCheckout = navigation.getState()?.routes.at(-1)?.name === 'Checkout';
+    if (kind === 'paymentReturn' && !atCheckout) {
+      navigation.navigate('Receipt', { paymentId: value, paying: true });
+    }
   }, [link, navigation]);
 
   return null;

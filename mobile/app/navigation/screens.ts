@@ -12,7 +12,7 @@ import type { RootParams, Screens } from './params';
 import { Tabs } from './Tabs';
 
 /** The root stack, which opens on the first. */
-export const screens: Partial<Screens<RootParams>> = {
+export const screens: Screens<RootParams> = {
   Tabs,
   ...accountScreens,
   ...billScreens,

@@ -27,7 +27,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
-      <Stack gap="none" grow>
+      <Stack gap="none" grow style={styles.words}>
         <Text variant="label" tone={tone}>
           {title}
         </Text>
@@ -53,5 +53,6 @@ export function ListRow(props: ListRowProps): ReactElement {
 
 const useStyles = makeStyles(({ space, size }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.touch },
+  words: { paddingVertical: space.xs },
   value: { maxWidth: '55%' },
 }));

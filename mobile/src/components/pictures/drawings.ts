@@ -25,7 +25,7 @@ const SPECIALITIES: string[] = [
 ] satisfies CuisineId[];
 
 const BY_CUISINE: Record<string, Drawing> = {
-  russian: ['pie', 'honey'],
+  russian: ['pancakes', 'honey'],
   georgian: ['dumpling', 'berry'],
   italian: ['pasta', 'sea'],
   japanese: ['sushi', 'herb'],
