@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { favouriteRoutes } from '@samobranka/core/contract/favourites';
 import { postRoutes, staffPostRoutes } from '@samobranka/core/contract/posts';
 import { MINUTE } from '@samobranka/core/rules/time';
 import { favourites } from '@samobranka/server/db/tables/favourites';
@@ -60,6 +61,25 @@ test('the feed pages through the posts of favourites only, newest first', async 
   expect(await titles(guest, postRoutes.feed, { query: { cursor: nextCursor } })).toEqual([
     'Первая',
   ]);
+});
+
+test('the feed misses nothing when it has more venues than a page has posts', async () => {
+  const { guest } = await scene();
+  const published = [];
+  for (let round = 0; round < 4; round++) {
+    const { venue, staff } = await scene();
+    await guest.call(favouriteRoutes.save, { params: { venueId: venue.id } });
+    published.push((await publish(staff)).id, (await publish(staff)).id);
+  }
+
+  const listed = [];
+  let cursor;
+  do {
+    const page = await guest.call(postRoutes.feed, { query: { limit: 1, cursor } });
+    listed.push(page.items[0].id);
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(listed).toEqual(published.sort().reverse());
 });
 
 test('a venue is promoted until its last promotion ends, through edits and withdrawals', async () => {

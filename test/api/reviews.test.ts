@@ -1,10 +1,14 @@
 import { bookingRoutes } from '@samobranka/core/contract/bookings';
+import { preorderRoutes } from '@samobranka/core/contract/preorders';
 import { reviewRoutes, staffReviewRoutes } from '@samobranka/core/contract/reviews';
 import { DAY } from '@samobranka/core/rules/time';
 import { eraseReviews } from '@samobranka/server/modules/reviews/erase-reviews';
 import { expect, test } from 'vitest';
+import { claim, joinBill, openBill, wholeBill } from '../support/bills';
 import { addReview, addVisit, bookConfirmed, toldTo } from '../support/bookings';
+import { atCounter } from '../support/counter';
 import { runOps } from '../support/ops';
+import { pay } from '../support/payments';
 import { addGuest, addStaff } from '../support/people';
 import { addVenue } from '../support/venues';
 import { worldForFile } from '../support/world-for-file';
@@ -53,6 +57,34 @@ test("only one's own finished visit can be reviewed, and not by the venue's staf
   expect(await refusalToReview(guest, `preorder:${id}`)).toBe('not_found');
   expect(await refusalToReview(reader, await addVisit(world, guest, venue))).toBe('not_found');
   expect(await refusalToReview(staff, await addVisit(world, staff, venue))).toBe('own_venue');
+});
+
+test('a pre-order can be reviewed once it is collected', async () => {
+  const { guest, manager, order } = await atCounter(world);
+  const [params, visitRef] = [{ id: order.id }, `preorder:${order.id}`];
+  await pay(world, guest, order);
+  await manager.call(preorderRoutes.ready, { params });
+  expect(await refusalToReview(guest, visitRef)).toBe('visit_not_finished');
+
+  await manager.call(preorderRoutes.collect, { params });
+  await guest.call(reviewRoutes.write, { body: { visitRef, stars: 5 } });
+  expect((await guest.call(preorderRoutes.mine)).items).toMatchObject([{ review: { stars: 5 } }]);
+});
+
+test('a paid bill is reviewed by members who paid or claimed, not by one who only looked', async () => {
+  const { guest, reader: claimer, staff, rating } = await scene();
+  const onlooker = await addGuest(world);
+  const bill = await openBill(staff);
+  const visitRef = `bill:${bill.id}`;
+  for (const member of [guest, claimer, onlooker]) await joinBill(member, bill);
+  await claim(claimer, bill, 0);
+  expect(await refusalToReview(claimer, visitRef)).toBe('visit_not_finished');
+
+  await pay(world, guest, wholeBill(bill));
+  await guest.call(reviewRoutes.write, { body: { visitRef, stars: 5 } });
+  await claimer.call(reviewRoutes.write, { body: { visitRef, stars: 4 } });
+  expect(await refusalToReview(onlooker, visitRef)).toBe('visit_not_finished');
+  expect(await rating()).toMatchObject({ ratingAvg: 4.5, ratingCount: 2 });
 });
 
 test('a visit gets one review however it is sent, and its list then carries it', async () => {

@@ -9,6 +9,8 @@ import { about, startAskedFor, updateBooking } from './booking-rows';
 import { dropChange } from './change-booking';
 import { turnAway } from './staff-actions';
 
+const BATCH_SIZE = 50;
+
 /** `settle` must leave the booking no longer due. Copies of the server share the work. */
 async function settleEach(
   db: Database,
@@ -18,12 +20,17 @@ async function settleEach(
   let settled;
   do {
     settled = await db.transaction(async (tx) => {
-      const next = tx.select().from(bookings).where(due).limit(1);
-      const [booking] = await next.for('update', { skipLocked: true });
-      if (booking) await settle(tx, booking);
-      return booking;
+      const batch = await tx
+        .select()
+        .from(bookings)
+        .where(due)
+        .orderBy(bookings.startAt)
+        .limit(BATCH_SIZE)
+        .for('update', { skipLocked: true });
+      for (const booking of batch) await settle(tx, booking);
+      return batch.length;
     });
-  } while (settled);
+  } while (settled === BATCH_SIZE);
 }
 
 export async function sendReminders({ db, clock }: DataContext): Promise<void> {

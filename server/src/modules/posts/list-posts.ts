@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@samobranka/core/contract/common';
 import type { Post, PostKind } from '@samobranka/core/contract/posts';
-import { and, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, or, type SQL } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import { byTime, toPage } from '../../db/paging';
 import { favourites } from '../../db/tables/favourites';
@@ -53,12 +53,26 @@ export function listFeed(
   userId: string,
   page: PageQuery,
 ): Promise<Page<Post>> {
-  const followed = context.db
-    .select({ venueId: favourites.venueId })
+  const { db, clock } = context;
+  const shown = shownToGuests(clock.now());
+  const { where, orderBy } = byTime('newest', [posts.createdAt, posts.id], page.cursor);
+  const latest = db
+    .select({ id: posts.id, createdAt: posts.createdAt })
+    .from(posts)
+    .where(and(eq(posts.venueId, venues.id), shown, where))
+    .orderBy(...orderBy)
+    .limit(1)
+    .as('latest');
+  // A page can hold posts of only so many venues, which spares reading all the others' posts.
+  const lastToPost = db
+    .select({ id: venues.id })
     .from(favourites)
-    .where(eq(favourites.userId, userId));
-  const shown = shownToGuests(context.clock.now());
-  return listPosts(context, and(inArray(posts.venueId, followed), shown), page);
+    .innerJoin(venues, eq(venues.id, favourites.venueId))
+    .crossJoinLateral(latest)
+    .where(eq(favourites.userId, userId))
+    .orderBy(desc(latest.createdAt), desc(latest.id))
+    .limit(page.limit + 1);
+  return listPosts(context, and(inArray(posts.venueId, lastToPost), shown), page);
 }
 
 export function listStaffPosts(

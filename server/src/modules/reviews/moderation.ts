@@ -4,7 +4,7 @@ import type { DataContext } from '../../context';
 import { reviewReports, reviews } from '../../db/tables/reviews';
 import { venues } from '../../db/tables/venues';
 import { found } from '../../refusal';
-import { tally } from './rating';
+import { countStars } from './rating';
 import { refuse } from './refusals';
 
 export async function reportReview(
@@ -60,7 +60,7 @@ export async function removeReview({ db }: DataContext, reviewId: string): Promi
       .set({ removed: true, text: '', wish: null, reply: null })
       .where(and(eq(reviews.id, reviewId), not(reviews.removed)))
       .returning();
-    await tally(tx, found(review), -1);
+    await countStars(tx, [found(review)], -1);
     await tx.delete(reviewReports).where(eq(reviewReports.reviewId, reviewId));
   });
 }

@@ -3,28 +3,41 @@ import { eq, sql } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { starCounts, type ReviewRow } from '../../db/tables/reviews';
+import { venues } from '../../db/tables/venues';
+import { found } from '../../refusal';
 import { findVenue } from '../venues/find-venue';
-import { lockVenue } from '../venues/lock-venue';
-import { updateVenue } from '../venues/save-venues';
+import { updateVenues } from '../venues/save-venues';
 
-/** Counts a review into its venue's rating, or with -1 out of it. */
-export async function tally(
-  tx: Transaction,
-  { venueId, stars }: Pick<ReviewRow, 'venueId' | 'stars'>,
-  count: 1 | -1,
-): Promise<void> {
-  const { ratingSum, ratingCount } = await lockVenue(tx, venueId);
-  await updateVenue(tx, venueId, {
-    ratingSum: ratingSum + stars * count,
-    ratingCount: ratingCount + count,
-  });
-  await tx
-    .insert(starCounts)
-    .values({ venueId, stars, count })
-    .onConflictDoUpdate({
-      target: [starCounts.venueId, starCounts.stars],
-      set: { count: sql`${starCounts.count} + ${count}` },
-    });
+type Rated = Pick<ReviewRow, 'venueId' | 'stars'>;
+
+/** Counts reviews into their venues' ratings, or with -1 out of them. */
+export async function countStars(tx: Transaction, rated: Rated[], sign: 1 | -1): Promise<void> {
+  const venueIds = sql`${sql.param(rated.map(({ venueId }) => venueId))}::uuid[]`;
+  const stars = sql`${sql.param(rated.map((review) => review.stars))}::int[]`;
+  const ratings = await tx
+    .select({ id: venues.id, ratingSum: venues.ratingSum, ratingCount: venues.ratingCount })
+    .from(venues)
+    .where(sql`${venues.id} = any(${venueIds})`)
+    .orderBy(venues.id)
+    .for('no key update');
+
+  const byVenue = new Map(ratings.map((rating) => [rating.id, rating]));
+  for (const review of rated) {
+    const rating = found(byVenue.get(review.venueId));
+    rating.ratingSum += sign * review.stars;
+    rating.ratingCount += sign;
+  }
+  await updateVenues(tx, ratings);
+  await tx.execute(sql`
+    insert into ${starCounts} (venue_id, stars, count)
+    select venue_id, stars, count(*) * ${sign}
+    from unnest(${venueIds}, ${stars}) as review (venue_id, stars)
+    group by venue_id, stars
+    on conflict (venue_id, stars) do update set count = ${starCounts.count} + excluded.count`);
+}
+
+export function tally(tx: Transaction, review: Rated, sign: 1 | -1): Promise<void> {
+  return countStars(tx, [review], sign);
 }
 
 export async function readRating({ db }: DataContext, venueId: string): Promise<Rating> {

@@ -9,7 +9,7 @@ import { found } from '../../refusal';
 import { notify } from '../inbox/notify';
 import { findVisit } from './find-visit';
 import { readReview } from './list-reviews';
-import { tally } from './rating';
+import { countStars } from './rating';
 import { refuse } from './refusals';
 
 type Author = Pick<Caller, 'id' | 'venueId'>;
@@ -32,7 +32,7 @@ export async function writeReview(
       .returning();
     if (!review) throw refuse('already_reviewed');
 
-    await tally(tx, review, 1);
+    await countStars(tx, [review], 1);
     const facts = { subjectId: review.id, venueId, stars: review.stars };
     await notify(tx, { type: 'staff_review_left', ...facts }, { staffOf: venueId }, now);
     await signal(tx, 'reviews', { staffOf: venueId });
@@ -59,8 +59,8 @@ export async function editReview(
       .set({ stars, text, wish: wish || null, edited: true })
       .where(own);
     if (stars !== review.stars) {
-      await tally(tx, { ...review, stars }, 1);
-      await tally(tx, review, -1);
+      await countStars(tx, [{ ...review, stars }], 1);
+      await countStars(tx, [review], -1);
     }
     await signal(tx, 'reviews', { staffOf: review.venueId });
     return readReview(tx, review);
