@@ -4,7 +4,7 @@ import type { DataContext } from '@samobranka/server/context';
 import { users, type UserRow } from '@samobranka/server/db/tables/accounts';
 import { reviews } from '@samobranka/server/db/tables/reviews';
 import type { VenueRow } from '@samobranka/server/db/tables/venues';
-import { tally } from '@samobranka/server/modules/reviews/rating';
+import { countStars } from '@samobranka/server/modules/reviews/rating';
 import { cycled } from './pictures';
 
 const names = ['Вера', 'Тимур', 'Ксения', 'Глеб', 'Алсу', 'Павел', 'Дарья', 'Игорь', 'Лиза'];
@@ -49,6 +49,6 @@ export async function addReviews(
   });
   await db.transaction(async (tx) => {
     await tx.insert(reviews).values(rows);
-    for (const review of rows) await tally(tx, review, 1);
+    await countStars(tx, rows, 1);
   });
 }

@@ -8,6 +8,8 @@ const LIVE_SUBJECTS: Subject[] = [
   'me',
   'inbox',
   'menus',
+  'posts',
+  'reviews',
   'bookings',
   'preorders',
   'bills',
