@@ -19,7 +19,7 @@ export function StepIntro({ illustration, lead, headline }: StepIntroProps): Rea
           {lead}
         </Text>
       ) : null}
-      <Text variant="headline" align="center">
+      <Text variant="heading" align="center">
         {headline}
       </Text>
     </Stack>

@@ -42,7 +42,7 @@ export const account = {
   link: {
     title: 'Check your mail',
     sentTo: 'We sent a link to',
-    hint: 'Open it on this phone within 15 minutes. If it is not there, look in Spam.',
+    hint: 'Open the link on this phone within 15 minutes. If it is not there, look in Spam.',
     checking: 'Checking the link…',
     signOutFirst: 'You are already signed in. To switch accounts, sign out in Profile first',
     signInFirst: 'Sign in first, then open the link again',

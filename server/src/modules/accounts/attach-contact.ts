@@ -1,8 +1,8 @@
 import type { User } from '@samobranka/core/contract/accounts';
 import type { Contact } from '@samobranka/core/contract/contacts';
 import { eq } from 'drizzle-orm';
-import type { DatabaseError } from 'pg';
 import type { DataContext } from '../../context';
+import { driverError } from '../../db/driver-error';
 import { users } from '../../db/tables/accounts';
 import { signal } from '../../live/signal';
 import { readProfile } from './profile';
@@ -20,8 +20,8 @@ export async function attachContact(
     .update(users)
     .set(contact)
     .where(eq(users.id, userId))
-    .catch((error: { cause?: DatabaseError }) => {
-      throw error.cause?.code === UNIQUE_VIOLATION ? contactTaken() : error;
+    .catch((error: unknown) => {
+      throw driverError(error).code === UNIQUE_VIOLATION ? contactTaken() : error;
     });
   await signal(context.db, 'me', { userIds: [userId] });
   return readProfile(context, userId);

@@ -1,8 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
-import type { DatabaseError } from 'pg';
 import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
+import { driverError } from '../../db/driver-error';
 import { users } from '../../db/tables/accounts';
 import { forgetLinksTo } from '../accounts/email-links';
 import { deleteUsers } from '../accounts/users';
@@ -42,7 +42,7 @@ export async function erasePerson({ db, clock }: DataContext, userId: string): P
     try {
       return await db.transaction((tx) => erase(tx, userId, clock.now()));
     } catch (error) {
-      const { code = '' } = (error as { cause?: DatabaseError }).cause ?? {};
+      const { code = '' } = driverError(error);
       if (!LOCK_CONFLICTS.includes(code) || attempt === MAX_ATTEMPTS) throw error;
       await setTimeout(Math.random() * LONGEST_PAUSE_MS);
     }
