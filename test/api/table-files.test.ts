@@ -121,3 +121,13 @@ test('refuses a picture, a misspelt column, and a file or workbook past the limi
   });
   await expect(read(inflating)).rejects.toThrow('unpacks to more than 1 MB');
 });
+
+test('refuses a tiny file whose far cells or countless columns would fill the memory', async () => {
+  const table = [
+    ['name', 'price'],
+    [...Array<null>(25).fill(null), 'far right'],
+  ];
+  const sprawling = workbook({ Меню: [...table, ...Array<[]>(6000).fill([]), ['far down']] });
+  await expect(read(sprawling)).rejects.toThrow('far outside its table');
+  await expect(read(`${'name,'.repeat(3000)}price\nЩи`)).rejects.toThrow('more than 2000 columns');
+});

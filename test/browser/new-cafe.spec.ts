@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { menuRoutes } from '@samobranka/core/contract/menus';
 import { workbook } from '../support/files';
 import { runOps } from '../support/ops';
-import { pay } from '../support/payments';
 import { addGuest } from '../support/people';
 import { signInOn } from './support/accounts';
 import { pickFile } from './support/files';
 import { expect, test } from './support/fixtures';
+import { answerBank, button, checkOut, openMenu, openTabs, receiptOn } from './support/orders';
 
 const ID = /[\da-f-]{36}/;
 
@@ -30,11 +28,10 @@ test('a new number becomes a Vladivostok cafe with a collected order and its sta
   world.clock.set('2027-03-12T12:00:00+10:00');
   const owner = await openPhone(null, { timezoneId: 'Asia/Vladivostok' });
   const press = (name: string | RegExp) => owner.getByRole('button', { name }).click();
-  const openTab = (name: string) => owner.getByRole('tab', { name }).click();
 
   await test.step('the owner applies', async () => {
     await signInOn(owner, world, '+79140000001', 'Марина');
-    await openTab('Профиль');
+    await openTabs(owner, 'Профиль');
     await press('Подключить заведение');
     await press('Добавить новое заведение');
     await owner.getByRole('textbox', { name: 'Название' }).fill('Маяк');
@@ -55,11 +52,11 @@ test('a new number becomes a Vladivostok cafe with a collected order and its sta
     await expect(owner.getByText('Заявка на проверке')).toBeVisible();
   });
 
-  const venueId = await test.step('the operator approves', async () => {
+  await test.step('the operator approves', async () => {
     const { stdout: waiting } = await runOps(world, 'applications');
     expect(waiting).toContain('Маяк\tvladivostok\tСветланская, 5');
     const { stdout } = await runOps(world, 'applications', 'approve', String(ID.exec(waiting)));
-    return String(ID.exec(stdout));
+    expect(stdout).toContain('now manages Маяк');
   });
 
   await test.step('the owner loads a menu and switches pre-orders on', async () => {
@@ -79,19 +76,22 @@ test('a new number becomes a Vladivostok cafe with a collected order and its sta
   });
 
   await test.step('a guest orders', async () => {
-    const anna = await addGuest(world, { city: 'vladivostok' });
-    const { items } = await anna.call(menuRoutes.whole, { params: { id: venueId } });
-    await pay(world, anna, {
-      type: 'preorder',
-      id: randomUUID(),
-      venueId,
-      lines: items.map(({ id }) => ({ menuItemId: id, qty: 1 })),
-      pickupAt: null,
-    });
+    const guest = await openPhone(await addGuest(world, { city: 'vladivostok' }));
+    await openMenu(guest, 'Маяк');
+    await checkOut(guest, 'Капучино', 'Пян-се');
+    await button(guest, 'Оплатить 440,50 ₽').click();
+    await answerBank(guest, 'Оплатить');
+    await expect(receiptOn(guest)).toBeVisible();
   });
 
-  await test.step('the statement has the order', async () => {
-    await openTab('Зал');
+  await test.step('the owner hands it over, and finds it in the statement', async () => {
+    await openTabs(owner, 'Зал', 'Заказы');
+    const ticket = owner.getByRole('group', { name: '№ 1 · Анна' });
+    await expect(ticket).toContainText('12:20');
+    await button(ticket, 'Готов').click();
+    await button(ticket, 'Выдан').click();
+    await expect(ticket).toBeHidden();
+
     await press('Настройки заведения');
     await press('Деньги');
     const download = owner.waitForEvent('download');

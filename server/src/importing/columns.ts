@@ -1,3 +1,5 @@
+import { tooManyColumns } from './refusals';
+
 export type ColumnNames<Field extends string> = Record<Field, readonly string[]>;
 
 /** What an import expects of its files. */
@@ -14,6 +16,7 @@ export interface TableLayout<Field extends string> {
 /** For each field that the header has, its columns, best first. */
 export type ColumnPlaces<Field extends string> = Map<Field, number[]>;
 
+const MAX_COLUMNS = 2000;
 const MAX_HEADER_LENGTH = 80;
 // Only units that leave a value as it is: `Цена, коп.` is not a price in roubles.
 const UNIT = /[\s,(]+(в\s)?(руб\p{L}*|р|rub|мин\p{L}*|min|г|гр|g|deg|град\p{L}*)[\s.)]*$/iu;
@@ -47,6 +50,7 @@ export function placeColumns<Field extends string>(
   usualNames: ColumnNames<Field>,
   chosen: Partial<ColumnNames<Field>>,
 ): ColumnPlaces<Field> {
+  if (headers.length > MAX_COLUMNS) throw tooManyColumns(MAX_COLUMNS);
   const [folded, stems] = [headers.map(fold), headers.map(stem)];
   const columns: ColumnPlaces<Field> = new Map();
   for (const field of Object.keys(usualNames) as Field[]) {

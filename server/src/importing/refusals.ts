@@ -15,6 +15,20 @@ export function workbookTooLarge(maxBytes: number): Refusal {
   });
 }
 
+export function strayCell(): Refusal {
+  return new Refusal(413, 'too_large', {
+    ru: 'На листе есть ячейки далеко за пределами таблицы. Скопируйте таблицу в новую книгу',
+    en: 'A sheet has cells far outside its table. Copy the table into a new workbook',
+  });
+}
+
+export function tooManyColumns(max: number): Refusal {
+  return new Refusal(413, 'too_large', {
+    ru: `В таблице больше ${max} столбцов`,
+    en: `The table has more than ${max} columns`,
+  });
+}
+
 export function notATable(): Refusal {
   return new Refusal(400, 'unreadable_file', {
     ru: 'Не удалось прочитать файл. Подойдёт XLSX, а также CSV или JSON в UTF-8 или Windows-1251',

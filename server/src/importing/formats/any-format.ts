@@ -7,13 +7,12 @@ import { jsonRows } from './json';
 import type { HeaderScore, Progress, SourceRow } from './source-row';
 import { workbookRows } from './xlsx';
 
-const SAMPLE_BYTES = 64 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const JSON_START = /^\s*(\{|\[\s*[{[\]])/;
 const UNICODE = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
 
 async function sampleOf(file: TableFile): Promise<Buffer> {
-  for await (const chunk of file.bytes()) return chunk.subarray(0, SAMPLE_BYTES);
+  for await (const chunk of file.bytes()) return chunk;
   return Buffer.alloc(0);
 }
 

@@ -1,7 +1,6 @@
-import { Unzip, UnzipInflate } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { Refusal } from '../../refusal';
-import { notATable, workbookTooLarge } from '../refusals';
+import { notATable } from '../refusals';
 import {
   findHeader,
   MAX_TITLE_ROWS,
@@ -9,30 +8,13 @@ import {
   type Progress,
   type SourceRow,
 } from './source-row';
+import { checkWorkbookSize } from './workbook-size';
 
-const UNPACK_STEP = 16 * 1024;
 const EXCEL_DIGITS = 15;
-
-/** Counts real bytes: a small archive can unpack to gigabytes, whatever sizes it declares. */
-function checkUnpackedSize(archive: Buffer, maxBytes: number): void {
-  let unpacked = 0;
-  const unzip = new Unzip((entry) => {
-    entry.ondata = (error, chunk) => {
-      if (error) throw error;
-      unpacked += chunk.length;
-    };
-    entry.start();
-  });
-  unzip.register(UnzipInflate);
-  for (let start = 0; start < archive.length; start += UNPACK_STEP) {
-    unzip.push(archive.subarray(start, start + UNPACK_STEP));
-    if (unpacked > maxBytes) throw workbookTooLarge(maxBytes);
-  }
-}
 
 async function readSheets(archive: Buffer, maxBytes: number): ReturnType<typeof readWorkbook> {
   try {
-    checkUnpackedSize(archive, maxBytes);
+    checkWorkbookSize(archive, maxBytes);
     return await readWorkbook(archive);
   } catch (error) {
     throw error instanceof Refusal ? error : notATable();
