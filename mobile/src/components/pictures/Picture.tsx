@@ -82,12 +82,13 @@ export function VenuePicture({ venue, size = 52 }: VenuePictureProps): ReactElem
 
 interface DishPictureProps {
   name: string;
+  category?: string;
   photo?: Photo | null;
   size?: number;
 }
 
-export function DishPicture({ name, photo, size = 72 }: DishPictureProps): ReactElement {
-  return <Picture photo={photo} drawing={drawingOfDish(name)} size={size} />;
+export function DishPicture({ name, category, photo, size = 72 }: DishPictureProps): ReactElement {
+  return <Picture photo={photo} drawing={drawingOfDish(name, category)} size={size} />;
 }
 
 /** Fills its parent with a laid table, for a venue that has no photos. */

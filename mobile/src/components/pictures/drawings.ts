@@ -75,35 +75,40 @@ const BY_CUISINE: Record<string, Drawing> = {
   signature: ['wine', 'honey'],
 } satisfies Record<CuisineId, Drawing>;
 
-// The first match wins, so a kind of dish comes before what it is made of.
-const BY_DISH_NAME: [RegExp, ...Drawing][] = [
+/** The first match wins. */
+type Patterns = [RegExp, ...Drawing][];
+
+const BY_KIND: Patterns = [
   [/пицц|pizza/, 'pizza', 'sea'],
   [/бургер|burger/, 'burger', 'honey'],
   [/пельмен|вареник|хинкал|манты|гедза|димсам|dumpling/, 'dumpling', 'honey'],
   [/блин|олад|сырник|вафл|панкейк|pancake/, 'pancakes', 'berry'],
   [/салат|цезарь|оливье|винегрет|боул|salad/, 'salad', 'herb'],
   [/рамен|лапш|удон|лагман|ramen|noodle/, 'noodles', 'herb'],
-  [/ суп |борщ| щи | уха |солянк|харчо|бульон|окрошк|том ям|soup/, 'soup', 'berry'],
+  [/ супы? |борщ| щи | уха |солянк|харчо|бульон|окрошк|том ям|soup/, 'soup', 'berry'],
   [/ролл|суши|сашими|sushi/, 'sushi', 'sea'],
   [/паста|спагетти|карбонар|лазань|pasta/, 'pasta', 'herb'],
   [/шаурм|шаверм|буррито/, 'shawarma', 'berry'],
   [/с[эе]ндвич|бутерброд| тост|брускет|sandwich/, 'sandwich', 'herb'],
-  [/торт|чизкейк|пирожн|медовик|наполеон|тирамису|десерт|эклер|cake/, 'cake', 'plum'],
+  [/торт|чизкейк|пирожн|медовик|наполеон|тирамису|десерт|эклер|cake|dessert/, 'cake', 'plum'],
   [/пирог|пирож|хачапури|ватрушк|кулебяк|расстега| pie/, 'pie', 'honey'],
   [/круассан|булоч|слойк|croissant/, 'croissant', 'berry'],
   [/хлеб|лаваш|лепешк|фокачч|bread/, 'flatbread', 'honey'],
   [/морожен|пломбир|сорбет|ice cream/, 'iceCream', 'plum'],
   [/кофе|капучино|латте|эспрессо|американо| раф |какао|флэт|coffee/, 'coffee', 'honey'],
   [/ чай|сбит[ен]|улун|матча| tea /, 'teapot', 'herb'],
-  [/морс | сок |лимонад|компот| квас | вода |смузи| кола |juice/, 'softDrink', 'sea'],
+  [/морс | сок |лимонад|компот| квас | вода |смузи| кола |напит|juice|drink/, 'softDrink', 'sea'],
   [/коктейл|cocktail/, 'cocktail', 'plum'],
   [/омлет|яичниц|глазунь|завтрак|скр[эе]мбл/, 'friedEgg', 'sea'],
   [/плов|ризотто| рис |карри| каша /, 'curry', 'honey'],
+];
+
+const BY_INGREDIENT: Patterns = [
   [/кревет|кальмар|мидии|краб/, 'shrimp', 'sea'],
   [/рыб|лосос|судак|форел|сельд[ьи]|семг|треск|тун[ец]|fish/, 'fish', 'sea'],
   [/куриц|курин|цыпл|крыл|утк|индейк|chicken/, 'chicken', 'honey'],
   [/стейк|говя|свин|баран|шашлык|кебаб|котлет|бефстроган|мяс|steak/, 'steak', 'berry'],
-  [/карто| фри /, 'fries', 'honey'],
+  [/карто| фри |гарнир| sides? /, 'fries', 'honey'],
   [/ сыр/, 'cheese', 'herb'],
 ];
 
@@ -121,12 +126,21 @@ export function drawingOfVenue({ cuisines, name = '' }: PicturedVenue): Drawing 
   return (cuisine ? BY_CUISINE[cuisine] : NEUTRAL[lot]) ?? PLAIN;
 }
 
-export function drawingOfDish(name: string): Drawing {
+function drawingByWords(text: string, table: Patterns): Drawing | undefined {
   // `\b` knows no Cyrillic, so the patterns find a word's edges by these spaces.
-  const words = ` ${name} `
+  const words = ` ${text} `
     .toLowerCase()
     .replace(/ё/g, 'е')
     .replace(/[^a-zа-я]+/g, ' ');
-  const match = BY_DISH_NAME.find(([pattern]) => pattern.test(words));
-  return match ? [match[1], match[2]] : PLAIN;
+  const match = table.find(([pattern]) => pattern.test(words));
+  return match && [match[1], match[2]];
+}
+
+export function drawingOfDish(name: string, category = ''): Drawing {
+  return (
+    drawingByWords(name, BY_KIND) ??
+    drawingByWords(category, BY_KIND) ??
+    drawingByWords(`${name} ${category}`, BY_INGREDIENT) ??
+    PLAIN
+  );
 }
