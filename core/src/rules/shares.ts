@@ -7,6 +7,7 @@ import {
   portions,
   WHOLE,
   worthOf,
+  type Divided,
   type Portion,
   type Standing,
 } from './bill-standing';
@@ -73,12 +74,15 @@ export function dueFrom(standing: Standing, userId: string, scope: BillTarget['s
   return scope === 'all' ? standing.free : amountDue(shareOf(standing, userId), standing.free);
 }
 
-/** What is left to pay that is in nobody's share. */
+/** What is left to pay that is in nobody's share. Cash for the table as a whole goes to this first. */
 export function unclaimedSum(standing: Standing): Kopecks {
-  const { covered, unclaimed } = standing.evenSplit;
-  const untaken = WHOLE.sub(cutOfUnclaimed(standing, WHOLE.sub(covered).sub(unclaimed)));
-  const worth = worthOf(portions(standing, (line) => line.unclaimed.mul(untaken)));
-  return Math.min(worth, standing.free);
+  const claimedOf = ({ covered, unclaimed }: Divided): Fraction =>
+    WHOLE.sub(covered).sub(unclaimed);
+  const cut = cutOfUnclaimed(standing, claimedOf(standing.evenSplit));
+  const shares = portions(standing, (line) => claimedOf(line).add(line.unclaimed.mul(cut)));
+  const rest = standing.free - worthOf(shares);
+  // Less than that falls to the last payer.
+  return rest < MINIMUM_CHARGE ? 0 : rest;
 }
 
 export interface MemberSums {

@@ -4,6 +4,7 @@ import type { PhoneOptions } from './fixtures';
 
 /** A camera that films whatever picture `sight` holds, so the app's own decoder has to read it. */
 function installCamera(): void {
+  if (window !== window.top) return;
   const sight = new Image();
   Object.assign(window, { sight });
   navigator.mediaDevices.getUserMedia = async () => {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { staffBillRoutes } from '@samobranka/core/contract/staff-bills';
 import { tillRoutes } from '@samobranka/core/contract/tills';
+import { ROUBLE } from '@samobranka/core/rules/money';
 import { MINUTE } from '@samobranka/core/rules/time';
 import { showQr, withCamera } from '../../browser/support/camera';
 import { claim, DINNER, joinBill, openBill, share, takeCash, wholeBill } from '../../support/bills';
 import { dinnerParty } from '../../support/dinner-party';
+import { addDishes } from '../../support/menus';
 import { pay, startPayment } from '../../support/payments';
 import { addManager } from '../../support/people';
 import type { World } from '../../support/world';
@@ -42,6 +44,11 @@ async function busyEvening(world: World) {
   await takeCash(waiter, bill, 40_000, { id: settlementId });
   await waiter.call(staffBillRoutes.undoSettlement, { params: { id: bill.id, settlementId } });
 
+  await addDishes(
+    world,
+    venue,
+    DINNER.map(([name, roubles]) => ({ name, price: roubles * ROUBLE })),
+  );
   const manager = await addManager(world, venue);
   await manager.call(tillRoutes.create, { body: { name: 'Касса у бара' } });
   return { waiter, manager, anna, bill, paid };
@@ -61,6 +68,10 @@ const inTheHall = (...steps: Step<Stage>[]): Scene<Stage> => ({
 const findingABill = (...steps: Step<Stage>[]): Scene<Stage> => ({
   as: ({ manager }) => manager,
   steps: ['Визиты', 'Счета', 'Оплатить счёт', ...steps],
+});
+const amongTillKeys = (...steps: Step<Stage>[]): Scene<Stage> => ({
+  as: ({ manager }) => manager,
+  steps: ['Зал', 'Настройки заведения', /касс/i, ...steps],
 });
 
 scenes(busyEvening, {
@@ -88,4 +99,6 @@ scenes(busyEvening, {
   'staff-bill': inTheHall('Стол 7'),
   'correct-a-line': inTheHall('Стол 7', 'Пельмени'),
   history: inTheHall('Стол 7', 'История счёта'),
+  'till-keys': amongTillKeys(),
+  'new-till-key': amongTillKeys('Новый ключ'),
 });

@@ -1,6 +1,7 @@
 import { lineStatuses, type LineStatus } from '@samobranka/core/rules/line-status';
 import { shareOf } from '@samobranka/core/rules/shares';
 import { Fragment, useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Card, Divider, Scroll } from '../../../src/components';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { makeStyles } from '../../../src/theme';
@@ -12,6 +13,7 @@ import { PayAction } from './PayAction';
 
 export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
   const { bill, standing, userId, choose } = seat;
+  const { t } = useTranslation();
   const styles = useStyles();
   const online = useOnline();
   const [dividedId, setDividedId] = useState<string>();
@@ -20,6 +22,7 @@ export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
     name,
     place,
   }));
+  const mayJoinSplit = standing.evenSplit.parts !== null && standing.evenSplit.unclaimed.n > 0;
 
   const toggle = useCallback(
     ({ id: lineId, mark, note }: LineStatus) => {
@@ -49,7 +52,15 @@ export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
         </Card>
         <Members seat={seat} />
       </Scroll>
-      <PayAction seat={seat} scope={shareOf(standing, userId) > 0 ? 'share' : 'all'} />
+      {shareOf(standing, userId) > 0 ? (
+        <PayAction seat={seat} scope="share" />
+      ) : (
+        <PayAction
+          seat={seat}
+          scope="all"
+          hint={t(`bills.pay.${mayJoinSplit ? 'orJoinSplit' : 'orChoose'}`)}
+        />
+      )}
       <DishSheet seat={seat} lineId={dividedId} onClose={() => setDividedId(undefined)} />
     </>
   );

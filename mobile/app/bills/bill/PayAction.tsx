@@ -1,20 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import type { BillTarget } from '@samobranka/core/contract/checkout';
+import type { Balance } from '@samobranka/core/rules/bills';
 import { formatRoubles } from '@samobranka/core/rules/money';
-import { dueFrom, shareOf, sumsOf } from '@samobranka/core/rules/shares';
+import { dueFrom, shareOf, sumsOf, type MemberSums } from '@samobranka/core/rules/shares';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomAction, BottomBar, MainAction, useConfirm } from '../../../src/components';
 import { MySum } from './MySum';
 import type { Seat } from './useBill';
 
-export function PayAction({
-  seat,
-  scope,
-}: {
+type Scope = BillTarget['scope'];
+
+function remarkOn(
+  { free, reserved }: Balance,
+  mine: MemberSums,
+  scope: Scope,
+): 'minePaid' | 'underWay' | 'chooseFirst' | null {
+  if (mine.paid > 0 && mine.share === 0) return 'minePaid';
+  if (free === 0 && reserved > 0) return 'underWay';
+  return scope === 'share' && mine.share === 0 ? 'chooseFirst' : null;
+}
+
+interface PayActionProps {
   seat: Seat;
-  scope: BillTarget['scope'];
-}): ReactElement {
+  scope: Scope;
+  /** Stands above the button when there is nothing more pressing to say. */
+  hint?: string;
+}
+
+export function PayAction({ seat, scope, hint }: PayActionProps): ReactElement {
   const { bill, standing, userId } = seat;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -52,21 +66,16 @@ export function PayAction({
 
   const whole = due === standing.total ? 'all' : 'rest';
   const label = t(`bills.pay.${scope === 'share' ? 'share' : whole}`);
-  const isDone = mine.paid > 0 && mine.share === 0;
-  const whyNothingDue = isDone ? 'minePaid' : 'chooseFirst';
+  const explainsSum = scope === 'share' && due > 0;
+  const remark = remarkOn(standing, mine, scope);
   return (
     <BottomBar>
-      {scope === 'share' && due > 0 && <MySum seat={seat} />}
+      {explainsSum && <MySum seat={seat} />}
       <MainAction
         label={due > 0 ? `${label} · ${formatRoubles(due)}` : label}
-        variant={isDone ? 'secondary' : 'primary'}
-        note={isDone ? t('bills.pay.minePaid') : null}
-        blockedBy={
-          due === 0 &&
-          t(
-            `bills.pay.${standing.free === 0 && standing.reserved > 0 ? 'underWay' : whyNothingDue}`,
-          )
-        }
+        variant={remark === 'minePaid' ? 'secondary' : 'primary'}
+        note={remark ? t(`bills.pay.${remark}`) : hint}
+        disabled={due === 0}
         onPress={pay}
       />
     </BottomBar>

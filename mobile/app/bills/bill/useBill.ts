@@ -4,9 +4,17 @@ import {
   type ClaimWish,
   type EvenWish,
 } from '@samobranka/core/contract/bills';
+import type { Page } from '@samobranka/core/contract/common';
 import { NOTHING, standingOf, type Standing } from '@samobranka/core/rules/bill-standing';
 import { grantClaim, grantEvenParts, withClaim } from '@samobranka/core/rules/claims';
-import { useMutation, useMutationState, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback, useMemo, useRef } from 'react';
 import { keyOf, showFailure, useRead } from '../../../src/hooks/requests';
 import { useSession } from '../../../src/hooks/services';
@@ -81,10 +89,23 @@ function useChoices(billId: string): Pick<Seat, 'choose' | 'choicesSaved'> & { p
   return { pending, choose, choicesSaved: async () => pending.length === 0 || last.current };
 }
 
+/** A bill opened from My visits shows at once, and offline too. */
+function fromMyBills(queryClient: QueryClient, billId: string): Bill | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Bill>>>({ queryKey: keyOf(billRoutes.mine) })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === billId);
+}
+
 /** Choices are laid over the server's bill until it answers, so no refetch can flick them back. */
 export function useBill(billId: string): { query: UseQueryResult<Bill>; seat: Seat | undefined } {
   const userId = useMe().data?.id;
-  const query = useRead(billRoutes.get, { params: { id: billId } }, { keepOffline: true });
+  const query = useRead(
+    billRoutes.get,
+    { params: { id: billId } },
+    { keepOffline: true, placeholderData: fromMyBills(useQueryClient(), billId) },
+  );
   const { pending, ...choices } = useChoices(billId);
 
   const view = useMemo(() => {

@@ -6,11 +6,19 @@ import {
 } from '@samobranka/core/contract/staff-bills';
 import { standingOf, worthOf } from '@samobranka/core/rules/bill-standing';
 import { formatRoubles, type Kopecks } from '@samobranka/core/rules/money';
+import { worthOfParts } from '@samobranka/core/rules/share-breakdown';
 import { amountDue, portionsFor } from '@samobranka/core/rules/shares';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceGrid, MainAction, MoneyField, Notice, showSuccess } from '../../../src/components';
+import {
+  Chip,
+  ChoiceGrid,
+  MainAction,
+  MoneyField,
+  Notice,
+  showSuccess,
+} from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { newId } from '../../../src/services/new-id';
@@ -40,8 +48,12 @@ export function SettlementForm({
     },
   });
 
+  const standing = standingOf(bill);
+  const { parts, unclaimed } = standing.evenSplit;
+  const evenPart =
+    parts && unclaimed.n > 0 ? amountDue(worthOfParts(standing, { take: 1, parts }), bill.free) : 0;
   const priceOf = (named: NamedPurpose): Kopecks =>
-    amountDue(worthOf(portionsFor(standingOf(bill), named)), bill.free);
+    amountDue(worthOf(portionsFor(standing, named)), bill.free);
   const shortfall = priceOf(purpose) - amount;
   const free = formatRoubles(bill.free);
 
@@ -66,6 +78,13 @@ export function SettlementForm({
         }}
       />
       <MoneyField control={control} name="amount" label={t('bills.settle.amount')} />
+      {evenPart > 0 && (
+        <Chip
+          role="button"
+          label={t('bills.settle.evenPart', { amount: formatRoubles(evenPart) })}
+          onPress={() => setValue('amount', evenPart)}
+        />
+      )}
       {bill.reserved > 0 && (
         <Notice text={t('bills.settle.reserved', { amount: formatRoubles(bill.reserved) })} />
       )}

@@ -103,6 +103,8 @@ export const bills = {
     share: 'Pay my share',
     all: 'Pay all',
     rest: 'Pay the rest',
+    orChoose: 'Tap your dishes to pay for those alone',
+    orJoinSplit: 'Your friends are splitting evenly: take your part under “Evenly”',
     resume: 'Back to the payment',
     mineUnderWay: 'You have started paying, but not finished',
     minePaid: 'Your share is paid. Thank you!',
@@ -160,6 +162,7 @@ export const bills = {
     forTable: 'The table',
     forDishes: 'Some dishes',
     amount: 'Amount, ₽',
+    evenPart: 'Guests are splitting evenly: {{amount}} each',
     confirm: 'Record {{amount}}',
     atMost: 'At most {{amount}} can be recorded',
     reserved:
