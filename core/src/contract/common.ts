@@ -10,7 +10,7 @@ export const idParams = z.object({ id });
 
 // Of this millennium: PostgreSQL has no year 0, and year 9999 overflows once a day is added.
 export const instant = z.iso.datetime({ offset: true }).startsWith('2');
-export const calendarDate = z.iso.date().startsWith('2');
+export const calendarDate = z.iso.date({ abort: true }).startsWith('2');
 
 /** 100 million roubles: sums of any realistic number of amounts stay exact integers. */
 export const MAX_KOPECKS = 10_000_000_000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays } from '../rules/time';
+import { DAY } from '../rules/time';
 import { calendarDate, id } from './common';
 import { defineRoutes } from './route';
 
@@ -12,7 +12,7 @@ export const period = z
 export type Period = z.output<typeof period>;
 
 export function canChart({ from, to }: Period): boolean {
-  return !Number.isNaN(Date.parse(from)) && to < addDays(from, MAX_CHARTED_DAYS);
+  return Date.parse(to) - Date.parse(from) < MAX_CHARTED_DAYS * DAY;
 }
 
 // Any sum can be below zero, on a day that refunds more than it takes.

@@ -6,7 +6,7 @@ export type Kopecks = number;
 export const ROUBLE: Kopecks = 100;
 
 /** What the payment service takes from a card. */
-export const MINIMUM_CHARGE: Kopecks = ROUBLE;
+export const MINIMUM_CHARGE: Kopecks = 1 * ROUBLE;
 export const MAXIMUM_CHARGE: Kopecks = 350_000 * ROUBLE;
 
 export function sum(amounts: readonly number[]): number {
