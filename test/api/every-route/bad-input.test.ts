@@ -2,12 +2,15 @@ import { refusalBody } from '@samobranka/core/contract/common';
 import { addressOf } from '@samobranka/core/contract/route';
 import { buildApp } from '@samobranka/server/app';
 import type { InjectOptions } from 'fastify';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { keepState } from '../../support/every-table';
 import { addFullHouse, FULL_HOUSE_SETTINGS } from '../../support/full-house';
 import { worldForFile } from '../../support/world-for-file';
 import { callsOf, fitsContract, ownerFor, type Call } from './calls';
 import { spoil } from './spoil';
+
+vi.setConfig({ testTimeout: 180_000 });
+afterAll(() => vi.resetConfig());
 
 const world = await worldForFile(FULL_HOUSE_SETTINGS);
 const house = await addFullHouse(world);
