@@ -31,7 +31,7 @@ export interface Place {
 export type Task = () => unknown;
 export type Story = (town: Town, dice: Dice) => Promise<unknown>;
 
-export interface Surroundings extends DataContext {
+interface Surroundings extends DataContext {
   paymentService: PaymentStandIn;
   /** Asked for every request, so that it can stand for a proxy before several servers. */
   serverUrl(): string;

@@ -33,7 +33,7 @@ const paymentMethod = z.discriminatedUnion('type', [
 ]);
 export type PaymentMethod = z.output<typeof paymentMethod>;
 
-export const paymentRequest = z.object({
+const paymentRequest = z.object({
   id,
   target,
   pointsUsed: z.int().min(0).max(MAX_KOPECKS).default(0),

@@ -4,7 +4,7 @@ import { calendarDate, id, idParams, instant, kopecks, pageOf, pageQuery, text }
 import { defineRoutes } from './route';
 import { venueBrief } from './venue-brief';
 
-export const receiptLine = z.object({
+const receiptLine = z.object({
   name: z.string(),
   /** Whole units; 1 when the line is a `part`. */
   qty: z.int(),

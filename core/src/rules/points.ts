@@ -18,7 +18,7 @@ export function pointsCap(subtotal: Kopecks, maxPointsPct: number): number {
   return wholePointsIn(subtotal, maxPointsPct);
 }
 
-export interface PointsBalance {
+interface PointsBalance {
   /** The sum of the ledger. A refund can take it below zero. */
   balance: number;
   /** Set aside by payments under way. */

@@ -1,7 +1,7 @@
 import type { Kopecks } from './money';
 
 export const TIP_PERCENTS = [0, 5, 10, 15] as const;
-export type TipPercent = (typeof TIP_PERCENTS)[number];
+type TipPercent = (typeof TIP_PERCENTS)[number];
 
 /** Of the payer's own subtotal, before points, rounded half up to the kopeck. */
 export function percentTip(subtotal: Kopecks, percent: TipPercent): Kopecks {

@@ -1,12 +1,10 @@
 import type { LedgerPayment, LedgerRefund } from './ledger';
 
-export const paymentModes = ['ask', 'capture', 'decline', 'timeout', 'unreachable'] as const;
-
 /**
  * What becomes of new payments. `ask` waits on the card page, and approves a saved card at once.
  * `timeout` approves at once, but loses the first reply to each call that moves the money.
  */
-export type PaymentMode = (typeof paymentModes)[number];
+export type PaymentMode = 'ask' | 'capture' | 'decline' | 'timeout' | 'unreachable';
 
 export type CallKind = 'create' | 'read' | 'capture' | 'cancel' | 'refund' | 'readRefund';
 
