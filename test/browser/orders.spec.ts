@@ -78,7 +78,7 @@ test('the menu offers only what can be ordered, and its cart outlives a restart'
   await button(phone, /^Борщ/).click();
   const details = phone.getByRole('dialog', { name: 'Борщ' });
   await expect(details).toContainText(/350 г.*Глютен/);
-  await button(details, 'Добавить: Борщ').click();
+  await button(details, 'В корзину').click();
   await button(details, 'Закрыть').click();
   await fillCart(phone);
   await button(phone, /^Как можно скорее/).click();
@@ -100,6 +100,13 @@ test('the menu offers only what can be ordered, and its cart outlives a restart'
   await expect(phone.getByRole('textbox', { name: 'Пожелание для кухни' })).toHaveValue(
     'Погорячее',
   );
+
+  await button(phone, 'Назад').click();
+  await openTabs(phone, 'Места');
+  await openMenu(phone, 'Тёплый хлеб');
+  await button(phone, 'Добавить: Круассан').click();
+  await button(phone, 'Заменить').click();
+  await expect(button(phone, 'Корзина · 220 ₽')).toBeVisible();
 });
 
 test('a cancelled order returns the money and the points, and is ordered again at new prices', async ({

@@ -25,7 +25,7 @@ export function PaymentUnderWay({ payment }: { payment?: Payment }): ReactElemen
           title={t(`checkout.${stage}.title`)}
           text={t(`checkout.${stage}.text`)}
         >
-          <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+          <ActivityIndicator color={colors.primary} aria-hidden />
         </EmptyState>
       </Scroll>
       {payment && allows(paymentSteps.end, payment.state) && (

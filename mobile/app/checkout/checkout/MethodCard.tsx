@@ -23,9 +23,12 @@ export function MethodCard({ form, options }: MethodCardProps): ReactElement | n
   const methods: { value: PaymentMethod; label: string }[] = [
     ...options.savedCards.map((card) => ({
       value: { type: 'saved_card', cardId: card.id } as const,
-      label: cardTitle(card),
+      label: cardTitle(t, card),
     })),
-    { value: { type: 'card' }, label: t('checkout.method.card') },
+    {
+      value: { type: 'card' },
+      label: t(`checkout.method.${options.savedCards.length > 0 ? 'anotherCard' : 'card'}`),
+    },
     ...(options.sbp ? [{ value: { type: 'sbp' } as const, label: t('checkout.method.sbp') }] : []),
   ];
   const chosen = methods.find(({ value }) => identityOf(value) === identityOf(method));

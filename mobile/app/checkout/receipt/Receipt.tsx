@@ -10,18 +10,21 @@ import { Sums } from '../Sums';
 
 export const REFUND_TONES = { pending: 'waiting', succeeded: 'neutral', failed: 'bad' } as const;
 
-export function RefundNotice({
-  payment: { refund, total },
-}: {
-  payment: Payment;
-}): ReactElement | null {
+export function RefundNotice({ payment }: { payment: Payment }): ReactElement | null {
   const { t } = useTranslation();
+  const { refund, total, pointsUsed, capturedAt } = payment;
   if (!refund) return null;
+
+  // A payment that was never captured took no points, and a bank can refuse only the money.
+  const count = capturedAt && refund.state !== 'failed' ? pointsUsed : 0;
+  const amount = [total > 0 && formatRoubles(total), count > 0 && t('loyalty.points', { count })]
+    .filter(Boolean)
+    .join(t('checkout.refund.and'));
   return (
     <Notice
       icon="corner-up-left"
       tone={REFUND_TONES[refund.state]}
-      title={t(`checkout.refund.${refund.state}`, { amount: formatRoubles(total) })}
+      title={t(`checkout.refund.${refund.state}`, { amount })}
       text={refund.reason ?? t(`checkout.refund.${refund.cause}`)}
     />
   );

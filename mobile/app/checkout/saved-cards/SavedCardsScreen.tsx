@@ -21,7 +21,7 @@ function CardRow({ card }: { card: SavedCard }): ReactElement {
   const removal = useWrite(paymentRoutes.removeCard);
 
   async function remove(): Promise<void> {
-    const title = t('checkout.cards.removeTitle', { card: cardTitle(card) });
+    const title = t('checkout.cards.removeTitle', { card: cardTitle(t, card) });
     if (await confirm({ title, confirmLabel: t('common.delete'), danger: true })) {
       removal.mutate({ params: { id: card.id } });
     }
@@ -31,7 +31,7 @@ function CardRow({ card }: { card: SavedCard }): ReactElement {
     <Card>
       <ListRow
         icon="credit-card"
-        title={cardTitle(card)}
+        title={cardTitle(t, card)}
         trailing={
           <IconButton
             icon="trash-2"

@@ -3,6 +3,7 @@ import type { WholeMenu } from '@samobranka/core/contract/menus';
 import { formatRoubles } from '@samobranka/core/rules/money';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Card,
   DishPicture,
@@ -27,7 +28,9 @@ function Line({ line, venue }: { line: PricedLine; venue: Venue }): ReactElement
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { menuItemId, dish, name, qty, price, seenPrice, orderable } = line;
-  const picture = <DishPicture name={name} photo={dish?.photo} size={LINE_PICTURE} />;
+  const picture = (
+    <DishPicture name={name} category={dish?.category} photo={dish?.photo} size={LINE_PICTURE} />
+  );
 
   if (!dish || !orderable) {
     return (
@@ -52,8 +55,8 @@ function Line({ line, venue }: { line: PricedLine; venue: Venue }): ReactElement
       {picture}
       <Stack gap="none" grow>
         <Text variant="label">{name}</Text>
-        <Row gap="none" justify="space-between" wrap>
-          <Stack gap="none">
+        <Row gap="none" justify="flex-end" wrap>
+          <Stack gap="none" style={styles.sum}>
             <Money amount={price * qty} />
             {price !== seenPrice && (
               <Text variant="caption" tone="accent">
@@ -87,3 +90,5 @@ export function CartLines({ lines, venue }: { lines: PricedLine[]; venue: Venue 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ sum: { flexGrow: 1 } });

@@ -22,7 +22,12 @@ export function DishCard({ dish, onOpen, children }: DishCardProps): ReactElemen
     <Card gap="m" padding="m" style={styles.card}>
       {/* The name is the same button, so screen readers skip this one. */}
       <Tap aria-hidden tabIndex={-1} onPress={onOpen} style={!dish.available && styles.faded}>
-        <DishPicture name={dish.name} photo={dish.photo} size={DISH_PICTURE} />
+        <DishPicture
+          name={dish.name}
+          category={dish.category}
+          photo={dish.photo}
+          size={DISH_PICTURE}
+        />
       </Tap>
       <View style={styles.words}>
         <Tap onPress={onOpen} style={styles.name}>

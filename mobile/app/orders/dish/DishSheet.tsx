@@ -31,7 +31,7 @@ export function DishSheet({ dish, onClose, children }: DishSheetProps): ReactEle
         </View>
       ) : (
         <Stack align="center">
-          <DishPicture name={dish.name} size={160} />
+          <DishPicture name={dish.name} category={dish.category} size={160} />
         </Stack>
       )}
       {dish.description ? <Text>{dish.description}</Text> : null}

@@ -3,7 +3,8 @@ import { MAX_DISH_QTY, MAX_ORDER_LINES } from '@samobranka/core/contract/preorde
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
-import { Badge, IconButton, Stepper } from '../../../src/components';
+import { Badge, Button, IconButton, Stepper } from '../../../src/components';
+import { haptics } from '../../../src/services/haptics';
 import { dishCounted, selectCart, selectQty } from '../../../src/state/cart';
 import { useAppSelector, useAppStore } from '../../../src/state/store';
 import { useConfirmReplacing } from '../cart/useConfirmReplacing';
@@ -11,10 +12,12 @@ import { useConfirmReplacing } from '../cart/useConfirmReplacing';
 interface DishCounterProps {
   dish: MenuItem;
   venue: WholeMenu['venue'];
+  /** Adding is the main action where it stands. */
+  prominent?: boolean;
 }
 
 /** Watches only its own dish's count, so a tap redraws no other row. */
-export function DishCounter({ dish, venue }: DishCounterProps): ReactElement | null {
+export function DishCounter({ dish, venue, prominent }: DishCounterProps): ReactElement | null {
   const { t } = useTranslation();
   const store = useAppStore();
   const confirmReplacing = useConfirmReplacing();
@@ -27,6 +30,7 @@ export function DishCounter({ dish, venue }: DishCounterProps): ReactElement | n
   }
 
   async function add(): Promise<void> {
+    haptics.choice();
     const cart = selectCart(store.getState());
     if (cart && cart.venueId !== venue.id) {
       if (await confirmReplacing(cart)) count(1);
@@ -39,15 +43,11 @@ export function DishCounter({ dish, venue }: DishCounterProps): ReactElement | n
 
   if (!venue.takesOrders) return null;
   if (dish.alcohol) return <Badge label={t('orders.dish.alcohol')} />;
-  return inCart > 0 ? (
-    <Stepper label={name} value={inCart} max={MAX_DISH_QTY} onChange={count} />
+  if (inCart > 0)
+    return <Stepper label={name} value={inCart} max={MAX_DISH_QTY} onChange={count} />;
+  return prominent ? (
+    <Button compact icon="plus" label={t('orders.dish.toCart')} onPress={add} />
   ) : (
-    <IconButton
-      icon="plus"
-      variant="muted"
-      label={t('orders.dish.add', { name })}
-      haptic
-      onPress={add}
-    />
+    <IconButton icon="plus" variant="muted" label={t('orders.dish.add', { name })} onPress={add} />
   );
 }

@@ -43,7 +43,7 @@ function Menu({ menu, onRefresh }: MenuProps): ReactElement {
       <CartBar menu={menu} />
       {opened && (
         <DishSheet dish={opened} onClose={() => setOpenId(null)}>
-          <DishCounter dish={opened} venue={menu.venue} />
+          <DishCounter dish={opened} venue={menu.venue} prominent />
         </DishSheet>
       )}
     </>

@@ -4,6 +4,8 @@ import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { Option } from '../../../src/components';
 
+const MOST_JUMPS = 4;
+
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 interface CategoryTabs {
@@ -24,7 +26,7 @@ export function useCategoryTabs(
   list: RefObject<FlashListRef<MenuItem> | null>,
 ): CategoryTabs {
   const [current, setCurrent] = useState<string>();
-  const jumping = useRef(false);
+  const jumpingTo = useRef<string | null>(null);
   const options = useMemo(() => {
     const categories = new Set(dishes.map(({ category }) => category));
     return [...categories].map((value) => ({ value, label: value }));
@@ -32,7 +34,7 @@ export function useCategoryTabs(
 
   const onScroll = useCallback(
     ({ nativeEvent }: ScrollEvent) => {
-      if (jumping.current || !list.current) return;
+      if (jumpingTo.current || !list.current) return;
       // A short last category never reaches the top.
       const index = isAtEnd(nativeEvent) ? dishes.length - 1 : list.current.getFirstVisibleIndex();
       setCurrent(dishes[index]?.category);
@@ -42,10 +44,16 @@ export function useCategoryTabs(
 
   async function onChange(category: string): Promise<void> {
     setCurrent(category);
-    jumping.current = true;
+    jumpingTo.current = category;
     const index = dishes.findIndex((dish) => dish.category === category);
-    await list.current?.scrollToIndex({ index });
-    jumping.current = false;
+    const place = (): number | undefined => list.current?.getLayout(index)?.y;
+    // The list guesses the heights of rows that it has not drawn, so a far row moves as it nears.
+    for (let tries = 0, aimedAt; tries < MOST_JUMPS && aimedAt !== place(); tries++) {
+      aimedAt = place();
+      await list.current?.scrollToIndex({ index, viewOffset: 1 });
+      if (jumpingTo.current !== category) return;
+    }
+    jumpingTo.current = null;
   }
 
   return { options, value: current ?? options[0]?.value, onChange, onScroll };

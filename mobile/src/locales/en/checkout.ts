@@ -38,6 +38,7 @@ export const checkout = {
   method: {
     title: 'Payment method',
     card: 'Bank card',
+    anotherCard: 'Another card',
     sbp: 'SBP',
     save: 'Save the card and pay in one tap',
   },
@@ -76,6 +77,7 @@ export const checkout = {
     pending: 'Refunding {{amount}}',
     succeeded: 'Refunded {{amount}}',
     failed: 'The bank refused the refund of {{amount}}. We are looking into it',
+    and: ' and ',
     order_cancelled: 'The order was cancelled',
     manager: 'The venue returned the payment',
     late_money: 'The money arrived after the payment had been cancelled',
@@ -86,6 +88,7 @@ export const checkout = {
     empty: 'No saved cards',
     emptyHint: 'Tick "Save the card" when you next pay',
     remove: 'Remove the card',
+    mir: 'Mir',
     removeTitle: 'Remove {{card}}?',
   },
 };

@@ -4,6 +4,7 @@ export const orders = {
 
   dish: {
     add: 'Add: {{name}}',
+    toCart: 'Add to cart',
     soldOut: 'Sold out',
     alcohol: 'At the venue only',
     alcoholHint: 'Alcohol can be ordered only at the venue',
@@ -65,7 +66,7 @@ export const orders = {
     number: 'order no.\u00a0{{number}}',
     steps: { paid: 'Paid', accepted: 'Accepted', ready: 'Ready', collected: 'Collected' },
     headline: {
-      pending_payment: 'The order is not paid',
+      pending_payment: 'Waiting for payment',
       paid: 'Waiting for the kitchen',
       accepted: 'Preparing your order',
       ready: 'Ready for pickup under {{name}}',

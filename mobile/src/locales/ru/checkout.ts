@@ -38,6 +38,7 @@ export const checkout = {
   method: {
     title: 'Способ оплаты',
     card: 'Банковская карта',
+    anotherCard: 'Другая карта',
     sbp: 'СБП',
     save: 'Запомнить карту и платить в одно касание',
   },
@@ -76,6 +77,7 @@ export const checkout = {
     pending: 'Возвращаем {{amount}}',
     succeeded: 'Вернули {{amount}}',
     failed: 'Банк не принял возврат {{amount}}. Мы разбираемся',
+    and: ' и ',
     order_cancelled: 'Заказ отменён',
     manager: 'Заведение вернуло оплату',
     late_money: 'Деньги пришли, когда оплата уже была отменена',
@@ -86,6 +88,7 @@ export const checkout = {
     empty: 'Сохранённых карт нет',
     emptyHint: 'Отметьте «Запомнить карту» при следующей оплате',
     remove: 'Удалить карту',
+    mir: 'Мир',
     removeTitle: 'Удалить {{card}}?',
   },
 };

@@ -4,6 +4,7 @@ export const orders = {
 
   dish: {
     add: 'Добавить: {{name}}',
+    toCart: 'В корзину',
     soldOut: 'Закончилось',
     alcohol: 'Только в зале',
     alcoholHint: 'Алкоголь можно заказать только в заведении',
@@ -67,7 +68,7 @@ export const orders = {
     number: 'заказ №\u00a0{{number}}',
     steps: { paid: 'Оплачен', accepted: 'Принят', ready: 'Готов', collected: 'Выдан' },
     headline: {
-      pending_payment: 'Заказ не оплачен',
+      pending_payment: 'Заказ ждёт оплаты',
       paid: 'Ждём ответа кухни',
       accepted: 'Готовим ваш заказ',
       ready: 'Готов к выдаче на имя {{name}}',
