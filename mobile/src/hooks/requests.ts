@@ -15,6 +15,7 @@ import {
 import { useEffect } from 'react';
 import { toast } from 'sonner-native';
 import { ApiError } from '../services/api';
+import { haptics } from '../services/haptics';
 import { CACHE_LIFETIME } from '../services/session';
 import { useSession } from './services';
 
@@ -106,7 +107,9 @@ export type Write<R> = UseMutationResult<Reply<R>, ApiError, Input<R>>;
 
 export function showFailure(error: unknown): void {
   // A request cut off by signing out has nobody left to tell.
-  if (error instanceof ApiError) toast.error(error.message);
+  if (!(error instanceof ApiError)) return;
+  haptics.failure();
+  toast.error(error.message);
 }
 
 /** A failure shows the server's reason in a toast, unless `onError` takes that over. */
