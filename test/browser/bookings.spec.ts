@@ -12,6 +12,10 @@ const slot = (phone: Page, name: string) => phone.getByRole('radio', { name });
 const openTab = (phone: Page, name: string) => phone.getByRole('tab', { name }).click();
 const venueLink = (world, { id }) => ({ link: linkTo(world.url, { kind: 'venue', value: id }) });
 
+function loseNextReply(phone: Page, url: string) {
+  return phone.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
 test('acceptance 3: 23:30 is not offered, and 19:00 for 4 guests shows as requested', async ({
   world,
   openPhone,
@@ -28,6 +32,9 @@ test('acceptance 3: 23:30 is not offered, and 19:00 for 4 guests shows as reques
   await slot(phone, '19:00').click();
   await button(phone, 'Гостей: больше').click({ clickCount: 2 });
   await phone.getByLabel('Пожелания').fill('Стол у окна');
+  await loseNextReply(phone, `${world.url}/bookings`);
+  await button(phone, 'Забронировать на 19:00 · 4 гостя').click();
+  await expect(phone.getByText('Нет связи с сервером')).toBeVisible();
   await button(phone, 'Забронировать на 19:00 · 4 гостя').click();
 
   const card = phone.getByRole('group', { name: 'Тесто и пар, Сегодня, 19:00 · 4 гостя' });
@@ -82,14 +89,18 @@ test('acceptance 5: Cancel is disabled 45 minutes before the start, and works ea
   await expect(later).toContainText('Отменена');
 });
 
-test('a guest who loses the last seats is offered the nearest time, and books it', async ({
+test('a guest who finds a table but loses its seats is offered the nearest time', async ({
   world,
   openPhone,
 }) => {
   const venue = await addVenue(world, { seats: 4, autoConfirm: true });
-  const phone = await openPhone(await addGuest(world), venueLink(world, venue));
-  await button(phone, 'Забронировать стол').click();
+  const phone = await openPhone(await addGuest(world));
+  await button(phone, 'Есть стол').click();
   await slot(phone, '19:00').click();
+  await button(phone, 'Найти на 19:00 · 2 гостя').click();
+  await phone.getByRole('button', { name: /^Тесто и пар/ }).click();
+  await button(phone, 'Забронировать стол').click();
+  await expect(button(phone, 'Забронировать на 19:00 · 2 гостя')).toBeEnabled();
   await book(await addGuest(world), venue);
   await button(phone, 'Забронировать на 19:00 · 2 гостя').click();
 

@@ -111,7 +111,7 @@ export const phoneBooking = seating.extend({
 });
 export type PhoneBooking = z.output<typeof phoneBooking>;
 
-export const bookingReason = z.object({ reason: text(1, MAX_REASON_LENGTH) });
+const bookingReason = z.object({ reason: text(1, MAX_REASON_LENGTH) });
 
 const staffBookingsQuery = longPageQuery.extend({
   date: calendarDate.optional(),

@@ -3,7 +3,7 @@ import { openTimesOn, type Schedule } from './hours';
 import { allows, type Steps } from './steps';
 import { addDays, after, before, HOUR, MINUTE, venueDate, type Moment } from './time';
 
-export const SLOT_MINUTES = 30;
+const SLOT_MINUTES = 30;
 export const BOOKING_DAYS_AHEAD = 90;
 export const DIARY_DAYS_BACK = 7;
 export const MAX_OPEN_BOOKINGS = 50;

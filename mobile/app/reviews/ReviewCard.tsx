@@ -2,11 +2,10 @@ import { reportReasons, reviewRoutes, type Review } from '@samobranka/core/contr
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Card,
   ChoiceSheet,
-  Divider,
   IconButton,
   ListRow,
+  RowGroup,
   Sheet,
   showSuccess,
 } from '../../src/components';
@@ -41,20 +40,19 @@ function ReviewMenu({ review }: { review: Review }): ReactElement {
         style={styles.opener}
       />
       <Sheet open={sheet === 'actions'} onClose={close} title={t('reviews.menu.open')}>
-        <Card>
+        <RowGroup>
           <ListRow
             icon="flag"
             title={t('reviews.menu.report')}
             onPress={() => setSheet('reasons')}
           />
-          <Divider />
           <ListRow
             icon="eye-off"
             title={t('reviews.menu.hide')}
             subtitle={t('reviews.menu.hideHint')}
             onPress={() => hide.mutate({ params: { id: review.userId } })}
           />
-        </Card>
+        </RowGroup>
       </Sheet>
       <ChoiceSheet
         open={sheet === 'reasons'}

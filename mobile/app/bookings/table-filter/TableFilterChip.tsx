@@ -1,7 +1,8 @@
 import type { Seating } from '@samobranka/core/contract/bookings';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, MainAction, Sheet, Strip } from '../../../src/components';
+import { Button, Chip, MainAction, Sheet } from '../../../src/components';
+import { ChoiceStrip } from '../../../src/components/controls/ChoiceStrip';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { DayAndParty } from '../seating/DayAndParty';
 import { useSeatingChoice } from '../seating/useSeatingChoice';
@@ -27,24 +28,18 @@ function TableFilter({ value, onChange, utcOffsetMinutes }: TableFilterProps): R
   );
   const choice = useSeatingChoice(schedule, value ?? undefined);
   const { seating } = choice;
+  const times = choice.times.map((startAt) => format.time(startAt, utcOffsetMinutes));
 
   return (
     <>
       <DayAndParty choice={choice} />
-      <Strip role="radiogroup" aria-label={t('bookings.form.chooseTime')}>
-        {choice.times.map((startAt) => {
-          const time = format.time(startAt, utcOffsetMinutes);
-          return (
-            <Chip
-              key={time}
-              role="radio"
-              label={time}
-              selected={startAt === seating?.startAt}
-              onPress={() => choice.pick({ time })}
-            />
-          );
-        })}
-      </Strip>
+      <ChoiceStrip
+        key={choice.date}
+        label={t('bookings.form.chooseTime')}
+        options={times.map((time) => ({ value: time, label: time }))}
+        value={choice.time}
+        onChange={(time) => choice.pick({ time })}
+      />
       <MainAction
         label={
           seating

@@ -1,7 +1,8 @@
 import { addDays } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, DayStrip, Strip, Switch } from '../../../src/components';
+import { Card, DayStrip, Switch } from '../../../src/components';
+import { ChoiceStrip } from '../../../src/components/controls/ChoiceStrip';
 import { useFormat } from '../../../src/hooks/useFormat';
 
 const DAYS_OFFERED = 330;
@@ -37,17 +38,12 @@ export function EndDate({ today, value, onChange }: EndDateProps): ReactElement 
       </Card>
       {value && (
         <>
-          <Strip role="radiogroup" aria-label={t('posts.editor.month')}>
-            {monthEnds.map((monthEnd) => (
-              <Chip
-                key={monthEnd}
-                role="radio"
-                label={format.month(monthEnd)}
-                selected={monthOf(monthEnd) === monthOf(value)}
-                onPress={() => onChange(monthEnd)}
-              />
-            ))}
-          </Strip>
+          <ChoiceStrip
+            label={t('posts.editor.month')}
+            options={monthEnds.map((date) => ({ value: date, label: format.month(date) }))}
+            value={monthEnds.find((date) => monthOf(date) === monthOf(value))}
+            onChange={onChange}
+          />
           <DayStrip
             key={monthOf(value)}
             dates={dates.filter((date) => monthOf(date) === monthOf(value))}

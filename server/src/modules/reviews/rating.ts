@@ -36,10 +36,6 @@ export async function countStars(tx: Transaction, rated: Rated[], sign: 1 | -1):
     on conflict (venue_id, stars) do update set count = ${starCounts.count} + excluded.count`);
 }
 
-export function tally(tx: Transaction, review: Rated, sign: 1 | -1): Promise<void> {
-  return countStars(tx, [review], sign);
-}
-
 export async function readRating({ db }: DataContext, venueId: string): Promise<Rating> {
   const { ratingAvg, ratingCount } = await findVenue(db, venueId);
   const counted = await db.select().from(starCounts).where(eq(starCounts.venueId, venueId));
