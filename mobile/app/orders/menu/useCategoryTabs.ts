@@ -50,7 +50,7 @@ export function useCategoryTabs(
     // The list guesses the heights of rows that it has not drawn, so a far row moves as it nears.
     for (let tries = 0, aimedAt; tries < MOST_JUMPS && aimedAt !== place(); tries++) {
       aimedAt = place();
-      await list.current?.scrollToIndex({ index, viewOffset: 1 });
+      await list.current?.scrollToIndex({ index, viewOffset: 1, animated: false });
       if (jumpingTo.current !== category) return;
     }
     jumpingTo.current = null;
