@@ -42,7 +42,6 @@ const joining = z.object({
   application: application.nullable(),
   invitations: z.array(receivedInvitation),
 });
-export type Joining = z.output<typeof joining>;
 
 const member = z.object({
   id,

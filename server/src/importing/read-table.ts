@@ -46,7 +46,7 @@ function isSame(one: string[], other: string[]): boolean {
 
 function noteColumns(report: ImportReport, headers: string[], columns: ColumnPlaces<string>): void {
   for (const [field, places] of columns) {
-    const used = headers.filter((_, place) => places.includes(place));
+    const used = places.flatMap((place) => headers[place] ?? []);
     report.columns.set(field, new Set([...(report.columns.get(field) ?? []), ...used]));
   }
 }
