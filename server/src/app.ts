@@ -43,6 +43,6 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     });
     await servePages(pages, context);
   });
-  serveApi(app, context, endpoints);
+  await serveApi(app, context, endpoints);
   return app;
 }

@@ -1,8 +1,10 @@
+import { authRoutes, meRoutes } from '@samobranka/core/contract/accounts';
 import { healthRoutes } from '@samobranka/core/contract/health';
 import { migrate } from '@samobranka/server/db/migrate';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { administer, createScratchDatabase } from '../support/databases';
+import { addGuest } from '../support/people';
 import { worldForFile } from '../support/world-for-file';
 
 const POOL_SIZE = 2;
@@ -89,4 +91,16 @@ test('copies that start together migrate one empty database without colliding', 
     migrate(empty.url),
   ]);
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'fulfilled']);
+});
+
+test.each([
+  ['application/json', undefined],
+  ['application/json', {}],
+  ['application/x-www-form-urlencoded', undefined],
+])('a route that takes no body works when sent %s with %j', async (type, body) => {
+  for (const route of [authRoutes.signOut, meRoutes.erase]) {
+    const guest = await addGuest(world);
+    const response = await guest.send(route, { body }, { 'content-type': type });
+    expect(response.status).toBe(204);
+  }
 });
