@@ -36,6 +36,16 @@ test('a signal reaches its guests and the staff of its venue, and nobody else', 
   await expect.poll(() => heard).toEqual([['bills', 'inbox'], ['bills', 'inbox'], ['inbox']]);
 });
 
+test("a till hears of its venue's bills and of nothing else", async () => {
+  const venue = await addVenue(world);
+  const heard = await subjectsHeardBy(await addStaff(world, venue, { kind: 'till' }));
+
+  await signal(world.db, 'bookings', { staffOf: venue.id });
+  await signal(world.db, 'bills', { staffOf: venue.id });
+
+  await expect.poll(() => heard).toEqual(['bills']);
+});
+
 test('a change that is rolled back signals nothing', async () => {
   const guest = await addGuest(world);
   const heard = await subjectsHeardBy(guest);

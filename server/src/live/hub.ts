@@ -9,6 +9,7 @@ interface Subscriber {
   socket: WebSocket;
   token: string;
   rooms: string[];
+  isTill?: boolean;
 }
 
 function send(socket: WebSocket, message: LiveMessage): void {
@@ -32,7 +33,8 @@ export class Hub {
     for (const subscriber of hearers) {
       // Signals are missed while access is checked again; `ready` makes the app refetch it all.
       if (subject === 'me') void this.seat(subscriber, { type: 'ready' });
-      else send(subscriber.socket, { type: 'changed', subject });
+      else if (subject === 'bills' || !subscriber.isTill)
+        send(subscriber.socket, { type: 'changed', subject });
     }
   }
 
@@ -43,6 +45,7 @@ export class Hub {
       const caller = await this.findCaller(token);
       if (!caller) return socket.close(LIVE_TOKEN_REFUSED);
       if (socket.readyState !== socket.OPEN) return;
+      subscriber.isTill = caller.kind === 'till';
       this.enterRooms(subscriber, caller.venueId ? [caller.id, caller.venueId] : [caller.id]);
       send(socket, welcome);
     } catch {
