@@ -2,9 +2,10 @@ import { meRoutes } from '@samobranka/core/contract/accounts';
 import { bookingRoutes } from '@samobranka/core/contract/bookings';
 import { inboxRoutes } from '@samobranka/core/contract/inbox';
 import { preorderRoutes } from '@samobranka/core/contract/preorders';
-import { DAY, MINUTE, SECOND } from '@samobranka/core/rules/time';
+import { teamRoutes } from '@samobranka/core/contract/team';
+import { DAY, HOUR, MINUTE, SECOND } from '@samobranka/core/rules/time';
 import { sendOutUnread } from '@samobranka/server/modules/inbox/send-out';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { messagesTo } from '../support/accounts';
 import { book, bookConfirmed } from '../support/bookings';
 import { addFullHouse, FULL_HOUSE_SETTINGS } from '../support/full-house';
@@ -121,4 +122,39 @@ test('new work goes to all staff unless one of them has seen or answered it', as
   await book(await addGuest(world), venue);
   await wait(2 * MINUTE);
   expect(team.map(lettersTo)).toEqual([['Новая бронь ждёт ответа'], ['Новая бронь ждёт ответа']]);
+});
+
+test('work does not go to somebody who has since left the team', async () => {
+  const venue = await addVenue(world);
+  const team = [await addStaff(world, venue, withMail()), await addStaff(world, venue, withMail())];
+  await book(await addGuest(world), venue);
+  await team[0].call(teamRoutes.leave);
+
+  await wait(2 * MINUTE);
+
+  expect(team.map(lettersTo)).toEqual([[], ['Новая бронь ждёт ответа']]);
+});
+
+test('after an outage, nothing over an hour old goes out', async () => {
+  const guest = await addGuest(world, withMail());
+  await bookConfirmed(guest, staff);
+  await wait(HOUR + SECOND);
+  expect(lettersTo(guest)).toEqual([]);
+});
+
+test('a sweep whose time is up leaves the rest of the letters to the next', async () => {
+  const venue = await addVenue(world);
+  const team = await Promise.all(
+    Array.from({ length: 7 }, () => addStaff(world, venue, withMail())),
+  );
+  await book(await addGuest(world), venue);
+  await waitOut(world, 2 * MINUTE);
+
+  const deadline = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(AbortSignal.abort());
+  onTestFinished(() => deadline.mockRestore());
+  await sendOutUnread(world.context);
+  expect(team.flatMap(lettersTo)).toHaveLength(5);
+
+  await sendOutUnread(world.context);
+  expect(team.flatMap(lettersTo)).toHaveLength(7);
 });

@@ -1,5 +1,4 @@
-import { SECOND } from '@samobranka/core/rules/time';
 import { sweep, type Job } from '../../jobs/job';
-import { sendOutUnread } from './send-out';
+import { SEND_OUT_PERIOD, sendOutUnread } from './send-out';
 
-export const inboxJobs: Job[] = [sweep('send-out-unread', 10 * SECOND, sendOutUnread)];
+export const inboxJobs: Job[] = [sweep('send-out-unread', SEND_OUT_PERIOD, sendOutUnread)];

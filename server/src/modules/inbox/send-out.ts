@@ -1,6 +1,6 @@
 import type { Localized } from '@samobranka/core/contract/common';
 import { eventTopics } from '@samobranka/core/rules/events';
-import { after, DAY, HOUR, MINUTE } from '@samobranka/core/rules/time';
+import { after, DAY, HOUR, MINUTE, SECOND } from '@samobranka/core/rules/time';
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
@@ -12,6 +12,7 @@ import { isMuted } from './muted';
 import { isStillTrue } from './urgent';
 import { placeColumns, wordEntry, type PlacedEntry } from './word-entry';
 
+export const SEND_OUT_PERIOD = 10 * SECOND;
 const SENT_AT_ONCE = 5;
 const RETRY_WAIT = 2 * MINUTE;
 const WORTH_SENDING_FOR = HOUR;
@@ -47,7 +48,9 @@ async function isSeenByColleague(db: Database, entry: InboxRow): Promise<boolean
   return readers.length > 0;
 }
 
-async function isWanted(db: Database, { entry, person }: DueEntry): Promise<boolean> {
+async function isWanted(db: Database, { entry, person }: DueEntry, now: Date): Promise<boolean> {
+  if (now > after(entry.createdAt, WORTH_SENDING_FOR)) return false;
+  if (eventTopics[entry.type] === 'work' && person.venueId !== entry.venueId) return false;
   const settings = person.notifications;
   if (entry.read || !settings.mailOrSms || isMuted(entry.type, settings)) return false;
   return (await isStillTrue(db, entry)) && !(await isSeenByColleague(db, entry));
@@ -84,10 +87,9 @@ async function sendOut(context: Context, due: DueEntry): Promise<void> {
   if (!rowCount) return;
 
   try {
-    if (await isWanted(db, due)) await deliver(context, due);
+    if (await isWanted(db, due, now)) await deliver(context, due);
   } catch (err) {
     log.warn({ err }, 'Could not send out an unread notification');
-    if (now >= after(due.entry.createdAt, WORTH_SENDING_FOR)) return;
     await db
       .update(inbox)
       .set({ sendOutAt: after(now, RETRY_WAIT) })
@@ -97,6 +99,8 @@ async function sendOut(context: Context, due: DueEntry): Promise<void> {
 
 /** There is no push vendor, so what is urgent and stays unread goes out by e-mail or SMS. */
 export async function sendOutUnread(context: Context): Promise<void> {
+  // A gateway that hangs must not tie up the workers that payments need too.
+  const timeUp = AbortSignal.timeout(SEND_OUT_PERIOD);
   let batch: DueEntry[];
   do {
     batch = await context.db
@@ -108,5 +112,5 @@ export async function sendOutUnread(context: Context): Promise<void> {
       .orderBy(inbox.sendOutAt)
       .limit(SENT_AT_ONCE);
     await Promise.all(batch.map((due) => sendOut(context, due)));
-  } while (batch.length === SENT_AT_ONCE);
+  } while (batch.length === SENT_AT_ONCE && !timeUp.aborted);
 }
