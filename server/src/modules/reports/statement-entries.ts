@@ -11,6 +11,7 @@ export interface StatementEntry extends Movement {
   /** `DD.MM.YYYY HH:MM` at the venue. */
   time: string;
   table: string | null;
+  /** Null for a bill, and for an order that was cancelled while its card was being charged. */
   orderNumber: number | null;
   tipStaffName: string | null;
   madeByName: string | null;

@@ -51,7 +51,7 @@ function describe(entry: StatementEntry, words: StatementWords): { subject: stri
   return {
     subject:
       entry.table === null
-        ? `${words.order} ${entry.orderNumber}`
+        ? `${words.order} ${entry.orderNumber ?? '—'}`
         : `${words.table} ${entry.table}`,
     note: notes.filter(Boolean).join('. '),
   };
