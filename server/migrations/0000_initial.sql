@@ -234,7 +234,7 @@ CREATE TABLE "payments" (
 	"method" text DEFAULT 'card' NOT NULL,
 	"saves_card" boolean DEFAULT false NOT NULL,
 	"charge" jsonb,
-	"resent" boolean DEFAULT false NOT NULL,
+	"in_doubt" boolean DEFAULT false NOT NULL,
 	"provider_ref" text,
 	"provider_status" text,
 	"confirmation_url" text,

@@ -101,6 +101,22 @@ test('with the service unreachable, three tries leave no order and no ledger row
   expect(await balance()).toMatchObject({ spendable: 800 });
 });
 
+test('with the service unreachable, one request sent five times at once leaves no order', async () => {
+  const counters = [await atCounter(world), await atCounter(world), await atCounter(world)];
+  await service.setMode('unreachable');
+  const charges = vi.spyOn(world.context.paymentService, 'createPayment');
+  onTestFinished(() => charges.mockRestore());
+
+  for (const { guest, order, orderStates } of counters) {
+    const body = await paymentBody(guest, order);
+    await Promise.all(Array.from({ length: 5 }, () => guest.attempt(checkoutRoutes.pay, { body })));
+
+    expect(await storedState(world, body)).toBe('failed');
+    expect(await orderStates()).toEqual([]);
+  }
+  expect(charges).toHaveBeenCalledTimes(counters.length);
+});
+
 test('a 429 fails a first try, but says nothing about it when it answers a repeat', async () => {
   const { guest, order } = await atCounter(world);
   spoil(world, 'create', { acts: false, answer: 429 });

@@ -49,8 +49,8 @@ export const payments = pgTable(
     savesCard: boolean().notNull().default(false),
     /** Kept to be sent again, and only until the service answers: it may hold a contact. */
     charge: jsonb().$type<Charge>(),
-    /** The charge has been sent more than once, so a refusal of the first try proves nothing. */
-    resent: boolean().notNull().default(false),
+    /** Some try may have reached the service unanswered, so a refusal of another proves nothing. */
+    inDoubt: boolean().notNull().default(false),
     providerRef: text().unique(),
     providerStatus: text().$type<ServicePayment['status']>(),
     confirmationUrl: text(),

@@ -3,7 +3,7 @@ import { after, HOUR } from '@samobranka/core/rules/time';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { payments, type PaymentRow } from '../../db/tables/payments';
-import type { Answer, ServicePayment } from '../../gateways/payment-service';
+import { SERVICE_TIME, type Answer, type ServicePayment } from '../../gateways/payment-service';
 import { answerIn, applyAnswer, takeTurn, type Turn } from './apply-answer';
 import { stopPayment } from './end-payment';
 import type { Payable } from './payable';
@@ -16,10 +16,13 @@ async function resendCharge(
   { db, clock, paymentService, deadline }: Turn,
   payment: PaymentRow,
 ): Promise<Answer<ServicePayment> | undefined> {
+  // A repeat beside the first try would keep a certain failure of that try from being the end.
+  if (!payment.inDoubt && clock.now() < after(payment.createdAt, SERVICE_TIME)) return undefined;
+
   const isTooLate = clock.now() > after(payment.createdAt, RESEND_TIME);
   const [stored] = await db
     .update(payments)
-    .set(isTooLate ? { charge: null, checkAt: null } : { resent: true })
+    .set(isTooLate ? { charge: null, checkAt: null } : { inDoubt: true })
     .where(and(eq(payments.id, payment.id), isNotNull(payments.charge)))
     .returning({ charge: payments.charge });
   return stored?.charge ? paymentService.createPayment(stored.charge, deadline) : undefined;

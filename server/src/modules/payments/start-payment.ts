@@ -18,7 +18,7 @@ function giveUp(turn: Turn, { id, targetId }: PaymentRow): Promise<PaymentRow> {
     const { rowCount } = await tx
       .update(payments)
       .set({ charge: null, checkAt: null })
-      .where(and(eq(payments.id, id), eq(payments.resent, false)));
+      .where(and(eq(payments.id, id), eq(payments.inDoubt, false)));
     if (rowCount === 1) {
       await endPayment(tx, turn.payable, { paymentId: id, reason: 'service_unavailable' }, now);
     }
@@ -31,7 +31,9 @@ async function sendCharge(turn: Turn, payment: PaymentRow): Promise<PaymentRow> 
   const reply = await turn.paymentService.createPayment(payment.charge, turn.deadline);
   const answer = answerIn(reply, turn, payment.id);
   if (answer) return applyAnswer(turn, payment, answer);
-  return reply.outcome === 'unknown' ? payment : giveUp(turn, payment);
+  if (reply.outcome !== 'unknown') return giveUp(turn, payment);
+  await turn.db.update(payments).set({ inDoubt: true }).where(eq(payments.id, payment.id));
+  return payment;
 }
 
 /** Record, call, record: the service is called between two transactions, with no lock held. */
