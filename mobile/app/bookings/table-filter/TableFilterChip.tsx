@@ -1,8 +1,7 @@
 import type { Seating } from '@samobranka/core/contract/bookings';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, MainAction, Sheet } from '../../../src/components';
-import { ChoiceStrip } from '../../../src/components/controls/ChoiceStrip';
+import { Button, Chip, ChoiceStrip, MainAction, Sheet } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { DayAndParty } from '../seating/DayAndParty';
 import { useSeatingChoice } from '../seating/useSeatingChoice';

@@ -1,8 +1,7 @@
 import { addDays } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, DayStrip, Switch } from '../../../src/components';
-import { ChoiceStrip } from '../../../src/components/controls/ChoiceStrip';
+import { Card, ChoiceStrip, DayStrip, Switch } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 
 const DAYS_OFFERED = 330;

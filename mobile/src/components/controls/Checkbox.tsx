@@ -42,5 +42,5 @@ export function Checkbox(props: CheckboxProps): ReactElement {
 const useStyles = makeStyles(({ size, space }) => ({
   touch: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.m },
   boxAlone: { width: size.touch, justifyContent: 'center', marginLeft: -space.m },
-  withLabel: { flex: 1 },
+  withLabel: { flex: 1, paddingVertical: space.xs },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { makeStyles, useTheme, type Space } from '../../theme';
+import { brand, lightColors } from '../../theme/colors';
 import { Tap } from '../controls/Tap';
 import { Surface } from './Surface';
 
@@ -41,7 +42,8 @@ export function Card({
 const useStyles = makeStyles(({ colors, radius }) => ({
   card: { borderRadius: radius.card, borderWidth: 1, overflow: 'hidden' },
   plain: { backgroundColor: colors.card, borderColor: colors.border },
-  deep: { backgroundColor: colors.deep, borderColor: colors.deepMuted },
+  // The dark theme's header is too close to its cards to single one out.
+  deep: { backgroundColor: brand.green, borderColor: lightColors.deepMuted },
   accent: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
   offer: { backgroundColor: colors.waitingTint, borderColor: `${colors.accentFill}80` },
 }));

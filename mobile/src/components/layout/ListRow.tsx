@@ -28,10 +28,14 @@ export function ListRow(props: ListRowProps): ReactElement {
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
       <Stack gap="none" grow style={styles.words}>
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={tone} lines={3}>
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="caption" lines={4}>
+            {subtitle}
+          </Text>
+        ) : null}
       </Stack>
       {value ? (
         <Text tone="quiet" lines={1} style={styles.value}>

@@ -1,5 +1,4 @@
 import antenna from '../../../assets/illustrations/antenna.webp';
-import bags from '../../../assets/illustrations/bags.webp';
 import beer from '../../../assets/illustrations/beer.webp';
 import bell from '../../../assets/illustrations/bell.webp';
 import burger from '../../../assets/illustrations/burger.webp';
@@ -52,7 +51,6 @@ import wine from '../../../assets/illustrations/wine.webp';
 
 export const illustrations = {
   antenna,
-  bags,
   beer,
   bell,
   burger,
