@@ -4,8 +4,6 @@ import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { Option } from '../../../src/components';
 
-const MOST_JUMPS = 4;
-
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
 interface CategoryTabs {
@@ -46,14 +44,9 @@ export function useCategoryTabs(
     setCurrent(category);
     jumpingTo.current = category;
     const index = dishes.findIndex((dish) => dish.category === category);
-    const place = (): number | undefined => list.current?.getLayout(index)?.y;
-    // The list guesses the heights of rows that it has not drawn, so a far row moves as it nears.
-    for (let tries = 0, aimedAt; tries < MOST_JUMPS && aimedAt !== place(); tries++) {
-      aimedAt = place();
-      await list.current?.scrollToIndex({ index, viewOffset: 1, animated: false });
-      if (jumpingTo.current !== category) return;
-    }
-    jumpingTo.current = null;
+    // One point further, so that the category above is wholly out of sight.
+    await list.current?.scrollToIndex({ index, viewOffset: 1, animated: false });
+    if (jumpingTo.current === category) jumpingTo.current = null;
   }
 
   return { options, value: current ?? options[0]?.value, onChange, onScroll };
