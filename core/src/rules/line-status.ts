@@ -3,9 +3,9 @@ import { claimsByLine, heldBy, type LineStanding, type Standing } from './bill-s
 import type { BillFacts, BillLine, Claim } from './bills';
 
 /** A fraction of a line as people say it: two of five beers, or a third of the teapot. */
-export type Helping = { units: number } | { part: string };
+type Helping = { units: number } | { part: string };
 
-export type LineNote =
+type LineNote =
   | { kind: 'unclaimed' | 'mine' | 'paid' | 'reserved' | 'split' }
   | { kind: 'partly_mine' | 'partly_left'; helping: Helping }
   | { kind: 'claimed'; userIds: string[] };

@@ -92,6 +92,16 @@ scenes(busyEvening, {
   invitation: atTheTable('Позвать друга'),
   paid: { ...atTheTable(), link: ({ paid }) => paid.qrUrl ?? '' },
   'my-bills': { as: ({ anna }) => anna, steps: ['Визиты', 'Счета'] },
+  'web-page': {
+    as: () => null,
+    steps: [
+      async (page, { bill }) => {
+        await page.goto(bill.qrUrl ?? '');
+        await page.getByRole('button', { name: 'Выбрать и оплатить' }).click();
+        await page.getByRole('checkbox', { name: 'Морс' }).waitFor();
+      },
+    ],
+  },
   board: inTheHall(),
   'new-bill': inTheHall('Открыть счёт'),
   'own-line': inTheHall('Открыть счёт', 'Своя позиция'),

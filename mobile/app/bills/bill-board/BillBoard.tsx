@@ -17,7 +17,7 @@ export function BillBoard(): ReactElement {
       <PagedList
         query={bills}
         row={(bill) => (
-          <BoardCard bill={bill} inFull={bill === newest || bill.state === 'partially_paid'} />
+          <BoardCard bill={bill} isCurrent={bill === newest || bill.state === 'partially_paid'} />
         )}
         skeleton={<CardBones count={3} picture={84} button />}
         empty={{

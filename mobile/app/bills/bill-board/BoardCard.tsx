@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { StaffBill } from '@samobranka/core/contract/staff-bills';
+import { awaitsMoney } from '@samobranka/core/rules/bills';
 import { formatRoubles } from '@samobranka/core/rules/money';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Row, Tap, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
@@ -28,10 +29,20 @@ function Summary({ bill }: { bill: StaffBill }): ReactElement {
 }
 
 /** In full, it has all that a waiter needs at the table: the QR, the code and the next steps. */
-export function BoardCard({ bill, inFull }: { bill: StaffBill; inFull: boolean }): ReactElement {
+export function BoardCard({
+  bill,
+  isCurrent,
+}: {
+  bill: StaffBill;
+  isCurrent: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  // Folding up when a colleague opens a newer bill would take an open sheet away with it.
+  const [wasCurrent, setWasCurrent] = useState(isCurrent);
+  if (isCurrent && !wasCurrent) setWasCurrent(true);
+  const inFull = wasCurrent && awaitsMoney(bill.state);
   const title = tableTitle(t, bill.table);
   return (
     <Card aria-label={title}>

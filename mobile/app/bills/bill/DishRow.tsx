@@ -5,7 +5,7 @@ import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Appear, Avatar, Icon, Money, Pulse, Row, Stack, Tap, Text } from '../../../src/components';
-import { makeStyles } from '../../../src/theme';
+import { makeStyles, scaled } from '../../../src/theme';
 
 const ICONS = { mine: 'check-circle', free: 'circle', taken: 'lock' } as const;
 const NAMED_PARTS = { '1/2': 'half', '1/3': 'third', '1/4': 'quarter' } as const;
@@ -80,13 +80,15 @@ function Dish({ line, holders, locked, onToggle, onDivide }: DishRowProps): Reac
             tone={line.mark === 'mine' ? 'primary' : 'quiet'}
           />
         </Pulse>
-        <Stack gap="none" grow>
-          <Text variant="label">{title}</Text>
-          <Text variant="caption" lines={2}>
-            {caption}
-          </Text>
-        </Stack>
-        <Holders holders={holders} />
+        <Row gap="xs" grow wrap>
+          <Stack gap="none" style={styles.words}>
+            <Text variant="label">{title}</Text>
+            <Text variant="caption" lines={2}>
+              {caption}
+            </Text>
+          </Stack>
+          {holders.length > 0 && <Holders holders={holders} />}
+        </Row>
       </Tap>
       {locked ? (
         <Stack style={styles.price} aria-hidden>
@@ -121,5 +123,7 @@ const useStyles = makeStyles(({ size, space }) => ({
     paddingVertical: space.s,
     opacity: 1,
   },
+  // With less room than this, the avatars go under the name.
+  words: { flexBasis: scaled(116), flexGrow: 1, flexShrink: 1 },
   price: { minWidth: size.touch + space.side, alignItems: 'flex-end', justifyContent: 'center' },
 }));

@@ -8,7 +8,7 @@ import { keyOf, useWrite } from '../../../src/hooks/requests';
 import { haptics } from '../../../src/services/haptics';
 import type { ScreenProps } from '../../navigation/params';
 
-export interface Problem {
+interface Problem {
   with: 'qr' | 'code';
   text: string;
   /** Given when the server did not answer, so that the same invitation may yet work. */

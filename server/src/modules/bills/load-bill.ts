@@ -6,13 +6,13 @@ import { venues } from '../../db/tables/venues';
 import { found } from '../../refusal';
 import { venueBriefColumns, type VenueBriefRow } from '../venues/venue-brief';
 
-export interface StoredClaim extends Claim {
+interface StoredClaim extends Claim {
   id: number;
   /** The payment or settlement. */
   coveredBy: string | null;
 }
 
-export interface StoredContribution extends Contribution {
+interface StoredContribution extends Contribution {
   tip: number;
   createdAt: string;
   madeByName: string | null;

@@ -42,7 +42,7 @@ interface BillView {
 }
 
 /** Leaves out the sums that are zero. */
-export function sumRows(...sums: [label: string, amount: Kopecks][]): SumRow[] {
+function sumRows(...sums: [label: string, amount: Kopecks][]): SumRow[] {
   return sums.flatMap(([label, amount]) =>
     amount ? [{ label, amount: formatRoubles(amount) }] : [],
   );

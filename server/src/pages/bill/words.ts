@@ -45,7 +45,7 @@ const ru = {
   members: 'Гости',
   you: 'Вы',
   paidForTable: 'Уже внесено за стол',
-  unclaimed: 'Пока ничьё',
+  unclaimed: 'Никто не выбрал',
   adjustment: nameAdjustment('Округление', 'Уже внесено за стол', 'Остаток счёта'),
   treating: (names: string[]) =>
     `Уже выбрали своё, но ещё не заплатили: ${names.join(', ')}. Их блюда тоже войдут в вашу сумму.`,
