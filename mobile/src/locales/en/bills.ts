@@ -19,7 +19,7 @@ export const bills = {
   receipt: 'Your receipt',
   state: { open: 'Open', partially_paid: 'Partly paid', paid: 'Paid', voided: 'Voided' },
   method: { online: 'Online', cash: 'Cash', terminal: 'Terminal' },
-  ways: { dishes: 'By dish', evenly: 'Evenly', all: 'Pay all' },
+  ways: { dishes: 'Split by dish', evenly: 'Evenly', all: 'Pay all' },
 
   find: {
     title: 'Pay bill',

@@ -87,7 +87,7 @@ const en: Words = {
   needsScript: 'Turn JavaScript on to open the bill.',
   offline: 'No connection. Please try again',
   howToPay: 'How to pay',
-  ways: { dishes: 'By dish', evenly: 'Evenly', all: 'Pay all' },
+  ways: { dishes: 'Split by dish', evenly: 'Evenly', all: 'Pay all' },
   note: {
     unclaimed: 'Unclaimed',
     mine: 'Yours',
