@@ -9,11 +9,16 @@ interface Subscriber {
   socket: WebSocket;
   token: string;
   rooms: string[];
-  isTill?: boolean;
 }
 
 function send(socket: WebSocket, message: LiveMessage): void {
   socket.send(JSON.stringify(message));
+}
+
+/** A till's room hears one subject of its venue. */
+function roomsOf({ id, kind, venueId }: Caller): string[] {
+  if (!venueId) return [id];
+  return [id, kind === 'till' ? `${venueId}/bills` : venueId];
 }
 
 /** This copy's open sockets. Nobody chooses a room: each hears of its own user and venue only. */
@@ -29,12 +34,12 @@ export class Hub {
   }
 
   deliver({ subject, audience }: Signal): void {
-    const hearers = new Set(audience.flatMap((room) => [...(this.rooms.get(room) ?? [])]));
+    const rooms = audience.flatMap((id) => [id, `${id}/${subject}`]);
+    const hearers = new Set(rooms.flatMap((room) => [...(this.rooms.get(room) ?? [])]));
     for (const subscriber of hearers) {
       // Signals are missed while access is checked again; `ready` makes the app refetch it all.
       if (subject === 'me') void this.seat(subscriber, { type: 'ready' });
-      else if (subject === 'bills' || !subscriber.isTill)
-        send(subscriber.socket, { type: 'changed', subject });
+      else send(subscriber.socket, { type: 'changed', subject });
     }
   }
 
@@ -45,8 +50,7 @@ export class Hub {
       const caller = await this.findCaller(token);
       if (!caller) return socket.close(LIVE_TOKEN_REFUSED);
       if (socket.readyState !== socket.OPEN) return;
-      subscriber.isTill = caller.kind === 'till';
-      this.enterRooms(subscriber, caller.venueId ? [caller.id, caller.venueId] : [caller.id]);
+      this.enterRooms(subscriber, roomsOf(caller));
       send(socket, welcome);
     } catch {
       socket.close(TRY_AGAIN_LATER);
