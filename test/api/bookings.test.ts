@@ -250,7 +250,7 @@ describe('a guest', () => {
       world.clock.set(at('18:00'));
 
       const listed = [];
-      let cursor;
+      let cursor = '';
       do {
         const page = await guest.call(bookingRoutes.list, { query: { limit, cursor } });
         listed.push(...page.items.map(({ startAt }) => startAt));

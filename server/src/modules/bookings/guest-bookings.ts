@@ -53,8 +53,9 @@ const AMONG_UPCOMING = 'upcoming.';
 export async function listBookings(
   context: DataContext,
   userId: string,
-  { cursor = AMONG_UPCOMING, limit }: PageQuery,
+  { limit, ...query }: PageQuery,
 ): Promise<Page<Booking>> {
+  const cursor = query.cursor || AMONG_UPCOMING;
   const upcoming = isUpcoming(context.clock.now());
   function part(which: SQL, direction: 'oldest' | 'newest', from?: string): Promise<Booking[]> {
     const { where, orderBy } = byTime(direction, [bookings.startAt, bookings.id], from);
