@@ -156,6 +156,8 @@ test('a new price, a sold-out soup and a late pickup each stop the payment, and 
   await button(phone, 'Сегодня, 22:50').click();
   await phone.getByRole('radio', { name: 'Как можно скорее' }).click();
   await button(phone, 'К оплате · 1 000 ₽').click();
+  await phone.clock.setSystemTime(world.clock.now());
+  await expect(phone.getByRole('status')).toContainText(/заведение откроется.*завтра к 12:00/);
   await button(phone, 'Оплатить 1 000 ₽').click();
   await button(phone, 'Готово').click();
   await expect(phone.getByRole('group', { name: 'заказ № 1' })).toContainText('завтра к 12:00');

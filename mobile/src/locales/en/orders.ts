@@ -49,6 +49,7 @@ export const orders = {
     title: 'Pickup time',
     soonest: 'As soon as possible',
     readyBy: 'Ready {{when}}',
+    onceOpen: 'Pickup is when the venue next opens',
     under: '{{when}} · under {{name}}',
     time: 'Time',
     chooseAnother: 'Choose another time',

@@ -51,6 +51,7 @@ export const orders = {
     title: 'Когда заберёте',
     soonest: 'Как можно скорее',
     readyBy: 'Приготовят {{when}}',
+    onceOpen: 'Забрать можно, когда заведение откроется',
     under: '{{when}} · на имя {{name}}',
     time: 'Время',
     chooseAnother: 'Выберите другое время',
