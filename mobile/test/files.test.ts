@@ -11,9 +11,16 @@ jest.mock('expo-image-picker');
 jest.mock('expo-sharing');
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: function (folder: string, name: string) {
-    const uri = `${folder}/${name}`;
+  File: function (...path: string[]) {
+    const uri = path.join('/');
     return { uri, create: () => undefined, write: (text: string) => mockWritten.set(uri, text) };
+  },
+  Directory: function (...path: string[]) {
+    const inside = [...mockWritten.keys()].filter((uri) => uri.startsWith(path.join('/')));
+    return {
+      exists: inside.length > 0,
+      delete: () => inside.map((uri) => mockWritten.delete(uri)),
+    };
   },
 }));
 
@@ -53,9 +60,15 @@ it('asks an iPhone for a photo in a format that the server reads', async () => {
 
 it('shares a file exactly as given, byte order mark included', async () => {
   await files.share({ name: 'statement.csv', mimeType: 'text/csv', text: '\ufeffИтого' });
-  expect(mockWritten.get('file:///cache/statement.csv')).toBe('\ufeffИтого');
+  expect(mockWritten.get('file:///cache/shared/statement.csv')).toBe('\ufeffИтого');
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/statement.csv',
+    'file:///cache/shared/statement.csv',
     expect.objectContaining({ mimeType: 'text/csv' }),
   );
+});
+
+it('leaves no shared file behind once told to forget them', async () => {
+  await files.share({ name: 'till.txt', mimeType: 'text/plain', text: 'secret' });
+  await files.forgetShared();
+  expect(mockWritten.size).toBe(0);
 });

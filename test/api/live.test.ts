@@ -64,3 +64,12 @@ test('a socket with an unknown token is closed', async () => {
   const [code] = await once(await connect('not-a-token'), 'close');
   expect(code).toBe(LIVE_TOKEN_REFUSED);
 });
+
+test('a socket that asks whether it still works is answered', async () => {
+  const socket = await connect((await addGuest(world)).token);
+  await once(socket, 'message');
+
+  socket.send('{}');
+  const [answer] = await once(socket, 'message');
+  expect(JSON.parse(answer)).toEqual({ type: 'alive' });
+});

@@ -23,4 +23,5 @@ export const browserFiles: Files = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     URL.revokeObjectURL(href);
   },
+  forgetShared: () => Promise.resolve(),
 };

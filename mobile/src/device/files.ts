@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode as Representation,
@@ -8,6 +8,8 @@ import { shareAsync } from 'expo-sharing';
 import type { Files, PickedFile } from './ports/files';
 
 const PHOTO_QUALITY = 0.8;
+/** A file must outlive the share sheet, since the app that takes it may read it later. */
+const SHARED_FOLDER = 'shared';
 
 function readyToUpload(uri: string, name: string, type = 'application/octet-stream'): PickedFile {
   const form = new FormData();
@@ -37,9 +39,14 @@ export const files: Files = {
   },
 
   async share({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, SHARED_FOLDER, name);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+
+  async forgetShared() {
+    const folder = new Directory(Paths.cache, SHARED_FOLDER);
+    if (folder.exists) folder.delete();
   },
 };

@@ -2,6 +2,7 @@ import type { Subject } from '@samobranka/core/contract/route';
 import { useEffect } from 'react';
 import { useDevice, useSession, useSessionKeeper } from '../hooks/services';
 import { useOnline } from '../hooks/useOnline';
+import { coalesce } from '../services/coalesce';
 import { keepLiveSocket } from '../services/live-socket';
 
 const LIVE_SUBJECTS: Subject[] = [
@@ -28,18 +29,14 @@ export function LiveUpdates(): null {
 
   useEffect(() => {
     if (!session.token || !online) return;
+    // Were each signal to restart the read, a busy table on a slow network would never see a reply.
+    const refresh = coalesce((subject: Subject) => session.refresh(subject));
     return keepLiveSocket(apiUrl, session.token, {
       onMessage(message) {
-        void session.refresh(...(message.type === 'changed' ? [message.subject] : LIVE_SUBJECTS));
+        if (message.type === 'changed') refresh(message.subject);
+        if (message.type === 'ready') LIVE_SUBJECTS.forEach(refresh);
       },
-      onDown() {
-        for (const subject of LIVE_SUBJECTS) {
-          void session.queryClient.invalidateQueries(
-            { queryKey: [subject] },
-            { cancelRefetch: false },
-          );
-        }
-      },
+      onDown: () => LIVE_SUBJECTS.forEach(refresh),
       onRefused: () => void keeper.signOut(),
     });
   }, [apiUrl, keeper, session, online]);

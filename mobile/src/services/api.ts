@@ -1,4 +1,5 @@
 import { refusalBody } from '@samobranka/core/contract/common';
+import { healthRoutes } from '@samobranka/core/contract/health';
 import {
   addressOf,
   type AnyInput,
@@ -13,6 +14,7 @@ import { i18n } from '../i18n';
 
 const TIMEOUT = 15 * SECOND;
 const UPLOAD_TIMEOUT = 90 * SECOND;
+const PULSE_TIMEOUT = 5 * SECOND;
 
 /** A failed request. Its message is in the user's language and ready to show. */
 export class ApiError extends Error {
@@ -47,6 +49,13 @@ function toApiError({ response, code }: AxiosError): ApiError {
     : new ApiError('unreachable', i18n.t('network.unreachable'));
 }
 
+/** A slow server still answers this at once. A network that swallows requests does not. */
+function checkPulse(apiUrl: string): void {
+  axios
+    .get(apiUrl + healthRoutes.alive.path, { timeout: PULSE_TIMEOUT })
+    .catch(() => onlineManager.setOnline(false));
+}
+
 export function createApi(apiUrl: string, credentials?: Credentials): Api {
   const http = axios.create({
     baseURL: apiUrl,
@@ -68,6 +77,7 @@ export function createApi(apiUrl: string, credentials?: Credentials): Api {
       if (!isAxiosError(failure) || isCancel(failure)) throw failure;
       const error = toApiError(failure);
       if (error.code !== 'timeout') onlineManager.setOnline(error.code !== 'unreachable');
+      else if (onlineManager.isOnline()) checkPulse(apiUrl);
       if (error.status === 401) credentials?.onRefused();
       throw error;
     },

@@ -1,11 +1,21 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { persistQueryClient, removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { version } from '../../package.json';
 import type { KeyValueStorage } from '../device/ports/device';
 import { CACHE_LIFETIME } from './session';
 
 const KEY = 'offline-cache';
+const KEPT_PAGES = 3;
+
+/** Each kept page is read again, in turn, at every start; and Android cannot load over 2 MB. */
+function firstPages(data: Partial<InfiniteData<unknown>> | null): unknown {
+  if (!data?.pages || !data.pageParams) return data;
+  return {
+    pages: data.pages.slice(0, KEPT_PAGES),
+    pageParams: data.pageParams.slice(0, KEPT_PAGES),
+  };
+}
 
 /** Restores the replies marked `keepOffline`, and keeps saving them until `signal` aborts. */
 export async function keepOfflineCache(
@@ -32,8 +42,10 @@ export async function keepOfflineCache(
     dehydrateOptions: {
       // A write is never kept to go out later.
       shouldDehydrateMutation: () => false,
+      // By the reply's own age, since each start sets the cache's timers anew.
       shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.keepOffline === true && state.data !== undefined,
+        meta?.keepOffline === true && Date.now() - state.dataUpdatedAt < CACHE_LIFETIME,
+      serializeData: firstPages,
     },
     hydrateOptions: { defaultOptions: { queries: { gcTime: CACHE_LIFETIME } } },
   });

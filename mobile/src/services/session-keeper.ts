@@ -38,7 +38,8 @@ export class SessionKeeper {
 
   /** Forgets the user on this phone. Ending the session on the server is the caller's job. */
   async signOut(): Promise<void> {
-    await Promise.allSettled([this.forgetUser(), this.device.tokenStore.clear()]);
+    const { tokenStore, files } = this.device;
+    await Promise.allSettled([this.forgetUser(), tokenStore.clear(), files.forgetShared()]);
   }
 
   private async open(token: string): Promise<void> {

@@ -11,7 +11,7 @@ interface Subscriber {
   rooms: string[];
 }
 
-function send(socket: WebSocket, message: LiveMessage): void {
+export function send(socket: WebSocket, message: LiveMessage): void {
   socket.send(JSON.stringify(message));
 }
 

@@ -3,7 +3,7 @@ import { LIVE_PATH, LIVE_TOKEN_REFUSED, liveGreeting } from '@samobranka/core/co
 import { SECOND } from '@samobranka/core/rules/time';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { Hub, TRY_AGAIN_LATER } from '../live/hub';
+import { Hub, send, TRY_AGAIN_LATER } from '../live/hub';
 import { listenForSignals } from '../live/listen';
 import { findCaller } from '../modules/accounts/sessions';
 
@@ -17,6 +17,7 @@ function awaitGreeting(socket: WebSocket, hub: Hub): void {
     clearTimeout(deadline);
     try {
       hub.subscribe(socket, liveGreeting.parse(JSON.parse(message.toString())).token);
+      socket.on('message', () => send(socket, { type: 'alive' }));
     } catch {
       socket.close(LIVE_TOKEN_REFUSED);
     }

@@ -13,10 +13,12 @@ export interface TextFile {
   text: string;
 }
 
-/** The pickers resolve to null when the person cancels. All three reject when the device fails. */
+/** The pickers resolve to null when the person cancels. All reject when the device fails. */
 export interface Files {
   pickPhoto(): Promise<PickedFile | null>;
   pickDocument(): Promise<PickedFile | null>;
   /** Lets the person save the file or send it on. */
   share(file: TextFile): Promise<void>;
+  /** Deletes the copies that sharing has left on the phone. */
+  forgetShared(): Promise<void>;
 }
