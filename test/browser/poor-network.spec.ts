@@ -3,6 +3,7 @@ import { claim } from '../support/bills';
 import { dinnerParty } from '../support/dinner-party';
 import { dish } from './support/bills';
 import { expect, test } from './support/fixtures';
+import { openTabs } from './support/orders';
 
 test('a busy table shows each slow reply, and reads once more for all that came meanwhile', async ({
   world,
@@ -48,4 +49,15 @@ test('a network that swallows requests times out at 15 seconds, and then counts 
 
   await phone.route(`${world.url}/**`, (route) => route.continue());
   await expect(drink).toBeEnabled();
+});
+
+test('My visits opens offline though it was never opened before', async ({ world, openPhone }) => {
+  const { bill, anna } = await dinnerParty(world);
+  const phone = await openPhone(anna);
+  await phone.waitForFunction((id) => JSON.stringify(localStorage).includes(id), bill.id);
+
+  await phone.route(`${world.url}/**`, (route) => route.abort());
+  await phone.reload();
+  await openTabs(phone, 'Визиты', 'Счета');
+  await expect(phone.getByText('Осталось 3 000 ₽')).toBeVisible();
 });

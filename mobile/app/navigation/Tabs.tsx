@@ -8,6 +8,7 @@ import { DiscoverScreen } from '../discovery/discover/DiscoverScreen';
 import { FavouritesScreen } from '../discovery/favourites/FavouritesScreen';
 import { HallScreen } from '../hall/HallScreen';
 import { useWaitingCounts } from '../hall/useWaitingCounts';
+import { useKeptVisits } from '../visits/useKeptVisits';
 import { VisitsScreen } from '../visits/VisitsScreen';
 import type { TabParams } from './params';
 import { TabBar } from './TabBar';
@@ -17,6 +18,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactElement {
   const isStaff = useMe().data?.role === 'staff';
   const waiting = sum(Object.values(useWaitingCounts()));
+  useKeptVisits();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
       <Tab.Screen name="Discover" component={DiscoverScreen} />

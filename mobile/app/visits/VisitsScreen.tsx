@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Page, PillSwitch } from '../../src/components';
 import { MyBills } from '../bills/my-bills/MyBills';
 import { MyBookings } from '../bookings/my-bookings/MyBookings';
-import { useKeptReceipts } from '../checkout/usePayment';
 import type { TabParams, VisitsSection } from '../navigation/params';
 import { MyOrders } from '../orders/my-orders/MyOrders';
 
@@ -19,7 +18,6 @@ export function VisitsScreen({
   navigation,
 }: BottomTabScreenProps<TabParams, 'Visits'>): ReactElement {
   const { t } = useTranslation();
-  useKeptReceipts();
   const shown = route.params?.section ?? 'bookings';
   const Section = SECTIONS[shown];
   const options = (Object.keys(SECTIONS) as VisitsSection[]).map((value) => ({

@@ -1,8 +1,8 @@
 import { venueFields } from '@samobranka/core/contract/management';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, NumberField, Switch } from '../../../src/components';
+import { Notice, NumberField, SwitchField } from '../../../src/components';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
@@ -13,7 +13,7 @@ function SeatingForm({ venue: { seats, visitMinutes, autoConfirm } }: VenueProps
   const { t } = useTranslation();
   const form = useSchemaForm(seating, { defaultValues: { seats, visitMinutes, autoConfirm } });
   const { control } = form;
-  const automatic = useController({ control, name: 'autoConfirm' }).field;
+  const automatic = useWatch({ control, name: 'autoConfirm' });
   const countsSeats = useWatch({ control, name: 'seats' }) !== null;
 
   return (
@@ -30,17 +30,13 @@ function SeatingForm({ venue: { seats, visitMinutes, autoConfirm } }: VenueProps
         label={t('manage.bookings.visit')}
         hint={t('manage.bookings.visitHint')}
       />
-      <Card>
-        <Switch
-          label={t('manage.bookings.autoConfirm')}
-          hint={t('manage.bookings.autoConfirmHint')}
-          value={automatic.value}
-          onChange={automatic.onChange}
-        />
-      </Card>
-      {automatic.value && !countsSeats && (
-        <Notice tone="waiting" text={t('manage.bookings.uncounted')} />
-      )}
+      <SwitchField
+        control={control}
+        name="autoConfirm"
+        label={t('manage.bookings.autoConfirm')}
+        hint={t('manage.bookings.autoConfirmHint')}
+      />
+      {automatic && !countsSeats && <Notice tone="waiting" text={t('manage.bookings.uncounted')} />}
     </SettingsForm>
   );
 }

@@ -1,5 +1,5 @@
 import { venueFields, venueLimits } from '@samobranka/core/contract/management';
-import { venueDate } from '@samobranka/core/rules/time';
+import { addDays, venueDate } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import {
   FieldError,
   IconButton,
   ListRow,
+  MonthCalendar,
   RowGroup,
   SectionTitle,
   Text,
@@ -17,7 +18,8 @@ import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
 import { toggled } from '../toggled';
-import { MonthCalendar } from './MonthCalendar';
+
+const DAYS_AHEAD = 366;
 
 const closures = venueFields.pick({ closedDates: true });
 
@@ -39,7 +41,13 @@ function ClosedDatesForm({ venue }: VenueProps): ReactElement {
           fieldState.error && t('manage.closedDates.tooMany', { max: venueLimits.closedDates })
         }
       />
-      <MonthCalendar today={today} marked={dates} onToggle={toggle} />
+      <MonthCalendar
+        today={today}
+        min={today}
+        max={addDays(today, DAYS_AHEAD)}
+        isChosen={(date) => dates.includes(date)}
+        onPress={toggle}
+      />
       {coming.length > 0 && (
         <>
           <SectionTitle title={t('manage.closedDates.closed')} />

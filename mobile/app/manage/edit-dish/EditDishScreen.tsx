@@ -1,10 +1,8 @@
 import { dishLengths, menuRoutes } from '@samobranka/core/contract/menus';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   BottomAction,
-  Card,
   Field,
   IconButton,
   MoneyField,
@@ -12,7 +10,7 @@ import {
   Row,
   Scroll,
   showSuccess,
-  Switch,
+  SwitchField,
   useConfirm,
   useLeaveGuard,
 } from '../../../src/components';
@@ -42,7 +40,6 @@ export function EditDishScreen({ route, navigation }: ScreenProps<'EditDish'>): 
   const { control, formState, handleSubmit } = useSchemaForm(dishForm, {
     defaultValues: dish ?? NEW_DISH,
   });
-  const alcohol = useController({ control, name: 'alcohol' }).field;
   const [photo, setPhoto] = useState<PhotoChoice>('keep');
   const markSaved = useLeaveGuard(
     Object.keys(formState.dirtyFields).length > 0 || photo !== 'keep',
@@ -104,14 +101,12 @@ export function EditDishScreen({ route, navigation }: ScreenProps<'EditDish'>): 
         />
         <DishPhoto control={control} stored={dish?.photo} value={photo} onChange={setPhoto} />
         <AllergenPicker control={control} />
-        <Card>
-          <Switch
-            label={t('menu.dish.alcohol')}
-            hint={t('menu.dish.alcoholHint')}
-            value={alcohol.value}
-            onChange={alcohol.onChange}
-          />
-        </Card>
+        <SwitchField
+          control={control}
+          name="alcohol"
+          label={t('menu.dish.alcohol')}
+          hint={t('menu.dish.alcoholHint')}
+        />
       </Scroll>
       <BottomAction
         label={t(dish ? 'common.save' : 'menu.dish.addToMenu')}

@@ -1,7 +1,7 @@
 import type { OpeningHours } from '@samobranka/core/contract/hours';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceGrid, FieldError, Row, Text } from '../../../src/components';
+import { Button, ChoiceGrid, DayToggle, FieldError, Row, Text } from '../../../src/components';
 import { toggled } from '../toggled';
 import {
   ALL_DAY,
@@ -14,7 +14,6 @@ import {
   type DayTimes,
   type Weekday,
 } from './day-hours';
-import { DayToggle } from './DayToggle';
 import { TimeInputs } from './TimeInputs';
 
 const KINDS = ['byHours', 'allDay', 'dayOff'] as const;

@@ -2,7 +2,7 @@ import { venueFields } from '@samobranka/core/contract/management';
 import { formatRoubles, ROUBLE } from '@samobranka/core/rules/money';
 import { POINT, pointsCap, pointsEarned } from '@samobranka/core/rules/points';
 import type { ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -11,7 +11,7 @@ import {
   NumberField,
   Row,
   Stack,
-  Switch,
+  SwitchField,
   Text,
 } from '../../../src/components';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
@@ -29,22 +29,18 @@ function LoyaltyForm({ venue }: VenueProps): ReactElement {
     defaultValues: { loyaltyPartner, bonusRatePct, maxPointsPct },
   });
   const { control } = form;
-  const partner = useController({ control, name: 'loyaltyPartner' }).field;
+  const partner = useWatch({ control, name: 'loyaltyPartner' });
   const terms = loyalty.safeParse(useWatch({ control })).data;
 
   return (
     <SettingsForm form={form}>
-      <Card>
-        <Switch
-          label={t('manage.loyalty.partner')}
-          hint={t('manage.loyalty.partnerHint')}
-          value={partner.value}
-          onChange={partner.onChange}
-        />
-      </Card>
-      {loyaltyPartner && !partner.value && (
-        <Notice tone="waiting" text={t('manage.loyalty.leaving')} />
-      )}
+      <SwitchField
+        control={control}
+        name="loyaltyPartner"
+        label={t('manage.loyalty.partner')}
+        hint={t('manage.loyalty.partnerHint')}
+      />
+      {loyaltyPartner && !partner && <Notice tone="waiting" text={t('manage.loyalty.leaving')} />}
       <NumberField
         control={control}
         name="bonusRatePct"

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { venueFields } from '@samobranka/core/contract/management';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, NumberField, Switch } from '../../../src/components';
+import { Notice, NumberField, SwitchField } from '../../../src/components';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
@@ -16,25 +16,23 @@ function KitchenForm({ venue }: VenueProps): ReactElement {
   const { acceptsPreorder, prepMinutes } = venue;
   const form = useSchemaForm(kitchen, { defaultValues: { acceptsPreorder, prepMinutes } });
   const { control } = form;
-  const accepts = useController({ control, name: 'acceptsPreorder' }).field;
+  const accepts = useWatch({ control, name: 'acceptsPreorder' });
 
   return (
     <SettingsForm form={form}>
-      <Card>
-        <Switch
-          label={t('manage.preorders.accept')}
-          hint={t('manage.preorders.acceptHint')}
-          value={accepts.value}
-          onChange={accepts.onChange}
-        />
-      </Card>
+      <SwitchField
+        control={control}
+        name="acceptsPreorder"
+        label={t('manage.preorders.accept')}
+        hint={t('manage.preorders.acceptHint')}
+      />
       <NumberField
         control={control}
         name="prepMinutes"
         label={t('manage.preorders.prep')}
         hint={t('manage.preorders.prepHint')}
       />
-      {accepts.value && !venue.hasMenu && (
+      {accepts && !venue.hasMenu && (
         <Notice
           tone="waiting"
           text={t('manage.preorders.noMenu')}

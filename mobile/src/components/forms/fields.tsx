@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Switch } from '../controls/Switch';
+import { Card } from '../layout/Card';
 import { Input, type InputProps } from './Input';
 import { NumberInput, type NumberInputProps } from './NumberInput';
 
@@ -54,4 +56,16 @@ export function MoneyField<Values extends FieldValues, Output>(
   const { t } = useTranslation();
   // The general wording would name the schema's bounds, which are in kopecks.
   return <NumberField kind="money" invalid={t('common.invalid.amount')} {...props} />;
+}
+
+/** A `Switch` bound to a form, on a card of its own. */
+export function SwitchField<Values extends FieldValues, Output>(
+  props: Omit<Bound<Values, Output>, 'invalid'> & { label: string; hint: string },
+): ReactElement {
+  const { value, onChange } = useBinding(props);
+  return (
+    <Card>
+      <Switch label={props.label} hint={props.hint} value={value === true} onChange={onChange} />
+    </Card>
+  );
 }

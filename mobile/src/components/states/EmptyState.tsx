@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { Button, type Action } from '../controls/Button';
@@ -8,7 +8,7 @@ import { Illustration } from '../pictures/Illustration';
 import type { IllustrationName } from '../pictures/illustrations';
 
 export interface EmptyStateProps extends PropsWithChildren {
-  title: string;
+  title: ReactNode;
   /** What to do next. */
   text?: string;
   illustration?: IllustrationName;

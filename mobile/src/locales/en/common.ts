@@ -23,6 +23,8 @@ export const common = {
   stars_other: '{{count}} stars',
 
   date: 'Date',
+  earlierMonth: 'Previous month',
+  laterMonth: 'Next month',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

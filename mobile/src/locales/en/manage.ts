@@ -95,8 +95,6 @@ export const manage = {
   closedDates: {
     title: 'Closed dates',
     text: 'Mark the days when you will not open: a holiday, a banquet or repairs.',
-    earlier: 'Previous month',
-    later: 'Next month',
     closed: 'Closed',
     reopen: 'Open on {{date}}',
     tooMany: 'Mark up to {{max}} days. To close for longer, use a pause',

@@ -5,8 +5,6 @@ export const reports = {
   period: 'Period',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
-  earlierMonth: 'Previous month',
-  laterMonth: 'Next month',
   pickDays: 'Pick the first and the last day',
   show: 'Show',
   tooLong: 'The chart covers a year at most. The statement has the totals for the whole period.',

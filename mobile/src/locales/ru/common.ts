@@ -25,6 +25,8 @@ export const common = {
   stars_other: '{{count}} звезды',
 
   date: 'Дата',
+  earlierMonth: 'Предыдущий месяц',
+  laterMonth: 'Следующий месяц',
   today: 'Сегодня',
   tomorrow: 'Завтра',
   yesterday: 'Вчера',

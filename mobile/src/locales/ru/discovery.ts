@@ -69,9 +69,7 @@ export const discovery = {
     venues: 'Заведения',
     feed: 'Лента',
     heart: 'В избранном: {{name}}',
-    empty: 'В избранном пусто',
-    beforeHeart: 'Нажмите',
-    afterHeart: 'у заведения',
+    empty: 'В избранном пусто — нажмите ♥ у заведения',
     find: 'Найти место',
   },
   venue: {

@@ -7,8 +7,6 @@ export const reports = {
   days_few: '{{count}} дня',
   days_many: '{{count}} дней',
   days_other: '{{count}} дня',
-  earlierMonth: 'Предыдущий месяц',
-  laterMonth: 'Следующий месяц',
   pickDays: 'Выберите первый и последний день',
   show: 'Показать',
   tooLong: 'График строим за год и меньше. Итоги за весь период есть в выписке.',

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tap, Text } from '../../../src/components';
-import { makeStyles } from '../../../src/theme';
+import { makeStyles } from '../../theme';
+import { Text } from '../display/Text';
+import { Tap } from './Tap';
 
 export const WEEK_COLUMN = { width: '14.28%' } as const;
 
