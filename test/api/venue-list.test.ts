@@ -84,6 +84,7 @@ test('filters by cuisine, hours, promotions and pre-orders, alone and together',
   ]);
   expect(await venueNames(guest, { city, cuisine: 'tatar' })).toEqual(['Всё сразу', 'Справка']);
   expect(await venueNames(guest, { city, openNow: true })).toEqual(['Всё сразу', 'Бывший партнёр']);
+  expect(await venueNames(guest, { city, cuisine: 'Чайная' })).toEqual(['Всё сразу']);
   expect(await venueNames(guest, { city, hasPromotions: true })).toEqual(['Всё сразу']);
   expect(await venueNames(guest, { city, acceptsPreorder: true })).toEqual(['Всё сразу']);
   expect(await venueNames(guest, { city, hasStaff: true })).toEqual(['Всё сразу', 'На паузе']);

@@ -104,7 +104,7 @@ test('search, filters and sorting narrow the list together', async ({ world, ope
 
   await page.getByRole('searchbox').fill('hleb');
   await expect.poll(() => listed(page)).toEqual(['Хлебная лавка', 'Тёплый хлеб']);
-  await button(page, 'Сначала ближние').click();
+  await button(page, 'Сначала ближайшие').click();
   await page.getByRole('radio', { name: 'Сначала лучшие' }).click();
   await expect.poll(() => listed(page)).toEqual(['Тёплый хлеб', 'Хлебная лавка']);
   await page.getByRole('checkbox', { name: 'Открыто' }).click();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { cityById } from '../catalogue/cities';
-import { cuisineIds } from '../catalogue/cuisines';
+import { cuisineByName, cuisineIds } from '../catalogue/cuisines';
 import { partySizeInQuery } from './bookings';
 import { calendarDate, idParams, instant, kopecks, pageOf, pageQuery, text } from './common';
 import { openingHours } from './hours';
@@ -56,7 +56,9 @@ const venueFilters = z.object({
   /** By default the city nearest to the position or viewport, or else the caller's own. */
   city: cityId.optional(),
   q: text(0, MAX_SEARCH_LENGTH).optional(),
-  cuisine: text(1, 40).optional(),
+  cuisine: text(1, 40)
+    .overwrite((name) => cuisineByName(name) ?? name)
+    .optional(),
   openNow: z.stringbool().optional(),
   hasPromotions: z.stringbool().optional(),
   acceptsPreorder: z.stringbool().optional(),

@@ -119,4 +119,4 @@ export function DrawnMap(props: MapViewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ zoom: { position: 'absolute', right: 20, top: '28%' } });
+const styles = StyleSheet.create({ zoom: { position: 'absolute', left: 20, top: 72 } });

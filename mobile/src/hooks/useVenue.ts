@@ -7,7 +7,6 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { keyOf, useRead } from './requests';
 
 function fromLoadedCard(queryClient: QueryClient, venueId: string): VenueDetail | undefined {
@@ -24,9 +23,10 @@ function fromLoadedCard(queryClient: QueryClient, venueId: string): VenueDetail 
 /** Answers at once from the venue's card, if a list has loaded one, while the rest arrives. */
 export function useVenue(venueId: string): UseQueryResult<VenueDetail> {
   const queryClient = useQueryClient();
-  const placeholderData = useCallback(
-    () => fromLoadedCard(queryClient, venueId),
-    [queryClient, venueId],
-  );
-  return useRead(venueRoutes.detail, { params: { id: venueId } }, { placeholderData });
+  // Unlike a placeholder, initial data stays on screen when the request fails.
+  const fromCard = {
+    initialData: () => fromLoadedCard(queryClient, venueId),
+    initialDataUpdatedAt: 0,
+  };
+  return useRead(venueRoutes.detail, { params: { id: venueId } }, fromCard);
 }

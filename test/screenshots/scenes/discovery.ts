@@ -90,7 +90,7 @@ scenes(setStage, {
   'no-location': { as: ({ guest }) => guest },
   cities: inTown('Город'),
   cuisines: inTown('Кухня'),
-  sort: inTown('Сначала ближние'),
+  sort: inTown('Сначала ближайшие'),
   map: inTown('Карта'),
   'map-pin': inTown('Карта', 'Тесто и пар'),
   'map-point': inTown('Карта', '3 места'),

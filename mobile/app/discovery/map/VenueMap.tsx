@@ -73,6 +73,7 @@ export function VenueMap({ search, chips }: { search: Search; chips: ReactNode }
       />
       <Stack gap="s" style={[styles.overlay, styles.top]}>
         {chips}
+        {groups.isPaused && <Notice text={t('discovery.map.offline')} />}
         {groups.error && (
           <Notice
             tone="bad"

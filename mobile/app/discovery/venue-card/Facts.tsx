@@ -13,10 +13,11 @@ export function dotted(facts: Fact[]): string {
 interface RatedFactsProps {
   venue: Pick<VenueCard, 'ratingAvg' | 'ratingCount'>;
   facts: Fact[];
+  lines?: number;
 }
 
 /** «★ 4,8 · 350 м · 5 мин пешком». A venue that nobody has rated shows the facts alone. */
-export function RatedFacts({ venue, facts }: RatedFactsProps): ReactElement | null {
+export function RatedFacts({ venue, facts, lines }: RatedFactsProps): ReactElement | null {
   const { t } = useTranslation();
   const rating = useFormat().rating(venue.ratingAvg);
   const isRated = venue.ratingCount > 0;
@@ -30,7 +31,9 @@ export function RatedFacts({ venue, facts }: RatedFactsProps): ReactElement | nu
           <Text variant="caption">·</Text>
         </Row>
       )}
-      <Text variant="caption">{dotted(facts)}</Text>
+      <Text variant="caption" lines={lines}>
+        {dotted(facts)}
+      </Text>
     </Row>
   );
 }

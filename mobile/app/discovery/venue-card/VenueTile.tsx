@@ -65,7 +65,7 @@ export const VenueTile = memo(function VenueTile({ venue, position, wanted }: Ve
                 {about}
               </Text>
             ) : null}
-            <RatedFacts venue={venue} facts={[distance, !fromCentre && walk]} />
+            <RatedFacts venue={venue} facts={[distance, !fromCentre && walk]} lines={1} />
             <Badges venue={venue} />
           </Stack>
         </Row>

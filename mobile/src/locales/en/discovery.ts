@@ -40,6 +40,7 @@ export const discovery = {
     places_other: '{{count}} places',
     onePoint: 'At one address',
     empty: 'Zoom out or change your search',
+    offline: 'The map will update when you are back online. Saved places are in the list',
     failed: 'The map did not load',
     failedHint: 'Every venue is in the list',
     toList: 'Open the list',
