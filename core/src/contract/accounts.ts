@@ -9,7 +9,7 @@ export const CODE_LENGTH = 6;
 export const RESEND_SECONDS = 60;
 export const CONSENT_PATH = '/consent';
 
-export const displayName = text(2, 40);
+const displayName = text(2, 40);
 
 /** A switch for each topic's pushes, and one for mail or SMS about what stays unread. */
 const notificationSettings = z.object({
