@@ -1,4 +1,5 @@
 import { expect, type Page, type Request, type Route } from '@playwright/test';
+import { checkoutRoutes } from '@samobranka/core/contract/checkout';
 
 const QUIET_MS = 150;
 const FAILURE = { code: 'internal', message: 'У нас что-то сломалось. Попробуйте ещё раз' };
@@ -74,9 +75,11 @@ export class Wire {
 
   private async onRead(handle: (route: Route) => unknown, spared: string[] = []): Promise<void> {
     await this.page.route(`${this.apiUrl}/**`, (route, request) => {
-      const isRead = request.method() === 'GET' && request.resourceType() === 'xhr';
-      const isSpared = spared.includes(new URL(request.url()).pathname);
-      return isRead && !isSpared ? handle(route) : route.fallback();
+      const path = new URL(request.url()).pathname;
+      // A quote is posted, but changes nothing.
+      const isRead = request.method() === 'GET' || path === checkoutRoutes.quote.path;
+      const isOurs = request.resourceType() === 'xhr' && !spared.includes(path);
+      return isRead && isOurs ? handle(route) : route.fallback();
     });
   }
 }
