@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@samobranka/core/contract/common';
 import type { VenueListQuery } from '@samobranka/core/contract/venues';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { venueCuisines } from '../../db/tables/venue-lookups';
@@ -7,6 +8,9 @@ import { foundBySearch, inBox, passing, type FilterName } from './filters';
 import { storedCard } from './venue-card';
 
 const { placeholder } = sql;
+
+/** However many venues tie for the last place on a page. */
+const MOST_ROWS = MAX_PAGE_SIZE + 1;
 
 interface Shape {
   filters: FilterName[];
@@ -63,7 +67,8 @@ export const listQuery = byShape((db, shape: Shape) => {
   const where = and(source.where, shape.continued ? afterCursor(shape, distance) : undefined);
   const order =
     shape.sort === 'rating' ? sql`rating_avg desc, rating_count desc, distance` : sql`distance`;
-  const rows = placeholder('rows');
+  // A limit that it can see makes PostgreSQL plan even a prepared search afresh each time.
+  const rows = shape.searched ? sql`(select ${placeholder('rows')}::int)` : placeholder('rows');
 
   // Ordering by id as well turns an index off, so there ties are fetched whole and sorted outside.
   const cut = shape.searched
@@ -74,6 +79,6 @@ export const listQuery = byShape((db, shape: Shape) => {
     .select({ card: storedCard, distance: sql<number>`distance` })
     .from(sql`(${first}) as venues`)
     .orderBy(order, venues.id)
-    .limit(rows)
+    .limit(MOST_ROWS)
     .prepare(isCommonSearch(shape) ? `venue_search_by_${shape.sort}` : UNNAMED);
 });
