@@ -33,6 +33,10 @@ test('a guest rates a completed visit, and staff read the wish and reply', async
   await expect(hall.getByRole('group', { name: 'Отзыв: Анна' })).toContainText('Музыку потише');
   await tap(hall, 'Ответить');
   await type(hall, 'Ответ заведения', 'Убавили, приходите');
+  // Neither a tap beside the sheet nor its cross drops the text unasked.
+  await hall.mouse.click(200, 20);
+  await tap(hall, 'Закрыть');
+  await tap(hall, 'Остаться');
   await tap(hall, 'Опубликовать ответ');
 
   await tap(phone, 'Ваш отзыв');

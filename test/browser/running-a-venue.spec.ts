@@ -37,7 +37,7 @@ test('a manager adds a break and a night, and first sees the booking that it str
   await phone.getByLabel('Перерыв до').fill('1930');
   await press(phone, 'Готово');
   await press(phone, 'Сохранить');
-  await expect(phone.getByRole('dialog')).toContainText(/Сегодня, 19:00.*4 гостя · Анна/);
+  await expect(phone.getByRole('dialog')).toContainText(/Сегодня, 19:00.*4 гостя\s· Анна/);
   await press(phone, 'Всё равно сохранить');
 
   await press(phone, /^Фото/);

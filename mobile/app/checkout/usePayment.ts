@@ -14,8 +14,8 @@ const POLL_INTERVAL = 2 * SECOND;
 const LATEST_RECEIPTS = { query: { limit: 40 } };
 
 /** Keeps the latest receipts on the phone, so that even those never opened here open offline. */
-export function useKeptReceipts(): void {
-  useRead(paymentRoutes.receipts, LATEST_RECEIPTS, { keepOffline: true });
+export function useKeptReceipts(enabled: boolean): void {
+  useRead(paymentRoutes.receipts, LATEST_RECEIPTS, { keepOffline: true, enabled });
 }
 
 export function hasEnded(payment: Payment | null | undefined): boolean {

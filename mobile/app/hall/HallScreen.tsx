@@ -4,6 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Page, PillSwitch } from '../../src/components';
 import { useMe } from '../../src/hooks/useMe';
+import { dotted } from '../../src/i18n/dotted';
 import { BillBoard } from '../bills/bill-board/BillBoard';
 import { StaffBookings } from '../bookings/staff-bookings/StaffBookings';
 import type { HallSection, ScreenProps, TabParams } from '../navigation/params';
@@ -30,7 +31,7 @@ export function HallScreen({ route, navigation }: HallProps): ReactElement {
   const Section = SECTIONS[shown];
   const options = (Object.keys(SECTIONS) as HallSection[]).map((value) => ({
     value,
-    label: [t(`common.hall.${value}`), waiting[value]].filter(Boolean).join(' · '),
+    label: dotted([t(`common.hall.${value}`), waiting[value]]),
   }));
 
   return (

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Row, Stack, Stars, Text } from '../../src/components';
 import { useFormat } from '../../src/hooks/useFormat';
+import { dotted } from '../../src/i18n/dotted';
 import { makeStyles } from '../../src/theme';
 
 interface ReviewTextProps extends PropsWithChildren {
@@ -27,7 +28,7 @@ export function ReviewText({ review, menu, children }: ReviewTextProps): ReactEl
           <Text variant="strong" lines={1}>
             {author}
           </Text>
-          <Text variant="caption">{when.filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">{dotted(when)}</Text>
         </Stack>
         <Stars value={review.stars} />
         {menu}

@@ -12,5 +12,5 @@ export function useKeptVisits(): void {
   usePages(bookingRoutes.list, {}, kept);
   usePages(preorderRoutes.mine, {}, kept);
   usePages(billRoutes.mine, {}, kept);
-  useKeptReceipts();
+  useKeptReceipts(kept.enabled);
 }

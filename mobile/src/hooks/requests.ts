@@ -5,6 +5,7 @@ import {
   useMutation,
   useQuery,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseMutationOptions,
@@ -63,6 +64,13 @@ interface PagesOptions extends Keeping {
 
 function itemsOf<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
+}
+
+/** All that `usePages` has loaded of a route, whatever the input. */
+export function loadedItems<R extends Route>(queryClient: QueryClient, route: R): ItemOf<R>[] {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<ItemOf<R>>>>({ queryKey: keyOf(route) })
+    .flatMap(([, list]) => (list ? itemsOf(list) : []));
 }
 
 export function usePages<R extends Route>(

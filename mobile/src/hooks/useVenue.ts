@@ -1,19 +1,11 @@
-import type { Page } from '@samobranka/core/contract/common';
 import { favouriteRoutes } from '@samobranka/core/contract/favourites';
-import { venueRoutes, type VenueCard, type VenueDetail } from '@samobranka/core/contract/venues';
-import {
-  useQueryClient,
-  type InfiniteData,
-  type QueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
-import { keyOf, useRead } from './requests';
+import { venueRoutes, type VenueDetail } from '@samobranka/core/contract/venues';
+import { useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { loadedItems, useRead } from './requests';
 
 function fromLoadedCard(queryClient: QueryClient, venueId: string): VenueDetail | undefined {
-  const card = [keyOf(venueRoutes.list), keyOf(favouriteRoutes.list)]
-    .flatMap((queryKey) => queryClient.getQueriesData<InfiniteData<Page<VenueCard>>>({ queryKey }))
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
+  const card = [venueRoutes.list, favouriteRoutes.list]
+    .flatMap((list) => loadedItems(queryClient, list))
     .find(({ id }) => id === venueId);
   if (!card) return undefined;
   const photos = card.cover ? [card.cover] : [];

@@ -28,6 +28,11 @@ export class ApiError extends Error {
   ) {
     super(message);
   }
+
+  /** The server has said no, and would say so again. */
+  get isFinal(): boolean {
+    return this.status !== undefined && this.status < 500;
+  }
 }
 
 export type Api = <R extends Route>(route: R, input: Input<R>) => Promise<Reply<R>>;

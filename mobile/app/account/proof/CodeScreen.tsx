@@ -12,8 +12,6 @@ import type { ScreenProps } from '../../navigation/params';
 import { StepIntro } from '../StepIntro';
 import { ResendAction } from './ResendAction';
 
-const isWorthRetrying = ({ status }: ApiError): boolean => status === undefined || status >= 500;
-
 export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactElement {
   const { phone, waitSeconds } = route.params;
   const { t } = useTranslation();
@@ -22,7 +20,7 @@ export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactEle
 
   function onError(error: ApiError): void {
     haptics.failure();
-    if (!isWorthRetrying(error)) input.current?.clear();
+    if (error.isFinal) input.current?.clear();
   }
   const signIn = useWrite(authRoutes.verifyPhone, {
     onError,
@@ -53,7 +51,7 @@ export function CodeScreen({ route, navigation }: ScreenProps<'Code'>): ReactEle
           onTextChange={() => verify.isError && verify.reset()}
           onFilled={(code) => verify.isPending || verify.mutate({ body: { phone, code } })}
         />
-        {verify.isError && isWorthRetrying(verify.error) && (
+        {verify.isError && !verify.error.isFinal && (
           <Button label={t('common.retry')} onPress={() => verify.mutate(verify.variables)} />
         )}
         <Text variant="caption" align="center" aria-live="polite">

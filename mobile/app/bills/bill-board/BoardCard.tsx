@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Icon, Row, Tap, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { dotted } from '../../../src/i18n/dotted';
 import { makeStyles } from '../../../src/theme';
 import { BillBadge } from '../BillBadge';
 import { PaidBar, Remainder } from '../BillProgress';
@@ -23,7 +24,7 @@ function Summary({ bill }: { bill: StaffBill }): ReactElement {
   const parts = [formatRoubles(bill.total), detail, bill.reserved > 0 && t('bills.board.underWay')];
   return (
     <Text variant="caption" tabular>
-      {parts.filter(Boolean).join(' · ')}
+      {dotted(parts)}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import { formatRoubles } from '@samobranka/core/rules/money';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, DishPicture, Icon, ListRow, Row, Stack, Stepper } from '../../../src/components';
+import { dotted } from '../../../src/i18n/dotted';
 import { haptics } from '../../../src/services/haptics';
 import type { PutLine } from './useDraft';
 
@@ -31,9 +32,7 @@ export const MenuRow = memo(function MenuRow({ item, qty, onChange }: MenuRowPro
           <ListRow
             leading={qty === 0 && <DishPicture name={name} photo={item.photo} size={44} />}
             title={name}
-            subtitle={[formatRoubles(price), !item.available && t('bills.draft.soldOut')]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={dotted([formatRoubles(price), !item.available && t('bills.draft.soldOut')])}
             trailing={
               qty === 0 && (
                 <Stack padding="m">

@@ -2,6 +2,7 @@ import { awaitsMoney, formatBillCode } from '@samobranka/core/rules/bills';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardBones, IconButton, Loaded, Page, PillSwitch } from '../../../src/components';
+import { dotted } from '../../../src/i18n/dotted';
 import type { ScreenProps } from '../../navigation/params';
 import { BillProgress } from '../BillProgress';
 import { InvitationSheet } from '../InvitationSheet';
@@ -43,7 +44,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
   return (
     <Page
       title={tableTitle(t, bill.table)}
-      subtitle={[bill.venue.name, code].filter(Boolean).join(' · ')}
+      subtitle={dotted([bill.venue.name, code])}
       actions={
         code ? (
           <IconButton

@@ -4,19 +4,16 @@ import {
   type ClaimWish,
   type EvenWish,
 } from '@samobranka/core/contract/bills';
-import type { Page } from '@samobranka/core/contract/common';
 import { NOTHING, standingOf, type Standing } from '@samobranka/core/rules/bill-standing';
 import { grantClaim, grantEvenParts, withClaim } from '@samobranka/core/rules/claims';
 import {
   useMutation,
   useMutationState,
   useQueryClient,
-  type InfiniteData,
-  type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef } from 'react';
-import { keyOf, showFailure, useRead } from '../../../src/hooks/requests';
+import { keyOf, loadedItems, showFailure, useRead } from '../../../src/hooks/requests';
 import { useSession } from '../../../src/hooks/services';
 import { useMe } from '../../../src/hooks/useMe';
 import type { Api } from '../../../src/services/api';
@@ -89,22 +86,15 @@ function useChoices(billId: string): Pick<Seat, 'choose' | 'choicesSaved'> & { p
   return { pending, choose, choicesSaved: async () => pending.length === 0 || last.current };
 }
 
-/** A bill opened from My visits shows at once, and offline too. */
-function fromMyBills(queryClient: QueryClient, billId: string): Bill | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Bill>>>({ queryKey: keyOf(billRoutes.mine) })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === billId);
-}
-
 /** Choices are laid over the server's bill until it answers, so no refetch can flick them back. */
 export function useBill(billId: string): { query: UseQueryResult<Bill>; seat: Seat | undefined } {
   const userId = useMe().data?.id;
+  // A bill opened from My visits shows at once, and offline too.
+  const listed = loadedItems(useQueryClient(), billRoutes.mine).find(({ id }) => id === billId);
   const query = useRead(
     billRoutes.get,
     { params: { id: billId } },
-    { keepOffline: true, placeholderData: fromMyBills(useQueryClient(), billId) },
+    { keepOffline: true, placeholderData: listed },
   );
   const { pending, ...choices } = useChoices(billId);
 

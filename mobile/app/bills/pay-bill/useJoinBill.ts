@@ -49,9 +49,9 @@ export function useJoinBill(): Joining {
             haptics.success();
             navigation.replace('Bill', { billId: bill.id });
           },
-          onError({ message, status = 500 }) {
+          onError({ message, isFinal }) {
             isJoining.current = false;
-            const retry = status >= 500 ? () => tryJoining(invitation) : undefined;
+            const retry = isFinal ? undefined : () => tryJoining(invitation);
             setProblem({ with: 'token' in invitation ? 'qr' : 'code', text: message, retry });
           },
         },

@@ -6,6 +6,7 @@ import { formatRoubles, totalOf } from '@samobranka/core/rules/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, SectionTitle, Sheet } from '../../../src/components';
+import { dotted } from '../../../src/i18n/dotted';
 import { memberName } from '../wording';
 import { AddDishButton } from './buttons';
 import { LineCorrection } from './LineCorrection';
@@ -28,7 +29,7 @@ export function LinesCard({ bill }: { bill: StaffBill }): ReactElement {
           <ListRow
             key={line.id}
             title={lineTitle(line)}
-            subtitle={[names, state].filter(Boolean).join(' · ')}
+            subtitle={dotted([names, state])}
             value={formatRoubles(totalOf([line]))}
             onPress={isUnpaid ? () => setOpenId(line.id) : undefined}
           />

@@ -17,6 +17,7 @@ import {
 } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { dotted } from '../../../src/i18n/dotted';
 import { memberName } from '../wording';
 
 const ICONS = { online: 'smartphone', cash: 'pocket', terminal: 'credit-card' } as const;
@@ -39,7 +40,7 @@ function ContributionRow({ bill, money }: ContributionProps): ReactElement {
     <ListRow
       icon={money.state === 'reserved' ? 'loader' : ICONS[money.method]}
       title={money.userId ? `${what} · ${memberName(t, bill, money.userId)}` : what}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={dotted(details)}
       trailing={<Money amount={money.amount} />}
     />
   );

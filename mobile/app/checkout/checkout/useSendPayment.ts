@@ -19,8 +19,7 @@ export type Choices = Omit<PaymentRequest, 'id' | 'target'>;
 
 /** After any other failure the payment may exist, and only asking for it can tell. */
 function certainlyRefused(error: unknown): boolean {
-  if (!(error instanceof ApiError) || error.status === undefined) return false;
-  return error.status < 500 || error.code === 'payments_unavailable';
+  return error instanceof ApiError && (error.isFinal || error.code === 'payments_unavailable');
 }
 
 /** Resolves to the id of the payment to follow, and rejects only when there is certainly none. */

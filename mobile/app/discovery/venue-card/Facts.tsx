@@ -3,16 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Star, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
-
-type Fact = string | null | false;
-
-export function dotted(facts: Fact[]): string {
-  return facts.filter(Boolean).join('\u00a0· ');
-}
+import { dotted } from '../../../src/i18n/dotted';
 
 interface RatedFactsProps {
   venue: Pick<VenueCard, 'ratingAvg' | 'ratingCount'>;
-  facts: Fact[];
+  facts: (string | null | false)[];
   lines?: number;
 }
 

@@ -10,9 +10,10 @@ import { View } from 'react-native';
 import { Badge, Card, CardBones, Row, Stack, Text, VenuePicture } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useLanguage } from '../../../src/hooks/useLanguage';
+import { dotted } from '../../../src/i18n/dotted';
 import { makeStyles } from '../../../src/theme';
 import { HeartButton } from '../favourites/HeartButton';
-import { dotted, RatedFacts } from './Facts';
+import { RatedFacts } from './Facts';
 import { useOpening } from './useOpening';
 import { useWayThere } from './useWayThere';
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, MainAction, RowGroup, Sheet, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { dotted } from '../../../src/i18n/dotted';
 import { useManagedVenue } from '../useManagedVenue';
 
 interface StrandedSheetProps {
@@ -36,7 +37,7 @@ export function StrandedSheet({
               key={visit.id}
               icon={visit.kind === 'booking' ? 'calendar' : 'shopping-bag'}
               title={format.dayTime(visit.at, offset)}
-              subtitle={[what, visit.name].filter(Boolean).join(' · ')}
+              subtitle={dotted([what, visit.name])}
             />
           );
         })}

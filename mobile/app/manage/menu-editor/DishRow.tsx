@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, DishPicture, ListRow, Row, Stack, Switch } from '../../../src/components';
 import { keyOf, useWrite } from '../../../src/hooks/requests';
 import { useOnline } from '../../../src/hooks/useOnline';
+import { dotted } from '../../../src/i18n/dotted';
 
 export function DishRow({ dish, onEdit }: { dish: MenuItem; onEdit?: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export function DishRow({ dish, onEdit }: { dish: MenuItem; onEdit?: () => void 
           <ListRow
             leading={<DishPicture name={dish.name} photo={dish.photo} size={52} />}
             title={dish.name}
-            subtitle={facts.filter(Boolean).join(' · ')}
+            subtitle={dotted(facts)}
             tone={available ? undefined : 'quiet'}
             trailing={false}
             onPress={onEdit}

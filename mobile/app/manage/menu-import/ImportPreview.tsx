@@ -11,6 +11,7 @@ import {
   SectionTitle,
   Stack,
 } from '../../../src/components';
+import { dotted } from '../../../src/i18n/dotted';
 
 const TONES = {
   added: 'good',
@@ -64,7 +65,7 @@ function dishRow({
     <ListRow
       key={id}
       title={name}
-      subtitle={[category, weight].filter(Boolean).join(' · ')}
+      subtitle={dotted([category, weight])}
       trailing={
         <Stack gap="none" align="flex-end">
           <Money amount={price} variant="strong" />
@@ -88,9 +89,7 @@ export function ImportPreview({
       key={index}
       icon={skipped ? 'x-circle' : 'alert-circle'}
       tone={skipped ? 'bad' : 'waiting'}
-      title={[sheet, t(skipped ? 'menu.import.skippedRow' : 'menu.import.row', { row })]
-        .filter(Boolean)
-        .join(' · ')}
+      title={dotted([sheet, t(skipped ? 'menu.import.skippedRow' : 'menu.import.row', { row })])}
       subtitle={value ? t('menu.import.cell', { value, reason }) : reason}
     />
   ));

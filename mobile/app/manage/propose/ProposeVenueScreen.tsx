@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { BottomAction, Page, StepTrack, useLeaveGuard } from '../../../src/components';
+import { useBackButton } from '../../../src/hooks/useBackButton';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { useCity } from '../../discovery/useCity';
 import type { ScreenProps } from '../../navigation/params';
@@ -36,13 +36,7 @@ export function ProposeVenueScreen({ route }: ScreenProps<'ProposeVenue'>): Reac
   const { send, sending } = useApply(useLeaveGuard(formState.isDirty));
   const { name, Body, fields } = STEPS[current] ?? STEPS[0];
 
-  useEffect(() => {
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (current > 0) setCurrent(current - 1);
-      return current > 0;
-    });
-    return () => backButton.remove();
-  }, [current]);
+  useBackButton(() => setCurrent(current - 1), current > 0);
 
   async function goOn(): Promise<void> {
     if (await trigger(fields, { shouldFocus: true })) setCurrent(current + 1);

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, DishPicture, Money, Tap, Text } from '../../../src/components';
+import { dotted } from '../../../src/i18n/dotted';
 import { makeStyles } from '../../../src/theme';
 
 export const DISH_PICTURE = 76;
@@ -17,7 +18,7 @@ export function DishCard({ dish, onOpen, children }: DishCardProps): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const tone = dish.available ? 'text' : 'quiet';
-  const about = [dish.weight, dish.description].filter(Boolean).join(' · ');
+  const about = dotted([dish.weight, dish.description]);
   return (
     <Card gap="m" padding="m" style={styles.card}>
       {/* The name is the same button, so screen readers skip this one. */}

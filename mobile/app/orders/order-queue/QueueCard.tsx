@@ -18,6 +18,7 @@ import {
 import { useWrite } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useNow } from '../../../src/hooks/useNow';
+import { dotted } from '../../../src/i18n/dotted';
 import { haptics } from '../../../src/services/haptics';
 import { makeStyles } from '../../../src/theme';
 import { CancelOrder } from './CancelOrder';
@@ -60,7 +61,7 @@ export function QueueCard({ order }: { order: Preorder }): ReactElement {
   const { id, number, pickupName, note } = order;
   // The queue holds no order in another state.
   const state = order.state as keyof typeof TONES;
-  const title = [t('orders.queue.number', { number }), pickupName].filter(Boolean).join(' · ');
+  const title = dotted([t('orders.queue.number', { number }), pickupName]);
   const steps = FORWARD_STEPS.filter((step) => allows(staffOrderSteps[step], order.state));
 
   return (

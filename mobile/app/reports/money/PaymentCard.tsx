@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, IconButton, Money, Row, Stack, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { dotted } from '../../../src/i18n/dotted';
 import { tableTitle } from '../../bills/wording';
 import { REFUND_TONES } from '../../checkout/receipt/Receipt';
-
-const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
 interface PaymentCardProps {
   payment: VenuePayment;
@@ -18,10 +17,10 @@ export function PaymentCard({ payment, onRefund }: PaymentCardProps): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const { table, tip, refund } = payment;
-  const title = joined(
+  const title = dotted([
     table === null ? t('checkout.preorder') : tableTitle(t, table),
     payment.payerName,
-  );
+  ]);
   const paidAt = format.dayTime(
     payment.capturedAt ?? payment.createdAt,
     payment.venue.utcOffsetMinutes,
@@ -54,7 +53,7 @@ export function PaymentCard({ payment, onRefund }: PaymentCardProps): ReactEleme
       {refund && (
         <Row wrap>
           <Badge label={t(`reports.refund.${refund.state}`)} tone={REFUND_TONES[refund.state]} />
-          <Text variant="caption">{joined(payment.refundedByName, refund.reason)}</Text>
+          <Text variant="caption">{dotted([payment.refundedByName, refund.reason])}</Text>
         </Row>
       )}
     </Card>

@@ -6,6 +6,7 @@ import { Text } from '../display/Text';
 import { Row, Stack } from '../layout/Stack';
 import { FieldError } from './FieldError';
 import { TextBox, type TextBoxProps } from './TextBox';
+import { useReportUnsavedText } from './unsaved-text';
 
 export interface InputProps extends Omit<TextBoxProps, 'style'> {
   label: string;
@@ -26,6 +27,8 @@ export function Input(props: InputProps): ReactElement {
   const { space, type } = useTheme();
   const { fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
+  const [edited, setEdited] = useState(false);
+  useReportUnsavedText(edited && box.value !== '');
   const floating = focused || box.value !== '';
   const paddingTop = space.s + type.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
 
@@ -36,6 +39,10 @@ export function Input(props: InputProps): ReactElement {
           aria-label={label}
           {...box}
           placeholder={floating ? placeholder : undefined}
+          onChangeText={(text) => {
+            setEdited(true);
+            box.onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             box.onFocus?.(event);

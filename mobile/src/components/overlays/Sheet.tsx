@@ -1,12 +1,15 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useRef } from 'react';
+import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useTheme } from '../../theme';
+import { UnsavedTextContext } from '../forms/unsaved-text';
 import { Stack } from '../layout/Stack';
-import { Backdrop, Background, Handle, SheetTitle } from './sheet-parts';
+import { useConfirmLeaving } from '../page/useLeaveGuard';
+import { Backdrop, Background, Handle, KeepingBackdrop, SheetTitle } from './sheet-parts';
 import { useSheetLayer } from './useSheetLayer';
 
 export interface SheetProps {
@@ -30,15 +33,18 @@ function OpenSheet(props: PropsWithChildren<SheetProps>): ReactElement {
   const route = use(NavigationRouteContext);
   const modal = useRef<BottomSheetModal>(null);
   const close = useEffectEvent(onClose);
+  const confirmLeaving = useConfirmLeaving();
+  const [unsavedInputs, countUnsavedInputs] = useState(0);
+  const unsaved = unsavedInputs > 0;
 
+  async function askToClose(): Promise<void> {
+    if (!unsaved || (await confirmLeaving())) onClose();
+  }
+
+  useBackButton(askToClose);
   useEffect(() => {
     Keyboard.dismiss();
     modal.current?.present();
-    const backButton = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => backButton.remove();
   }, []);
   useEffect(() => navigation?.addListener('blur', () => close()), [navigation]);
 
@@ -56,7 +62,8 @@ function OpenSheet(props: PropsWithChildren<SheetProps>): ReactElement {
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       containerComponent={useSheetLayer()}
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!unsaved}
+      backdropComponent={unsaved ? KeepingBackdrop : Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
       // By default the whole sheet is one element to a screen reader, which hides what is in it.
@@ -73,8 +80,8 @@ function OpenSheet(props: PropsWithChildren<SheetProps>): ReactElement {
               aria-label={title}
               style={{ paddingHorizontal: space.side, paddingBottom: bottom + space.side }}
             >
-              <SheetTitle title={title} subtitle={subtitle} onClose={onClose} />
-              {children}
+              <SheetTitle title={title} subtitle={subtitle} onClose={askToClose} />
+              <UnsavedTextContext value={countUnsavedInputs}>{children}</UnsavedTextContext>
             </Stack>
           </NavigationRouteContext>
         </NavigationContext>

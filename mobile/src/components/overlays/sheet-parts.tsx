@@ -3,15 +3,18 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { makeStyles } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Row, Stack } from '../layout/Stack';
 
-export function Backdrop({ style, ...backdrop }: BottomSheetBackdropProps): ReactElement {
+export function Backdrop({
+  style,
+  ...backdrop
+}: ComponentProps<typeof BottomSheetBackdrop>): ReactElement {
   const styles = useStyles();
   return (
     <BottomSheetBackdrop
@@ -25,6 +28,11 @@ export function Backdrop({ style, ...backdrop }: BottomSheetBackdropProps): Reac
       style={[style, styles.backdrop]}
     />
   );
+}
+
+/** A tap beside typed text hides the keyboard, and leaves the sheet where it is. */
+export function KeepingBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} pressBehavior={0} onPress={Keyboard.dismiss} />;
 }
 
 export function Background({ style }: BottomSheetBackgroundProps): ReactElement {
