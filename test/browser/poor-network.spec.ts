@@ -1,5 +1,5 @@
 import { SECOND } from '@samobranka/core/rules/time';
-import { claim } from '../support/bills';
+import { claim, joinBill, openBill } from '../support/bills';
 import { dinnerParty } from '../support/dinner-party';
 import { dish } from './support/bills';
 import { expect, test } from './support/fixtures';
@@ -51,8 +51,11 @@ test('a network that swallows requests times out at 15 seconds, and then counts 
   await expect(drink).toBeEnabled();
 });
 
-test('My visits opens offline though it was never opened before', async ({ world, openPhone }) => {
-  const { bill, anna } = await dinnerParty(world);
+test('My visits opens offline though never opened before, and catches up once online', async ({
+  world,
+  openPhone,
+}) => {
+  const { bill, anna, waiter } = await dinnerParty(world);
   const phone = await openPhone(anna);
   await phone.waitForFunction((id) => JSON.stringify(localStorage).includes(id), bill.id);
 
@@ -60,4 +63,8 @@ test('My visits opens offline though it was never opened before', async ({ world
   await phone.reload();
   await openTabs(phone, 'Визиты', 'Счета');
   await expect(phone.getByText('Осталось 3 000 ₽')).toBeVisible();
+
+  await joinBill(anna, await openBill(waiter, [['Чай', 100]], '8'));
+  await phone.route(`${world.url}/**`, (route) => route.continue());
+  await expect(phone.getByText('Осталось 100 ₽')).toBeVisible();
 });

@@ -81,11 +81,13 @@ export function usePages<R extends Route>(
   const { api } = useSession();
   const query = useInfiniteQuery({
     queryKey: [...keyOf(route, input), 'pages'],
-    queryFn: ({ pageParam: cursor }) => {
+    queryFn: ({ pageParam }) => {
+      const cursor = pageParam ?? undefined;
       const page = { ...input, query: { ...(input as AnyInput).query, cursor } };
       return api(route, page) as Promise<Page<ItemOf<R>>>;
     },
-    initialPageParam: undefined as string | undefined,
+    // Null, because that is what an undefined one becomes when the list is saved on the phone.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: itemsOf<ItemOf<R>>,
     placeholderData: keepPrevious ? (previous) => previous : undefined,
