@@ -76,3 +76,12 @@ test.each(['%', "') | !(:*", '\\', '🍕', '𠜎𠜱𠝹𠱓', 'ъъъъ', 'я'.
   '%s is only text, and finds nothing',
   async (q) => expect(await search(q)).toEqual([]),
 );
+
+test('a beginning finds every venue, however many different words have it', async () => {
+  await addListings(
+    world,
+    'omsk',
+    Array.from({ length: 1100 }, (_, number) => ({ name: `Буфетная${number}` })),
+  );
+  expect(await search('буфетн', { city: 'omsk', limit: 100 })).toHaveLength(1100);
+});

@@ -36,7 +36,7 @@ export async function addToDictionary(
     select distinct city, left(word, cut), substr(word, cut + 1)
     from json_to_recordset(${JSON.stringify(entries)}) as entry (city text, word text),
       generate_series(0, length(word) - ${SHORTEST_TAIL}::int) as cut
-    where cut <> 1
+    where cut <> ${START.length}
       and (select 1 from ${venueWords} where (city, tail, head) = (entry.city, word, '')) is null
     on conflict do nothing`);
 }
@@ -65,6 +65,7 @@ function probesFor(typed: string): Probe[] {
   ];
 }
 
+// The offset keeps each probe a range scan of its own, which a merged join would not be.
 const wordsByProbes = prepared((db) =>
   db
     .select({ words: sql<string | null>`string_agg(head || tail, '')` })

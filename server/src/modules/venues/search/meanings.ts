@@ -5,6 +5,8 @@ import { cuisineTerm, quoted, wordTerm } from './terms';
 
 /** From this length on, letters with a typo in them still tell which longer word is being typed. */
 const TELLING_LENGTH = 7;
+/** PostgreSQL walks a query by recursion, and runs out of stack on tens of thousands of terms. */
+const MOST_TERMS = 1000;
 
 /** The terms that one typed word may stand for. */
 interface Meanings {
@@ -12,6 +14,10 @@ interface Meanings {
   mistyped: string[];
   /** Whether some word begins just so. One that merely holds the letters may be a coincidence. */
   looksRight: boolean;
+}
+
+function termsOf(found: { term: string }[]): string[] {
+  return [...new Set(found.map(({ term }) => term))].slice(0, MOST_TERMS).map(quoted);
 }
 
 function meaningsOfSpelling(typed: string, city: string, cityWords: string[]): Meanings {
@@ -28,9 +34,11 @@ function meaningsOfSpelling(typed: string, city: string, cityWords: string[]): M
   const likely = near.filter(
     ({ word }) => word.length <= typed.length + 1 || typed.length >= TELLING_LENGTH,
   );
+  // Names that begin as typed need no terms of their own: one prefix finds them all.
+  const holding = inNames.filter(({ word }) => word.indexOf(typed) > 0);
   return {
-    exact: alike.filter(({ word }) => word.includes(typed)).map(({ term }) => quoted(term)),
-    mistyped: (likely.length > 0 ? likely : near).map(({ term }) => quoted(term)),
+    exact: termsOf([...inCuisines.filter(({ word }) => word.includes(typed)), ...holding]),
+    mistyped: termsOf(likely.length > 0 ? likely : near),
     looksRight: alike.some(({ word }) => word.startsWith(typed)),
   };
 }
