@@ -29,7 +29,7 @@ export function text(min: number, max: number): z.ZodString {
     .refine((value) => !UNSTORABLE.test(value));
 }
 
-const MAX_PAGE_SIZE = 100;
+export const MAX_PAGE_SIZE = 100;
 const pageSize = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE);
 
 export const pageQuery = z.object({
