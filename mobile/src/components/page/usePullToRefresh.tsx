@@ -1,11 +1,13 @@
+import type { RefetchOptions } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { showFailure } from '../../hooks/requests';
 import { useOnline } from '../../hooks/useOnline';
 import { useTheme } from '../../theme';
 
-/** Spins only for the user's own pull, never for a refetch in the background. */
+/** Spins, and tells of a failure, only for the user's own pull; a refetch by itself is silent. */
 export function usePullToRefresh(
-  refresh?: () => Promise<unknown>,
+  refresh?: (options: RefetchOptions) => Promise<unknown>,
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const online = useOnline();
@@ -18,7 +20,9 @@ export function usePullToRefresh(
       refreshing={pulled && online}
       onRefresh={() => {
         setPulled(true);
-        void refresh().finally(() => setPulled(false));
+        void refresh({ throwOnError: true })
+          .catch(showFailure)
+          .finally(() => setPulled(false));
       }}
       tintColor={colors.primary}
       colors={[colors.primary]}
