@@ -108,7 +108,8 @@ describe('a push', () => {
 it('gives staff a toast and a haptic for new work, with no channel at all', async () => {
   const server = await startApp('staff');
   const work: InboxEntry = { ...entry, type: 'staff_order_placed', title: 'Новый заказ № 7' };
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  jest.setSystemTime(Date.now() + 60_000);
 
   server.answer(inboxRoutes.list, { items: [work], nextCursor: null });
   await act(async () => focusManager.onFocus());
