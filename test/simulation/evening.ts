@@ -74,7 +74,7 @@ async function calmDown({ around }: Town, agenda: Agenda): Promise<void> {
   await agenda.pass(MINUTE);
 }
 
-/** Deadlocks and failed jobs are retried and leave no other trace. A refusal is no error. */
+/** A failed job is retried and leaves no other trace. A refusal is no error. */
 function errorsLogged({ logLines }: World): string[] {
   return logLines
     .filter((line) => line.startsWith('{"level":50') && !line.includes('"type":"Refusal"'))

@@ -3,6 +3,7 @@ import { checkoutRoutes } from '@samobranka/core/contract/checkout';
 import { paymentRoutes } from '@samobranka/core/contract/payments';
 import { preorderRoutes } from '@samobranka/core/contract/preorders';
 import { DAY, HOUR, MINUTE, SECOND } from '@samobranka/core/rules/time';
+import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { readBill } from '../../support/bills';
 import { finishPayment, pay, paymentBody, startPayment } from '../../support/payments';
@@ -235,4 +236,22 @@ test("a deleted guest's bill payment finishes, tied to nobody, and their order's
     pointsEarned: 0,
   });
   expect([forBill, forOrder].map(({ id }) => service.ledger.charged(id))).toEqual([70_000, 0]);
+});
+
+test('a capture that loses a deadlock to a slow erasure starts again', async () => {
+  const { guest, newBill, ledger } = await atCounter(world);
+  const bill = await newBill(1000);
+  const payment = await startPayment(guest, bill);
+  const isWaiting = sql`datname = current_database() and wait_event_type = 'Lock'`;
+
+  const { capture } = await world.db.transaction(async (erasure) => {
+    await erasure.execute(sql`select from users where id = ${guest.id} for update`);
+    const capture = finishPayment(world, guest, payment);
+    await expect.poll(() => world.db.$count(sql`pg_stat_activity`, isWaiting).then(Number)).toBe(1);
+    await erasure.execute(sql`select from bills where id = ${bill.id} for no key update`);
+    return { capture };
+  });
+
+  expect((await capture).state).toBe('captured');
+  expect(await ledger()).toEqual(['earn 50']);
 });

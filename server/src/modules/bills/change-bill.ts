@@ -2,12 +2,13 @@ import type { Bill } from '@samobranka/core/contract/bills';
 import type { StaffBill } from '@samobranka/core/contract/staff-bills';
 import { balanceOf, stateOf } from '@samobranka/core/rules/bills';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context';
+import type { Context, DataContext } from '../../context';
 import type { Executor, Transaction } from '../../db/connection';
 import { bills } from '../../db/tables/bills';
 import type { Caller, StaffCaller } from '../../http/caller';
 import { signal } from '../../live/signal';
 import { notify } from '../inbox/notify';
+import { withTargetLocked } from '../payments/payable';
 import { requireMember, requireStaff } from './access';
 import { recordChanges, type Change } from './history';
 import { loadBill, lockBill, type LoadedBill } from './load-bill';
@@ -45,14 +46,13 @@ export async function restateBill(tx: Transaction, billId: string, now: Date): P
 
 /** Changes to one bill take turns, and each sees all that came before it. */
 export function withLockedBill<Result>(
-  { db }: Pick<Context, 'db'>,
+  context: DataContext,
   billId: string,
   work: (tx: Transaction, bill: LoadedBill) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await lockBill(tx, billId);
-    return work(tx, await loadBill(tx, billId));
-  });
+  return withTargetLocked(context, { lock: lockBill }, billId, async (tx) =>
+    work(tx, await loadBill(tx, billId)),
+  );
 }
 
 export async function changeAsMember(

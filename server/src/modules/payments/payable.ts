@@ -2,6 +2,7 @@ import type { ReceiptLine } from '@samobranka/core/contract/payments';
 import type { Kopecks } from '@samobranka/core/rules/money';
 import type { DataContext } from '../../context';
 import type { Executor, Transaction } from '../../db/connection';
+import { driverError } from '../../db/driver-error';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Caller } from '../../http/caller';
 
@@ -39,15 +40,26 @@ export interface Payable<Target = never, Reservation = unknown> {
   refunded(tx: Transaction, payment: PaymentRow, now: Date): Promise<void>;
 }
 
-/** Locks are always taken in one order: the bill or order, the payment, the points balance. */
+const DEADLOCK = '40P01';
+
+/**
+ * Locks are taken in one order: the bill or order, the payment, the points balance. Erasure alone
+ * starts from the person. It gives way, but when it is slow PostgreSQL may end this transaction
+ * first. Then `work` runs once more, so it must touch nothing but the database.
+ */
 export function withTargetLocked<Result>(
   { db, clock }: DataContext,
   payable: Pick<Payable, 'lock'>,
   targetId: string,
   work: (tx: Transaction, now: Date) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction(async (tx) => {
-    await payable.lock(tx, targetId);
-    return work(tx, clock.now());
+  const run = (): Promise<Result> =>
+    db.transaction(async (tx) => {
+      await payable.lock(tx, targetId);
+      return work(tx, clock.now());
+    });
+  return run().catch((error: unknown) => {
+    if (driverError(error).code !== DEADLOCK) throw error;
+    return run();
   });
 }
