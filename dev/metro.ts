@@ -8,7 +8,8 @@ interface MetroOptions {
 }
 
 interface Metro {
-  ended: Promise<unknown>;
+  /** Not called once `stop` has been. */
+  onExit(listener: () => void): void;
   stop(): Promise<void>;
 }
 
@@ -30,9 +31,11 @@ export function startMetro({ target, host, port, apiUrl }: MetroOptions): Metro 
       ...(target === 'phone' && { REACT_NATIVE_PACKAGER_HOSTNAME: host }),
     },
   });
+  let stopped = false;
   return {
-    ended: bundler,
+    onExit: (listener) => void bundler.then(() => stopped || listener()),
     async stop() {
+      stopped = true;
       bundler.kill();
       await bundler;
     },

@@ -80,7 +80,7 @@ const { close } = closeWithGrace({ delay: 5 * SECOND }, async ({ err }) => {
   await Promise.all([metro.stop(), preview.stop(), server.stop()]);
   await Promise.all([catchers.stop(), paymentService.stop()]);
 });
-void metro.ended.then(close);
+metro.onExit(close);
 
 console.log(`
 Samobranka is running. Ctrl-C stops all of it.
