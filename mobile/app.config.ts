@@ -1,5 +1,6 @@
 // Lets this file import TypeScript, as Expo's guide advises.
 import 'tsx/cjs';
+import { createRunOncePlugin } from 'expo/config-plugins';
 import { expoConfig } from './expo-config';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
@@ -10,9 +11,16 @@ if (!/^https:\/\/[^\s/?#]+$/.test(apiUrl)) {
   );
 }
 
-export default expoConfig({
-  name: 'Самобранка',
-  id: process.env.APP_ID || 'ru.samobranka.app',
-  assets: './assets',
-  linkHost: new URL(apiUrl).hostname,
-});
+// Expo applies the development client's plugin wherever it finds the package, and with it a
+// local-network permission. A plugin runs once under a name, so this empty one takes its place.
+const withoutDevClient = createRunOncePlugin<undefined>((config) => config, 'expo-dev-client');
+
+export default withoutDevClient(
+  expoConfig({
+    name: 'Самобранка',
+    id: process.env.APP_ID || 'ru.samobranka.app',
+    assets: './assets',
+    linkHost: new URL(apiUrl).hostname,
+  }),
+  undefined,
+);
