@@ -3,6 +3,7 @@ import { bookingRush } from './booking-rush';
 import { deleteAccount, removeCard, replaceTillKey, replaceWaiter } from './comings-and-goings';
 import { dinner } from './dinner';
 import { changeMenu, takeaway } from './takeaway';
+import { openCafe, replaceDish } from './venue-life';
 
 const stories = {
   dinner,
@@ -13,6 +14,8 @@ const stories = {
   removeCard,
   replaceWaiter,
   replaceTillKey,
+  openCafe,
+  replaceDish,
 };
 
 export const anyStory: Story = (town, dice) => {
@@ -25,6 +28,8 @@ export const anyStory: Story = (town, dice) => {
     removeCard: 1,
     replaceWaiter: 1,
     replaceTillKey: 1,
+    openCafe: 1,
+    replaceDish: 1,
   });
   return stories[name](town, dice.fork());
 };
