@@ -73,7 +73,7 @@ test('two with the app, a friend on the web page and one with cash settle a bill
   await press(board, 'Внести оплату');
   await press(board, 'Внести 520 ₽');
 
-  await expect(friend.getByText('Счёт оплачен')).toBeVisible();
+  await expect(friend.getByText('Счёт оплачен', { exact: true })).toBeVisible();
   expect(await readBill(waiter, bill)).toMatchObject({ state: 'paid', settled: 300_000 });
 });
 
