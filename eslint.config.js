@@ -30,9 +30,16 @@ const importDirections = [
 
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'mobile/test/**'];
 
+// eslint-plugin-import serialises all globals for each import that it follows, which is slow.
+// Only JavaScript files need the browser's globals; the compiler checks TypeScript.
+function limitBrowserGlobalsToJavaScript(config) {
+  const hasBrowserGlobals = 'document' in (config.languageOptions?.globals ?? {});
+  return hasBrowserGlobals ? { ...config, files: ['**/*.js'] } : config;
+}
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '**/ios', '**/android', '**/test-results']),
-  expo,
+  expo.map(limitBrowserGlobalsToJavaScript),
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
