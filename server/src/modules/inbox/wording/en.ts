@@ -1,3 +1,4 @@
+import { isTableNumber } from '@samobranka/core/rules/bills';
 import type { Table } from '@samobranka/core/rules/events';
 import { formatRoubles } from '@samobranka/core/rules/money';
 import { notice, type Place, type Wording } from './wording';
@@ -14,6 +15,10 @@ function visit(table: Table, place: Place): string[] {
   return [place.venue, ...seating(table, place)];
 }
 
+function formatTable(table: string): string {
+  return isTableNumber(table) ? `Table ${table}` : table;
+}
+
 const NO_ANSWER = 'The venue did not answer in time';
 
 export const en: Wording = {
@@ -24,19 +29,25 @@ export const en: Wording = {
     notice('The venue cancelled your booking', visit(table, place), table.reason ?? undefined),
   booking_change_confirmed: (table, place) => notice('Booking changed', visit(table, place)),
   booking_change_declined: (table, place) =>
-    notice('Your booking stays as it was', visit(table, place), table.reason ?? NO_ANSWER),
+    notice('Change declined, your booking stands', visit(table, place), table.reason ?? NO_ANSWER),
   booking_reminder: (table, place) =>
-    notice('Your table is coming up', visit(table, place), 'Say that you are coming, or cancel'),
-  slot_freed: (table, place) => notice('A table has come free', visit(table, place)),
+    notice(
+      'Your booking is coming up',
+      visit(table, place),
+      'Confirm that you are coming, or cancel',
+    ),
+  slot_freed: (table, place) =>
+    notice('A table is available', visit(table, place), 'Book it before it goes'),
 
   order_accepted: ({ number, pickupAt }, { venue, when }) =>
-    notice(`Order ${number} accepted`, [venue, when(pickupAt)]),
+    notice(`Order ${number} accepted`, [venue, `pickup ${when(pickupAt)}`]),
   order_ready: ({ number }, { venue }) =>
     notice(`Order ${number} is ready`, [venue], 'Give your name at the counter'),
   order_cancelled: ({ number, reason }, { venue }) =>
-    notice(`Order ${number} cancelled, with a refund`, [venue], reason ?? NO_ANSWER),
+    notice(`Order ${number} cancelled, refund on its way`, [venue], reason ?? NO_ANSWER),
 
-  bill_paid: ({ table }, { venue }) => notice('The bill is fully paid', [venue, `table ${table}`]),
+  bill_paid: ({ table }, { venue }) =>
+    notice('The bill is fully paid', [venue, formatTable(table)]),
   payment_captured: ({ charge, pointsEarned }, { venue }) =>
     notice(
       charge > 0 ? `You paid ${formatRoubles(charge)}` : 'You paid with points',
@@ -54,7 +65,7 @@ export const en: Wording = {
     notice('You are invited to a team', [venue], 'The invitation is in your profile'),
   team_removed: (_, { venue }) => notice('You are no longer on the team', [venue]),
   application_approved: (_, { venue }) =>
-    notice('Application approved', [venue], 'You now manage the venue from the staff tab'),
+    notice('Application approved', [venue], 'You now manage the venue from the Staff tab'),
   application_declined: ({ venueName, reason }) =>
     notice('Application declined', [venueName], reason),
 
@@ -78,9 +89,9 @@ export const en: Wording = {
     notice(`Order ${number} cancelled`, ['No need to prepare it']),
   staff_payment_received: ({ table, amount, tip }) =>
     notice(`Received ${formatRoubles(amount)}`, [
-      `Table ${table}`,
+      formatTable(table),
       ...(tip > 0 ? [`tip ${formatRoubles(tip)}`] : []),
     ]),
-  staff_bill_paid: ({ table }) => notice('The bill is fully paid', [`Table ${table}`]),
+  staff_bill_paid: ({ table }) => notice('The bill is fully paid', [formatTable(table)]),
   staff_review_left: ({ stars }) => notice('New review', [`Rated ${stars} out of 5`]),
 };

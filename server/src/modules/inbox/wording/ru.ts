@@ -1,3 +1,4 @@
+import { isTableNumber } from '@samobranka/core/rules/bills';
 import type { Table } from '@samobranka/core/rules/events';
 import { formatRoubles } from '@samobranka/core/rules/money';
 import { notice, type Place, type Wording } from './wording';
@@ -17,6 +18,10 @@ function visit(table: Table, place: Place): string[] {
   return [place.venue, ...seating(table, place)];
 }
 
+function formatTable(table: string): string {
+  return isTableNumber(table) ? `Стол ${table}` : table;
+}
+
 const NO_ANSWER = 'Заведение не успело ответить';
 
 export const ru: Wording = {
@@ -27,19 +32,25 @@ export const ru: Wording = {
     notice('Заведение отменило бронь', visit(table, place), table.reason ?? undefined),
   booking_change_confirmed: (table, place) => notice('Бронь изменена', visit(table, place)),
   booking_change_declined: (table, place) =>
-    notice('Бронь остаётся прежней', visit(table, place), table.reason ?? NO_ANSWER),
+    notice('Бронь не изменили, прежняя в силе', visit(table, place), table.reason ?? NO_ANSWER),
   booking_reminder: (table, place) =>
-    notice('Вас скоро ждут', visit(table, place), 'Подтвердите, что придёте, или отмените бронь'),
-  slot_freed: (table, place) => notice('Освободился стол', visit(table, place)),
+    notice(
+      'Напоминаем о брони',
+      visit(table, place),
+      'Подтвердите, что придёте, или отмените бронь',
+    ),
+  slot_freed: (table, place) =>
+    notice('Освободился стол', visit(table, place), 'Успейте забронировать'),
 
   order_accepted: ({ number, pickupAt }, { venue, when }) =>
-    notice(`Заказ № ${number} принят`, [venue, when(pickupAt)]),
+    notice(`Заказ № ${number} принят`, [venue, `выдача ${when(pickupAt)}`]),
   order_ready: ({ number }, { venue }) =>
     notice(`Заказ № ${number} готов`, [venue], 'Назовите своё имя на выдаче'),
   order_cancelled: ({ number, reason }, { venue }) =>
     notice(`Заказ № ${number} отменён, деньги вернём`, [venue], reason ?? NO_ANSWER),
 
-  bill_paid: ({ table }, { venue }) => notice('Счёт оплачен полностью', [venue, `стол ${table}`]),
+  bill_paid: ({ table }, { venue }) =>
+    notice('Счёт оплачен полностью', [venue, formatTable(table)]),
   payment_captured: ({ charge, pointsEarned }, { venue }) =>
     notice(
       charge > 0 ? `Вы заплатили ${formatRoubles(charge)}` : 'Вы заплатили баллами',
@@ -59,7 +70,7 @@ export const ru: Wording = {
     notice('Вас приглашают в команду', [venue], 'Приглашение ждёт в профиле'),
   team_removed: (_, { venue }) => notice('Вы больше не в команде', [venue]),
   application_approved: (_, { venue }) =>
-    notice('Заявка одобрена', [venue], 'Теперь вы управляете заведением на вкладке «Зал»'),
+    notice('Заявка одобрена', [venue], 'Управляйте заведением на вкладке «Зал»'),
   application_declined: ({ venueName, reason }) =>
     notice('Заявку не одобрили', [venueName], reason),
 
@@ -83,9 +94,9 @@ export const ru: Wording = {
   staff_order_cancelled: ({ number }) => notice(`Заказ № ${number} отменён`, ['Готовить не нужно']),
   staff_payment_received: ({ table, amount, tip }) =>
     notice(`Пришла оплата ${formatRoubles(amount)}`, [
-      `Стол ${table}`,
+      formatTable(table),
       ...(tip > 0 ? [`чаевые ${formatRoubles(tip)}`] : []),
     ]),
-  staff_bill_paid: ({ table }) => notice('Счёт оплачен полностью', [`Стол ${table}`]),
+  staff_bill_paid: ({ table }) => notice('Счёт оплачен полностью', [formatTable(table)]),
   staff_review_left: ({ stars }) => notice('Новый отзыв', [`Оценка ${stars} из 5`]),
 };
