@@ -1,21 +1,13 @@
-import { MAX_WISHES_LENGTH, type Slot } from '@samobranka/core/contract/bookings';
+import type { Slot } from '@samobranka/core/contract/bookings';
 import { venueTime } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Chip,
-  Field,
-  Loaded,
-  Row,
-  Scroll,
-  SectionTitle,
-  Stack,
-  Text,
-} from '../../../src/components';
+import { Chip, Loaded, Row, Scroll, SectionTitle, Stack, Text } from '../../../src/components';
 import { DayAndParty } from '../seating/DayAndParty';
 import { TimeGrid, TimeGridBones } from '../seating/TimeGrid';
 import { FullSlotSheet } from './FullSlotSheet';
 import type { BookingDraft } from './useBookingDraft';
+import { WishesField } from './WishesField';
 
 function FullTimes({ draft, slots }: { draft: BookingDraft; slots: Slot[] }): ReactElement | null {
   const { t } = useTranslation();
@@ -41,7 +33,6 @@ function FullTimes({ draft, slots }: { draft: BookingDraft; slots: Slot[] }): Re
 }
 
 export function BookingFields({ draft }: { draft: BookingDraft }): ReactElement {
-  const { t } = useTranslation();
   const { choice, form, fits, fullSlot } = draft;
   return (
     <Scroll onRefresh={draft.slots.refetch}>
@@ -54,14 +45,8 @@ export function BookingFields({ draft }: { draft: BookingDraft }): ReactElement 
           </>
         )}
       </Loaded>
-      <Field
-        control={form.control}
-        name="wishes"
-        label={t('bookings.wishes')}
-        maxLength={MAX_WISHES_LENGTH}
-        multiline
-      />
-      {fullSlot && <FullSlotSheet draft={draft} wanted={fullSlot} />}
+      <WishesField form={form} />
+      {fullSlot && <FullSlotSheet draft={draft} seating={fullSlot} />}
     </Scroll>
   );
 }

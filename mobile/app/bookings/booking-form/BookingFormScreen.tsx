@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { bookingRoutes, type Seating } from '@samobranka/core/contract/bookings';
 import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { guestMayCancel, takesBookings } from '@samobranka/core/rules/bookings';
-import type { ReactElement } from 'react';
+import dayjs from 'dayjs';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomAction,
@@ -14,19 +15,27 @@ import {
 import { useWrite } from '../../../src/hooks/requests';
 import { useNow } from '../../../src/hooks/useNow';
 import { dial } from '../../../src/services/hand-off';
+import { newId } from '../../../src/services/new-id';
 import type { ScreenProps } from '../../navigation/params';
 import { useSeatingWords } from '../seating/useSeatingWords';
 import { VenueFormPage } from '../seating/VenueFormPage';
 import { BookingFields } from './BookingFields';
 import { useBookingDraft } from './useBookingDraft';
+import { usePrefetchSlots } from './useDaySlots';
 
-function NewBooking({ venue, wanted }: { venue: VenueDetail; wanted?: Seating }): ReactElement {
+interface NewBookingProps {
+  venue: VenueDetail;
+  bookingId: string;
+  initial?: Seating;
+}
+
+function NewBooking({ venue, bookingId, initial }: NewBookingProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const words = useSeatingWords(venue.utcOffsetMinutes);
-  const draft = useBookingDraft(venue, wanted);
-  const { id, form, seating } = draft;
+  const draft = useBookingDraft({ venue, bookingId, initial });
+  const { form, seating } = draft;
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   const request = useWrite(bookingRoutes.request, {
@@ -39,7 +48,7 @@ function NewBooking({ venue, wanted }: { venue: VenueDetail; wanted?: Seating })
     },
   });
 
-  function cancelTerms({ startAt }: Seating): string {
+  function describeCancellation({ startAt }: Seating): string {
     return guestMayCancel({ state: 'requested', startAt }, now)
       ? words.cancelUntil(startAt)
       : t('bookings.form.cannotBeCancelled');
@@ -54,11 +63,12 @@ function NewBooking({ venue, wanted }: { venue: VenueDetail; wanted?: Seating })
             ? t('bookings.form.bookFor', { seating: words.short(seating) })
             : t('bookings.form.book')
         }
-        note={seating && cancelTerms(seating)}
+        note={seating && describeCancellation(seating)}
         blockedBy={draft.blockedBy}
         loading={request.isPending}
         onPress={form.handleSubmit(({ wishes }) => {
-          if (seating) request.mutate({ body: { id, venueId: venue.id, ...seating, wishes } });
+          if (!seating) return;
+          request.mutate({ body: { id: bookingId, venueId: venue.id, ...seating, wishes } });
         })}
       />
     </>
@@ -67,29 +77,43 @@ function NewBooking({ venue, wanted }: { venue: VenueDetail; wanted?: Seating })
 
 function NotBookable({ phone }: Pick<VenueDetail, 'phone'>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const findAnother = {
+    label: t('bookings.form.findAnother'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true }),
+  };
   return (
     <Scroll>
       <EmptyState
         illustration="serviceBell"
         title={t('bookings.form.unavailable')}
         text={t('bookings.form.unavailableText')}
-        action={phone ? { label: t('bookings.call'), onPress: () => dial(phone) } : undefined}
+        action={phone ? { label: t('bookings.call'), onPress: () => dial(phone) } : findAnother}
       />
     </Scroll>
   );
 }
 
-export function BookingFormScreen({ route }: ScreenProps<'BookingForm'>): ReactElement {
+function BookingForm({ venueId, initial }: { venueId: string; initial?: Seating }): ReactElement {
   const { t } = useTranslation();
+  // Constant for the life of the form, so that a retry after a lost reply cannot book twice.
+  const [bookingId] = useState(newId);
+  // The venue's time zone is unknown until it loads, so the prefetch assumes the phone's.
+  usePrefetchSlots({ venueId, bookingId, date: dayjs(initial?.startAt).format('YYYY-MM-DD') });
+
   return (
-    <VenueFormPage title={t('bookings.form.title')} venueId={route.params.venueId}>
+    <VenueFormPage title={t('bookings.form.title')} venueId={venueId}>
       {(venue) =>
         takesBookings(venue) && venue.hours ? (
-          <NewBooking key={venue.id} venue={venue} wanted={route.params.wanted} />
+          <NewBooking venue={venue} bookingId={bookingId} initial={initial} />
         ) : (
           <NotBookable phone={venue.phone} />
         )
       }
     </VenueFormPage>
   );
+}
+
+export function BookingFormScreen({ route: { params } }: ScreenProps<'BookingForm'>): ReactElement {
+  return <BookingForm key={params.venueId} venueId={params.venueId} initial={params.wanted} />;
 }

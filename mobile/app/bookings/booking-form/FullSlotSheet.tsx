@@ -10,11 +10,11 @@ import type { BookingDraft } from './useBookingDraft';
 
 interface FullSlotSheetProps {
   draft: BookingDraft;
-  wanted: Seating;
+  seating: Seating;
 }
 
 /** The two ways on from a slot with no room: a time close by, or waiting for this one. */
-export function FullSlotSheet({ draft, wanted }: FullSlotSheetProps): ReactElement {
+export function FullSlotSheet({ draft, seating }: FullSlotSheetProps): ReactElement {
   const { t } = useTranslation();
   const { id: venueId, utcOffsetMinutes } = draft.venue;
   const words = useSeatingWords(utcOffsetMinutes);
@@ -25,16 +25,16 @@ export function FullSlotSheet({ draft, wanted }: FullSlotSheetProps): ReactEleme
       showSuccess(t('bookings.full.watching'));
     },
   });
-  const nearest = nearestFreeSlots(draft.slots.data ?? [], wanted)
-    .filter(({ startAt }) => startAt !== wanted.startAt)
+  const nearest = nearestFreeSlots(draft.slots.data ?? [], seating)
+    .filter(({ startAt }) => startAt !== seating.startAt)
     .map(({ startAt }) => venueTime(startAt, utcOffsetMinutes));
 
   return (
     <Sheet
       open
       onClose={close}
-      title={t('bookings.full.title', { time: venueTime(wanted.startAt, utcOffsetMinutes) })}
-      subtitle={words.long(wanted)}
+      title={t('bookings.full.title', { time: venueTime(seating.startAt, utcOffsetMinutes) })}
+      subtitle={words.long(seating)}
     >
       {nearest.length > 0 && (
         <>
@@ -55,7 +55,7 @@ export function FullSlotSheet({ draft, wanted }: FullSlotSheetProps): ReactEleme
         icon="bell"
         label={t('bookings.full.watch')}
         loading={watch.isPending}
-        onPress={() => watch.mutate({ body: { venueId, ...wanted } })}
+        onPress={() => watch.mutate({ body: { venueId, ...seating } })}
       />
     </Sheet>
   );

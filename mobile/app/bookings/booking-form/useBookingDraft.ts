@@ -1,33 +1,28 @@
 import {
-  bookingRoutes,
   newBooking,
   type Booking,
-  type DaySlots,
   type Seating,
   type Slot,
 } from '@samobranka/core/contract/bookings';
 import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { asksForMore } from '@samobranka/core/rules/bookings';
-import { MINUTE, venueTime } from '@samobranka/core/rules/time';
+import { venueTime } from '@samobranka/core/rules/time';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { showFailure, useRead } from '../../../src/hooks/requests';
+import { showFailure } from '../../../src/hooks/requests';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import type { ApiError } from '../../../src/services/api';
-import { newId } from '../../../src/services/new-id';
 import { useSeatingChoice, type SeatingChoice } from '../seating/useSeatingChoice';
+import { useDaySlots } from './useDaySlots';
 
 const typedFields = newBooking.pick({ wishes: true });
 
 export interface BookingDraft {
-  /** One for the life of the form, so that trying again after a lost reply cannot book twice. */
-  id: string;
   venue: VenueDetail;
   choice: SeatingChoice;
   form: UseFormReturn<{ wishes?: string }, unknown, { wishes: string }>;
-  /** The chosen day's, full ones too. Changing the party needs no new request. */
   slots: UseQueryResult<Slot[]>;
   fits(slot: Slot): boolean;
   /** Null while `blockedBy` says what is missing. */
@@ -40,27 +35,23 @@ export interface BookingDraft {
   explainRefusal(error: ApiError): void;
 }
 
-function allSlots({ items, full }: DaySlots): Slot[] {
-  return [...items, ...full].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+interface BookingDraftOptions {
+  venue: VenueDetail;
+  bookingId: string;
+  initial?: Seating;
+  /** The existing booking, when the form changes one. */
+  changing?: Booking;
 }
 
-/** What a guest fills in to book a table, or to change the booking `changing`. */
-export function useBookingDraft(
-  venue: VenueDetail,
-  initial?: Seating,
-  changing?: Booking,
-): BookingDraft {
+/** The state of the form in which a guest makes or changes a booking. */
+export function useBookingDraft(options: BookingDraftOptions): BookingDraft {
+  const { venue, bookingId, initial, changing } = options;
   const { t } = useTranslation();
-  const [id] = useState(() => changing?.id ?? newId());
   const choice = useSeatingChoice(venue, initial);
   const { partySize } = choice;
   const form = useSchemaForm(typedFields, { defaultValues: { wishes: changing?.wishes ?? '' } });
   const [fullSlot, showFullSlot] = useState<Seating | null>(null);
-  const slots = useRead(
-    bookingRoutes.slots,
-    { params: { id: venue.id }, query: { date: choice.date, bookingId: id } },
-    { select: allSlots, staleTime: 0, refetchInterval: MINUTE },
-  );
+  const slots = useDaySlots({ venueId: venue.id, bookingId, date: choice.date });
 
   function fits({ startAt, maxPartySize }: Slot): boolean {
     const alreadyHeld = changing !== undefined && !asksForMore(changing, { startAt, partySize });
@@ -71,14 +62,13 @@ export function useBookingDraft(
   const slot = slots.data?.find(
     ({ startAt }) => venueTime(startAt, venue.utcOffsetMinutes) === choice.time,
   );
-  const wanted = slot ? { startAt: slot.startAt, partySize } : null;
-  const seating = slot && fits(slot) ? wanted : null;
+  const selected = slot ? { startAt: slot.startAt, partySize } : null;
+  const seating = slot && fits(slot) ? selected : null;
   const missing = slot
     ? t('bookings.full.title', { time: choice.time })
     : t('bookings.form.chooseTime');
 
   return {
-    id,
     venue,
     choice,
     form,
@@ -89,6 +79,6 @@ export function useBookingDraft(
     fullSlot,
     showFullSlot,
     explainRefusal: (error) =>
-      error.code === 'no_room' && wanted ? showFullSlot(wanted) : showFailure(error),
+      error.code === 'no_room' && selected ? showFullSlot(selected) : showFailure(error),
   };
 }

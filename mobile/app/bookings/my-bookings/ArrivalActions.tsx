@@ -1,4 +1,5 @@
 import { bookingRoutes, type Booking } from '@samobranka/core/contract/bookings';
+import { after, MINUTE, venueTime } from '@samobranka/core/rules/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceSheet, Notice, Row, Surface } from '../../../src/components';
@@ -10,7 +11,7 @@ const USUAL_DELAYS = [10, 15, 20, 30, 45];
 /** "We're coming" and "running late". */
 export function ArrivalActions({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { id, coming, lateMinutes } = booking;
+  const { id, venue, startAt, coming, lateMinutes } = booking;
   const [choosingDelay, setChoosingDelay] = useState(false);
   const sayComing = useWrite(bookingRoutes.coming, { onSuccess: haptics.success });
   const sayLate = useWrite(bookingRoutes.late, { onSuccess: haptics.success });
@@ -46,9 +47,13 @@ export function ArrivalActions({ booking }: { booking: Booking }): ReactElement 
         open={choosingDelay}
         onClose={() => setChoosingDelay(false)}
         title={t('bookings.mine.lateTitle')}
+        subtitle={t('bookings.mine.lateHint')}
         options={USUAL_DELAYS.map((minutes) => ({
           value: minutes,
           label: t('bookings.mine.lateBy', { minutes }),
+          hint: t('bookings.mine.arriveAt', {
+            time: venueTime(after(startAt, minutes * MINUTE), venue.utcOffsetMinutes),
+          }),
         }))}
         value={lateMinutes}
         onChange={(minutes) => sayLate.mutate({ params: { id }, body: { minutes } })}

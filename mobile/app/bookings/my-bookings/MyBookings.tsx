@@ -6,7 +6,7 @@ import { CardBones, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { PastBooking } from './PastBooking';
 import { SlotWatchCard } from './SlotWatchCard';
-import { UpcomingBooking } from './UpcomingBooking';
+import { UpcomingBooking, UpcomingBookingBones } from './UpcomingBooking';
 
 export function MyBookings(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +24,12 @@ export function MyBookings(): ReactElement {
       row={(booking) =>
         booking.upcoming ? <UpcomingBooking booking={booking} /> : <PastBooking booking={booking} />
       }
-      skeleton={<CardBones picture={52} />}
+      skeleton={
+        <>
+          <UpcomingBookingBones />
+          <CardBones count={3} picture={52} />
+        </>
+      }
       empty={{
         illustration: 'calendar',
         title: t('bookings.mine.empty'),

@@ -1,24 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@samobranka/core/contract/bookings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, Text } from '../../../src/components';
+import { Button, Card, Row, Text } from '../../../src/components';
+import { useFormat } from '../../../src/hooks/useFormat';
+import { useNow } from '../../../src/hooks/useNow';
 import { RatePrompt } from '../../reviews/RatePrompt';
-import { useSeatingWords } from '../seating/useSeatingWords';
 import { StateBadge } from '../StateBadge';
 import { VenueLink } from './VenueLink';
 
 export function PastBooking({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { id, venue, state, endedBy, reason, review } = booking;
-  const seating = useSeatingWords(venue.utcOffsetMinutes).long(booking);
+  const navigation = useNavigation();
+  const { id, venue, startAt, state, endedBy, reason, review } = booking;
+  const dayTime = useFormat().dayTime(startAt, venue.utcOffsetMinutes);
+  const isInFuture = new Date(startAt) > useNow();
+
   return (
-    <Card aria-label={`${venue.name}, ${seating}`}>
+    <Card aria-label={`${venue.name}, ${dayTime}`}>
       <Row>
-        <VenueLink venue={venue} caption={seating} />
+        <VenueLink venue={venue} caption={dayTime} />
         <StateBadge booking={booking} />
       </Row>
       {endedBy === 'staff' && (
         <Text variant="caption">{t('bookings.mine.reason', { reason })}</Text>
+      )}
+      {endedBy === 'staff' && isInFuture && (
+        <Button
+          compact
+          variant="secondary"
+          label={t('bookings.mine.chooseAnotherTime')}
+          onPress={() => navigation.navigate('BookingForm', { venueId: venue.id })}
+        />
       )}
       {endedBy === 'no_answer' && <Text variant="caption">{t('bookings.mine.noAnswer')}</Text>}
       {state === 'completed' && (

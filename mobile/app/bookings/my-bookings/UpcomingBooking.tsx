@@ -1,29 +1,62 @@
 import type { Booking } from '@samobranka/core/contract/bookings';
 import { linkTo } from '@samobranka/core/contract/links';
-import { guestMayAnswer } from '@samobranka/core/rules/bookings';
-import { venueDate } from '@samobranka/core/rules/time';
+import { bookingLabel, guestMayAnswer } from '@samobranka/core/rules/bookings';
+import { addDays, venueDate } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, Notice, Row, Stack, Surface, Text } from '../../../src/components';
+import {
+  Bone,
+  Card,
+  Divider,
+  IconButton,
+  Notice,
+  Row,
+  Stack,
+  Surface,
+  Text,
+} from '../../../src/components';
 import { useDevice } from '../../../src/hooks/services';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useNow } from '../../../src/hooks/useNow';
 import { dial, shareText } from '../../../src/services/hand-off';
+import { scaled, useTheme } from '../../../src/theme';
 import { useSeatingWords } from '../seating/useSeatingWords';
-import { StateBadge } from '../StateBadge';
 import { ArrivalActions } from './ArrivalActions';
 import { ChangeOrCancel } from './ChangeOrCancel';
+import { StatusRow } from './StatusRow';
 import { VenueLink } from './VenueLink';
+
+function SeatingHeadline({ booking }: { booking: Booking }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { startAt, partySize, venue } = booking;
+  const date = venueDate(startAt, venue.utcOffsetMinutes);
+  const tomorrow = addDays(venueDate(useNow(), venue.utcOffsetMinutes), 1);
+  const dayTime = format.dayTime(startAt, venue.utcOffsetMinutes);
+  const zoneNote = format.zoneNote(venue.utcOffsetMinutes);
+
+  return (
+    <Stack gap="xs">
+      <Row gap="xs" justify="space-between" align="baseline" wrap>
+        <Text variant="headline">
+          {date > tomorrow ? `${format.weekday(date)}, ${dayTime}` : dayTime}
+        </Text>
+        <Text variant="label">{t('bookings.guests', { count: partySize })}</Text>
+      </Row>
+      {zoneNote && <Text variant="caption">{zoneNote}</Text>}
+    </Stack>
+  );
+}
 
 export function UpcomingBooking({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
-  const { venue, state, wishes, change, reason } = booking;
+  const { venue, wishes, change, reason } = booking;
   const { phone, utcOffsetMinutes } = venue;
   const { apiUrl } = useDevice();
   const now = useNow();
   const format = useFormat();
   const words = useSeatingWords(utcOffsetMinutes);
-  const zoneNote = format.zoneNote(utcOffsetMinutes);
+  const isConfirmed = booking.state === 'confirmed';
 
   // With the date spelled out, since a friend may read it on another day.
   const invitation = [
@@ -34,29 +67,28 @@ export function UpcomingBooking({ booking }: { booking: Booking }): ReactElement
 
   return (
     <Card
-      variant={state === 'confirmed' ? 'deep' : 'plain'}
+      variant={isConfirmed ? 'deep' : 'plain'}
       gap="m"
       aria-label={`${venue.name}, ${words.long(booking)}`}
     >
-      <Row gap="none">
-        <VenueLink venue={venue} caption={venue.address} />
-        {phone && (
-          <IconButton icon="phone" label={t('bookings.call')} onPress={() => dial(phone)} />
-        )}
-        <IconButton
-          icon="share"
-          label={t('bookings.mine.share')}
-          onPress={() => shareText(invitation)}
-        />
-      </Row>
       <Stack gap="s">
-        <Text variant="headline">{words.long(booking)}</Text>
-        {zoneNote && <Text variant="caption">{zoneNote}</Text>}
-        <Surface kind="page">
-          <StateBadge booking={booking} />
-        </Surface>
+        <StatusRow
+          icon={isConfirmed ? 'check-circle' : 'clock'}
+          tone={isConfirmed ? 'good' : 'waiting'}
+          label={t(`bookings.state.${bookingLabel(booking, now)}`)}
+        >
+          {phone && (
+            <IconButton icon="phone" label={t('bookings.call')} onPress={() => dial(phone)} />
+          )}
+          <IconButton
+            icon="share"
+            label={t('bookings.mine.share')}
+            onPress={() => shareText(invitation)}
+          />
+        </StatusRow>
+        <SeatingHeadline booking={booking} />
+        {wishes ? <Text tone="quiet">{t('bookings.mine.quotedWishes', { wishes })}</Text> : null}
       </Stack>
-      {wishes ? <Text tone="quiet">{wishes}</Text> : null}
       <Surface kind="page">
         {change && (
           <Notice
@@ -67,8 +99,33 @@ export function UpcomingBooking({ booking }: { booking: Booking }): ReactElement
         )}
         {reason && <Notice tone="neutral" text={t('bookings.change.declined', { reason })} />}
       </Surface>
-      {guestMayAnswer(booking, now) && <ArrivalActions booking={booking} />}
-      <ChangeOrCancel booking={booking} />
+      <Divider />
+      <Row>
+        <VenueLink venue={venue} caption={venue.address} />
+      </Row>
+      <Stack gap="s">
+        {guestMayAnswer(booking, now) && <ArrivalActions booking={booking} />}
+        <ChangeOrCancel booking={booking} />
+      </Stack>
+    </Card>
+  );
+}
+
+export function UpcomingBookingBones(): ReactElement {
+  const { size } = useTheme();
+  return (
+    <Card gap="l">
+      <Bone width="35%" />
+      <Bone width="60%" height={24} />
+      <Divider />
+      <Row gap="m">
+        <Bone width={scaled(52)} height={scaled(52)} />
+        <Stack grow>
+          <Bone width="55%" />
+          <Bone width="40%" />
+        </Stack>
+      </Row>
+      <Bone height={size.touch} />
     </Card>
   );
 }

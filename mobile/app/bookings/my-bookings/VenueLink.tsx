@@ -21,9 +21,11 @@ export function VenueLink({
           <Text variant="subheading" lines={2}>
             {venue.name}
           </Text>
-          <Text variant="caption" lines={2}>
-            {caption}
-          </Text>
+          {caption ? (
+            <Text variant="caption" lines={2}>
+              {caption}
+            </Text>
+          ) : null}
         </Stack>
       </Row>
     </Tap>

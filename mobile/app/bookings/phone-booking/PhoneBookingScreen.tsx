@@ -53,11 +53,13 @@ function PhoneBooking({ venue, date }: { venue: VenueDetail; date: string }): Re
           name="guestName"
           label={t('bookings.staff.phone.name')}
           autoCapitalize="words"
+          autoCorrect={false}
         />
         <Field
           control={control}
           name="guestPhone"
           label={t('bookings.staff.phone.number')}
+          invalid={t('bookings.staff.phone.invalidNumber')}
           inputMode="tel"
         />
         <DayAndParty choice={choice} />

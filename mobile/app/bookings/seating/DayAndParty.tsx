@@ -1,7 +1,17 @@
 import { MAX_PARTY_SIZE } from '@samobranka/core/contract/bookings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, DayStrip, Notice, Row, SectionTitle, Stepper, Text } from '../../../src/components';
+import {
+  Bone,
+  Card,
+  DayStrip,
+  Notice,
+  Row,
+  SectionTitle,
+  Stack,
+  Stepper,
+  Text,
+} from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { makeStyles } from '../../../src/theme';
 import type { SeatingChoice } from './useSeatingChoice';
@@ -11,9 +21,17 @@ export function DayAndParty({ choice }: { choice: SeatingChoice }): ReactElement
   const styles = useStyles();
   const format = useFormat();
   const zoneNote = format.zoneNote(choice.utcOffsetMinutes);
+  const [firstSlot] = choice.times;
   return (
     <>
-      <SectionTitle title={format.month(choice.date)} />
+      <SectionTitle
+        title={format.month(choice.date)}
+        trailing={
+          firstSlot && (
+            <Text variant="caption">{format.day(firstSlot, choice.utcOffsetMinutes)}</Text>
+          )
+        }
+      />
       <DayStrip
         dates={choice.dates}
         value={choice.date}
@@ -35,6 +53,22 @@ export function DayAndParty({ choice }: { choice: SeatingChoice }): ReactElement
         </Row>
       </Card>
       {zoneNote && <Notice tone="neutral" icon="globe" text={zoneNote} />}
+    </>
+  );
+}
+
+export function DayAndPartyBones(): ReactElement {
+  return (
+    <>
+      <Bone width="20%" height={20} />
+      <Row>
+        {Array.from({ length: 6 }, (_, index) => (
+          <Stack key={index} grow>
+            <Bone height={62} />
+          </Stack>
+        ))}
+      </Row>
+      <Bone height={62} />
     </>
   );
 }

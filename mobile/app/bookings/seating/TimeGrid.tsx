@@ -2,6 +2,7 @@ import { venueTime } from '@samobranka/core/rules/time';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Bone, ChoiceGrid, Notice, Row, SectionTitle, Stack } from '../../../src/components';
+import { useFormat } from '../../../src/hooks/useFormat';
 import { useTheme } from '../../../src/theme';
 import type { SeatingChoice } from './useSeatingChoice';
 
@@ -20,9 +21,22 @@ interface TimeGridProps {
   offered?: string[];
 }
 
+function NoSlotsNotice({ choice }: { choice: SeatingChoice }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nextDate = choice.openDates.find((date) => date > choice.date);
+  const action = nextDate
+    ? {
+        label: t('bookings.form.showDate', { date: format.date(nextDate) }),
+        onPress: () => choice.pick({ date: nextDate }),
+      }
+    : undefined;
+  return <Notice icon="calendar" text={t('bookings.form.noSlots')} action={action} />;
+}
+
 export function TimeGrid({ choice, offered = choice.times }: TimeGridProps): ReactElement {
   const { t } = useTranslation();
-  if (offered.length === 0) return <Notice text={t('bookings.form.noSlots')} />;
+  if (offered.length === 0) return <NoSlotsNotice choice={choice} />;
 
   const times = offered.map((startAt) => venueTime(startAt, choice.utcOffsetMinutes));
   const parts = DAY_PARTS.map(({ name, icon, from, to }) => ({

@@ -1,7 +1,8 @@
 import type { VenueDetail } from '@samobranka/core/contract/venues';
 import type { ReactElement, ReactNode } from 'react';
-import { CardBones, Loaded, Page } from '../../../src/components';
+import { Loaded, Page } from '../../../src/components';
 import { useVenue } from '../../../src/hooks/useVenue';
+import { DayAndPartyBones } from './DayAndParty';
 import { TimeGridBones } from './TimeGrid';
 
 interface VenueFormPageProps {
@@ -15,7 +16,7 @@ export function VenueFormPage({ title, venueId, children }: VenueFormPageProps):
   const venue = useVenue(venueId);
   const bones = (
     <>
-      <CardBones count={2} />
+      <DayAndPartyBones />
       <TimeGridBones />
     </>
   );

@@ -18,7 +18,7 @@ export function DiaryDays({ diary, today, value, onChange }: DiaryDaysProps): Re
   const format = useFormat();
   const days = new Map(diary?.days.map((day) => [day.date, day]));
   const chosen = days.get(value);
-  const guests = (count: number): string => t('bookings.guests', { count });
+  const formatGuests = (count: number): string => t('bookings.guests', { count });
   const zoneNote = diary && format.zoneNote(diary.utcOffsetMinutes);
 
   return (
@@ -28,7 +28,7 @@ export function DiaryDays({ diary, today, value, onChange }: DiaryDaysProps): Re
         trailing={
           chosen && (
             <Text variant="caption">
-              {`${t('bookings.staff.bookings', { count: chosen.bookings })} · ${guests(chosen.guests)}`}
+              {`${t('bookings.staff.bookings', { count: chosen.bookings })} · ${formatGuests(chosen.guests)}`}
             </Text>
           )
         }
@@ -38,8 +38,9 @@ export function DiaryDays({ diary, today, value, onChange }: DiaryDaysProps): Re
         value={value}
         onChange={onChange}
         noteOf={(date) => {
+          if (!diary) return null;
           const count = days.get(date)?.guests ?? 0;
-          return { text: count > 0 ? guests(count) : '—', label: guests(count) };
+          return { text: count > 0 ? formatGuests(count) : '—', label: formatGuests(count) };
         }}
       />
       {zoneNote && <Notice tone="neutral" icon="globe" text={zoneNote} />}

@@ -1,7 +1,7 @@
 import { MAX_REASON_LENGTH, staffBookingRoutes } from '@samobranka/core/contract/bookings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReasonSheet } from '../../../src/components';
+import { ReasonSheet, Text } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 
 export type RefusalKind = 'decline' | 'cancel' | 'declineChange';
@@ -11,10 +11,17 @@ const USUAL_REASONS = ['full', 'event', 'asked'] as const;
 interface RefusalSheetProps {
   kind: RefusalKind;
   bookingId: string;
+  /** Identifies the booking, whose card the sheet may cover. */
+  subtitle: string;
   onClose: () => void;
 }
 
-export function RefusalSheet({ kind, bookingId, onClose }: RefusalSheetProps): ReactElement {
+export function RefusalSheet({
+  kind,
+  bookingId,
+  subtitle,
+  onClose,
+}: RefusalSheetProps): ReactElement {
   const { t } = useTranslation();
   const refuse = useWrite(staffBookingRoutes[kind], { onSuccess: onClose });
   const action = t(`bookings.staff.refusal.${kind}`);
@@ -23,12 +30,14 @@ export function RefusalSheet({ kind, bookingId, onClose }: RefusalSheetProps): R
       open
       onClose={onClose}
       title={action}
-      subtitle={t('bookings.staff.refusal.hint')}
+      subtitle={subtitle}
       reasons={USUAL_REASONS.map((reason) => t(`bookings.staff.refusal.${reason}`))}
       maxLength={MAX_REASON_LENGTH}
       confirmLabel={action}
       loading={refuse.isPending}
       onConfirm={(reason) => refuse.mutate({ params: { id: bookingId }, body: { reason } })}
-    />
+    >
+      <Text tone="quiet">{t('bookings.staff.refusal.hint')}</Text>
+    </ReasonSheet>
   );
 }

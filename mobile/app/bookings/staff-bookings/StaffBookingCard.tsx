@@ -3,9 +3,22 @@ import { awaitsAnswer, isActive, staffMay } from '@samobranka/core/rules/booking
 import { formatPhone } from '@samobranka/core/rules/phone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, IconButton, ListRow, Notice, Row, Text } from '../../../src/components';
+import {
+  Badge,
+  Bone,
+  Card,
+  IconButton,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+} from '../../../src/components';
 import { useNow } from '../../../src/hooks/useNow';
+import { dotted } from '../../../src/i18n/dotted';
 import { dial } from '../../../src/services/hand-off';
+import { useTheme } from '../../../src/theme';
 import { useSeatingWords } from '../seating/useSeatingWords';
 import { StateBadge } from '../StateBadge';
 import { AnswerButtons, VisitButtons } from './buttons';
@@ -16,16 +29,32 @@ interface StaffBookingCardProps {
   seats: number | null;
 }
 
-function GuestsAround({ booking, seats }: StaffBookingCardProps): ReactElement {
+/** The seats taken during the requested visit, with this party's share in amber. */
+function Occupancy({ booking, seats }: StaffBookingCardProps): ReactElement {
   const { t } = useTranslation();
   const taken = booking.guestsAround;
-  const overfull = seats !== null && taken + (booking.change ?? booking).partySize > seats;
+  if (seats === null) {
+    return (
+      <Text variant="caption">
+        {taken > 0 ? t('bookings.staff.around', { count: taken }) : t('bookings.staff.noneAround')}
+      </Text>
+    );
+  }
+
+  const { partySize } = booking.change ?? booking;
+  const isOverbooked = taken + partySize > seats;
   return (
-    <Text variant="caption" tone={overfull ? 'bad' : 'quiet'}>
-      {seats === null
-        ? t('bookings.staff.around', { guests: t('bookings.guests', { count: taken }) })
-        : t('bookings.staff.aroundOfSeats', { taken, seats })}
-    </Text>
+    <Stack gap="xs">
+      <Text variant="caption" tone={isOverbooked ? 'bad' : 'quiet'}>
+        {t('bookings.staff.aroundOfSeats', { taken, count: seats })}
+      </Text>
+      <ProgressBar
+        label={t('bookings.staff.occupancy')}
+        value={taken / seats}
+        pending={partySize / seats}
+        tone={isOverbooked ? 'bad' : 'primary'}
+      />
+    </Stack>
   );
 }
 
@@ -110,12 +139,40 @@ export function StaffBookingCard({ booking, seats }: StaffBookingCardProps): Rea
         />
       )}
       <LatestWord booking={booking} />
-      {waiting && <GuestsAround booking={booking} seats={seats} />}
+      {waiting && <Occupancy booking={booking} seats={seats} />}
       {waiting && <AnswerButtons booking={booking} onRefuse={setRefusal} />}
       {staffMay('complete', booking, now) && <VisitButtons booking={booking} />}
       {refusal && (
-        <RefusalSheet kind={refusal} bookingId={booking.id} onClose={() => setRefusal(null)} />
+        <RefusalSheet
+          kind={refusal}
+          bookingId={booking.id}
+          subtitle={dotted([name, words.long(booking)])}
+          onClose={() => setRefusal(null)}
+        />
       )}
     </Card>
+  );
+}
+
+export function StaffBookingBones(): ReactElement {
+  const { size } = useTheme();
+  return (
+    <>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index} gap="m">
+          <Row justify="space-between">
+            <Bone width="40%" height={20} />
+            <Bone width="30%" height={20} />
+          </Row>
+          <Row>
+            <Stack gap="s" grow>
+              <Bone width="30%" />
+              <Bone width="50%" />
+            </Stack>
+            <Bone width={size.touch} height={size.touch} />
+          </Row>
+        </Card>
+      ))}
+    </>
   );
 }

@@ -4,12 +4,12 @@ import type { VenueBrief } from '@samobranka/core/contract/venue-brief';
 import { venueDate } from '@samobranka/core/rules/time';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, CardBones, PagedList, SectionTitle } from '../../../src/components';
+import { BottomAction, PagedList, SectionTitle } from '../../../src/components';
 import { usePages, useRead } from '../../../src/hooks/requests';
 import { useMe } from '../../../src/hooks/useMe';
 import { useNow } from '../../../src/hooks/useNow';
 import { DiaryDays } from './DiaryDays';
-import { StaffBookingCard } from './StaffBookingCard';
+import { StaffBookingBones, StaffBookingCard } from './StaffBookingCard';
 import { useWaitingBookings } from './useWaitingBookings';
 
 function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
@@ -38,10 +38,10 @@ function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
           </>
         }
         row={(booking) => <StaffBookingCard booking={booking} seats={seats} />}
-        skeleton={<CardBones count={3} button />}
+        skeleton={<StaffBookingBones />}
         empty={{
           illustration: 'calendar',
-          title: t('bookings.staff.empty'),
+          title: t(day.data?.length ? 'bookings.staff.noOthers' : 'bookings.staff.empty'),
           text: t('bookings.staff.emptyText'),
         }}
       />
