@@ -1,6 +1,6 @@
 import type { DataContext } from '@samobranka/server/context';
 import { refunds } from '@samobranka/server/db/tables/payments';
-import { retryRefund } from '@samobranka/server/modules/payments/refresh-refund';
+import { retryRefund } from '@samobranka/server/modules/payments/resume-refund';
 import { eq } from 'drizzle-orm';
 
 /** The one thing that the server leaves to a person: `ops payments retry`. */

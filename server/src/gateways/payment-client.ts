@@ -87,13 +87,15 @@ const paymentReply = z
 const refundReply = z
   .object({
     id: z.string().min(1),
+    payment_id: z.string().optional(),
     status: z.enum(['pending', 'succeeded', 'canceled']),
     cancellation_details: cancellation,
   })
-  .transform(({ id, status, cancellation_details: details }): ServiceRefund => ({
-    ref: id,
-    status,
-    declineReason: details?.reason,
+  .transform((reply): ServiceRefund => ({
+    ref: reply.id,
+    paymentRef: reply.payment_id,
+    status: reply.status,
+    declineReason: reply.cancellation_details?.reason,
   }));
 
 const errorReply = z.object({ code: z.string() });

@@ -1,8 +1,11 @@
 import type { Kopecks } from '@samobranka/core/rules/money';
-import { SECOND } from '@samobranka/core/rules/time';
+import { after, HOUR, SECOND } from '@samobranka/core/rules/time';
 
 /** The most that one request spends on the service. */
 export const SERVICE_TIME = 10 * SECOND;
+
+/** The service remembers an idempotence key for 24 hours. One hour is left for clock skew. */
+const KEY_LIFETIME = 23 * HOUR;
 
 export interface FiscalReceipt {
   customer: { email: string } | { phone: string };
@@ -29,6 +32,7 @@ export interface ServicePayment {
 
 export interface ServiceRefund {
   ref: string;
+  paymentRef?: string;
   status: 'pending' | 'succeeded' | 'canceled';
   declineReason?: string;
 }
@@ -45,7 +49,10 @@ interface NoAnswer {
 
 export type Answer<Value> = { outcome: 'answered'; value: Value } | NoAnswer;
 
-/** No call throws, and each may be repeated: the service acts on it once. */
+/**
+ * No call throws. `createPayment` and `createRefund` may be repeated until `isKeyExpired`.
+ * `endHold` may be repeated at any time, because the service accepts it only for a held payment.
+ */
 export interface PaymentService {
   createPayment(charge: Charge, deadline: AbortSignal): Promise<Answer<ServicePayment>>;
   readPayment(ref: string, deadline: AbortSignal): Promise<Answer<ServicePayment>>;
@@ -59,6 +66,11 @@ export interface PaymentService {
     deadline: AbortSignal,
   ): Promise<Answer<ServiceRefund>>;
   readRefund(ref: string, deadline: AbortSignal): Promise<Answer<ServiceRefund>>;
+}
+
+/** Whether the service may treat a repeat of a call first sent at `firstSentAt` as a new call. */
+export function isKeyExpired(firstSentAt: Date, now: Date): boolean {
+  return now > after(firstSentAt, KEY_LIFETIME);
 }
 
 /** Shared by all the calls that one request makes. */

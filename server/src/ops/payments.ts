@@ -8,8 +8,8 @@ import type { Executor } from '../db/connection';
 import { payments, refunds } from '../db/tables/payments';
 import { findPerson } from '../modules/accounts/users';
 import { findRecords } from '../modules/payments/find-payments';
-import { retryRefund } from '../modules/payments/refresh-refund';
 import type { PaymentRecord } from '../modules/payments/payment-view';
+import { linkRefund, retryRefund } from '../modules/payments/resume-refund';
 import { describePayment } from './payment-history';
 import { withDatabase } from './with-database';
 
@@ -89,9 +89,18 @@ paymentsCommand
   .command('retry')
   .description("try a payment's failed refund again")
   .argument('<payment-id>', "the payment's id", paymentId)
-  .action((id: string) =>
-    withDatabase(async (context) => {
-      if (!(await retryRefund(context, id))) throw new Error('That payment has no failed refund.');
-      console.log('The refund is queued. The server will send it.');
-    }),
-  );
+  .option('--force', 'for an unknown outcome: confirm that the service lists no such refund')
+  .action(async (id: string, options: { force?: boolean }) => {
+    await withDatabase((context) => retryRefund(context, id, options));
+    console.log('The refund is queued. The server will send it.');
+  });
+
+paymentsCommand
+  .command('link-refund')
+  .description("finish a payment's refund from one that already exists at the service")
+  .argument('<payment-id>', "the payment's id", paymentId)
+  .argument('<service-refund-id>', "the refund's id at the payment service")
+  .action(async (id: string, serviceRefundId: string) => {
+    await withDatabase((context) => linkRefund(context, id, serviceRefundId));
+    console.log('The refund is linked. The server will read its status from the service.');
+  });

@@ -47,7 +47,7 @@ export const payments = pgTable(
 
     method: text().$type<Payment['method']>().notNull().default('card'),
     savesCard: boolean().notNull().default(false),
-    /** Kept to be sent again, and only until the service answers: it may hold a contact. */
+    /** Kept for resending until the service answers. It may hold a contact, which erasure deletes. */
     charge: jsonb().$type<Charge>(),
     /** Some try may have reached the service unanswered, so a refusal of another proves nothing. */
     inDoubt: boolean().notNull().default(false),
@@ -104,6 +104,10 @@ export const refunds = pgTable(
 
     /** Part of the idempotence key: it grows only when the service has refused the last try. */
     attempt: integer().notNull().default(1),
+    /** How many sends of this attempt's key may have reached the service. */
+    sendCount: integer().notNull().default(0),
+    /** The first of those sends, which starts the key's lifetime. */
+    firstSentAt: instant(),
     providerRef: text().unique(),
     failureReason: text(),
     /** When the sweep next asks the service. Set while pending. */

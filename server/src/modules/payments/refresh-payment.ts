@@ -1,32 +1,10 @@
 import { isUnresolved } from '@samobranka/core/rules/payments';
-import { after, HOUR } from '@samobranka/core/rules/time';
-import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { payments, type PaymentRow } from '../../db/tables/payments';
-import { SERVICE_TIME, type Answer, type ServicePayment } from '../../gateways/payment-service';
-import { answerIn, applyAnswer, takeTurn, type Turn } from './apply-answer';
+import type { PaymentRow } from '../../db/tables/payments';
+import { answerIn, applyAnswer, takeTurn } from './apply-answer';
 import { stopPayment } from './end-payment';
 import type { Payable } from './payable';
-
-// The service remembers a key for 24 hours. After that, a repeat would be a second payment.
-const RESEND_TIME = 23 * HOUR;
-
-/** Until the service has named the payment, the only way to ask is to send the charge again. */
-async function resendCharge(
-  { db, clock, paymentService, deadline }: Turn,
-  payment: PaymentRow,
-): Promise<Answer<ServicePayment> | undefined> {
-  // A repeat beside the first try would keep a certain failure of that try from being the end.
-  if (!payment.inDoubt && clock.now() < after(payment.createdAt, SERVICE_TIME)) return undefined;
-
-  const isTooLate = clock.now() > after(payment.createdAt, RESEND_TIME);
-  const [stored] = await db
-    .update(payments)
-    .set(isTooLate ? { charge: null, checkAt: null } : { inDoubt: true })
-    .where(and(eq(payments.id, payment.id), isNotNull(payments.charge)))
-    .returning({ charge: payments.charge });
-  return stored?.charge ? paymentService.createPayment(stored.charge, deadline) : undefined;
-}
+import { resendCharge } from './send-charge';
 
 /** Takes a payment as far as the clock and the service allow. Any number may do so at once. */
 export async function refreshPayment(
@@ -39,10 +17,10 @@ export async function refreshPayment(
   if (!payment.checkAt) return payment;
 
   const turn = takeTurn(context, payable);
-  const reply = payment.providerRef
-    ? await turn.paymentService.readPayment(payment.providerRef, turn.deadline)
-    : await resendCharge(turn, payment);
-  const answer = reply && answerIn(reply, turn, payment.id);
+  if (!payment.providerRef) return resendCharge(turn, payment);
+
+  const reply = await turn.paymentService.readPayment(payment.providerRef, turn.deadline);
+  const answer = answerIn(reply, turn, payment.id);
   return answer ? applyAnswer(turn, payment, answer) : payment;
 }
 

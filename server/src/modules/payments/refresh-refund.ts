@@ -1,119 +1,96 @@
-import { after, MINUTE } from '@samobranka/core/rules/time';
-import { and, eq, sql } from 'drizzle-orm';
 import type { Context, DataContext } from '../../context';
-import type { Executor } from '../../db/connection';
-import { refunds, type PaymentRow, type RefundRow } from '../../db/tables/payments';
-import { serviceDeadline } from '../../gateways/payment-service';
-import { enqueue } from '../../jobs/job';
+import type { PaymentRow, RefundRow } from '../../db/tables/payments';
+import { isKeyExpired, serviceDeadline, type ServiceRefund } from '../../gateways/payment-service';
 import { signal } from '../../live/signal';
 import { notify } from '../inbox/notify';
 import { answerIn } from './apply-answer';
-import { movePayment } from './store-payment';
 import { withTargetLocked, type Payable } from './payable';
-import { SEND_REFUND } from './request-refund';
+import { lockPayment, movePayment } from './store-payment';
+import {
+  countSend,
+  recordRefusal,
+  recordUnknownOutcome,
+  revertSend,
+  updateAttempt,
+} from './store-refund';
 
-/** After this many refusals in a row, a refund waits for the operator. */
-const TRIES = 3;
-const PAUSE_AFTER_REFUSAL = MINUTE;
-
-interface Refunding {
+interface RefundRecord {
   refund: RefundRow;
   payment: PaymentRow;
 }
 
-/** Resolves to false when somebody else has already dealt with this attempt. */
-async function changeAttempt(
-  db: Executor,
-  { id, attempt }: RefundRow,
-  changes: Partial<RefundRow>,
-): Promise<boolean> {
-  const { rowCount } = await db
-    .update(refunds)
-    .set(changes)
-    .where(and(eq(refunds.id, id), eq(refunds.attempt, attempt), eq(refunds.state, 'pending')));
-  return rowCount === 1;
-}
-
-function confirm(
+function confirmRefund(
   context: DataContext,
   payable: Payable,
-  { refund, payment }: Refunding,
+  { refund, payment }: RefundRecord,
   providerRef: string | null,
 ): Promise<void> {
   return withTargetLocked(context, payable, payment.targetId, async (tx, now) => {
+    const { id: subjectId, userId, venueId } = await lockPayment(tx, payment.id);
     const done = { providerRef, failureReason: null, checkAt: null, finishedAt: now };
-    if (!(await changeAttempt(tx, refund, { ...done, state: 'succeeded' }))) return;
+    if (!(await updateAttempt(tx, refund, { ...done, state: 'succeeded' }))) return;
 
     // Late money was never the target's, and its payment stays failed.
     const refunded = await movePayment.refund(tx, { paymentId: payment.id });
     if (refunded) await payable.refunded(tx, refunded, now);
 
-    const { id: subjectId, userId, venueId } = payment;
     const event = { type: 'payment_refunded', subjectId, venueId, charge: refund.amount } as const;
     await notify(tx, event, { userIds: [userId] }, now);
     await signal(tx, 'payments', { userIds: [userId], staffOf: venueId });
   });
 }
 
-async function noteRefusal(
-  { db, clock }: DataContext,
+/** Resolves to the service's refund, or to undefined once any other outcome has been recorded. */
+async function createServiceRefund(
+  context: Context,
   refund: RefundRow,
-  failureReason: string,
-): Promise<void> {
-  const now = clock.now();
-  const next: Partial<RefundRow> =
-    refund.attempt % TRIES === 0
-      ? { state: 'failed', checkAt: null, finishedAt: now }
-      : {
-          attempt: refund.attempt + 1,
-          providerRef: null,
-          checkAt: after(now, PAUSE_AFTER_REFUSAL),
-        };
-  await changeAttempt(db, refund, { ...next, failureReason });
+  paymentRef: string,
+): Promise<ServiceRefund | undefined> {
+  const { sendCount, firstSentAt } = refund;
+  if (sendCount > 0 && firstSentAt && isKeyExpired(firstSentAt, context.clock.now())) {
+    await recordUnknownOutcome(context, refund);
+    return undefined;
+  }
+  if (!(await countSend(context, refund))) return undefined;
+
+  const request = { key: `${refund.id}:${refund.attempt}`, paymentRef, amount: refund.amount };
+  const reply = await context.paymentService.createRefund(request, serviceDeadline());
+  if (reply.outcome === 'rejected') await recordRefusal(context, refund, reply.cause);
+  if (reply.outcome === 'turned_away') await revertSend(context, refund);
+  return answerIn(reply, context, refund.paymentId);
 }
 
-/** Takes a pending refund one step on. Any number may do so at once. */
+async function readServiceRefund(
+  context: Context,
+  { paymentId }: RefundRow,
+  providerRef: string,
+): Promise<ServiceRefund | undefined> {
+  const reply = await context.paymentService.readRefund(providerRef, serviceDeadline());
+  return answerIn(reply, context, paymentId);
+}
+
+/** Sends or polls a pending refund, and records the result. Safe to run concurrently. */
 export async function refreshRefund(
   context: Context,
   payable: Payable,
-  refunding: Refunding,
+  record: RefundRecord,
 ): Promise<void> {
-  const { refund, payment } = refunding;
+  const { refund, payment } = record;
   // Points paid for everything, so the service never heard of it.
-  if (!payment.providerRef) return confirm(context, payable, refunding, null);
+  if (!payment.providerRef) return confirmRefund(context, payable, record, null);
 
-  const key = `${refund.id}:${refund.attempt}`;
-  const request = { key, paymentRef: payment.providerRef, amount: refund.amount };
-  const reply = refund.providerRef
-    ? await context.paymentService.readRefund(refund.providerRef, serviceDeadline())
-    : await context.paymentService.createRefund(request, serviceDeadline());
-  if (reply.outcome === 'rejected' && !refund.providerRef) {
-    return noteRefusal(context, refund, reply.cause);
+  const answer = refund.providerRef
+    ? await readServiceRefund(context, refund, refund.providerRef)
+    : await createServiceRefund(context, refund, payment.providerRef);
+  if (!answer) return;
+
+  // The operator may have passed `linkRefund` the id of another payment's refund.
+  if (answer.paymentRef && answer.paymentRef !== payment.providerRef) {
+    return recordUnknownOutcome(context, refund);
   }
-
-  const answer = answerIn(reply, context, payment.id);
-  if (answer?.status === 'succeeded') return confirm(context, payable, refunding, answer.ref);
-  if (answer?.status === 'canceled') {
-    return noteRefusal(context, refund, answer.declineReason ?? 'general_decline');
+  if (answer.status === 'succeeded') return confirmRefund(context, payable, record, answer.ref);
+  if (answer.status === 'canceled') {
+    return recordRefusal(context, refund, answer.declineReason ?? 'general_decline');
   }
-  if (answer) await changeAttempt(context.db, refund, { providerRef: answer.ref });
-}
-
-/** Gives a failed refund a new round of tries. Resolves to false when the payment has none. */
-export function retryRefund({ db, clock }: DataContext, paymentId: string): Promise<boolean> {
-  return db.transaction(async (tx) => {
-    const [refund] = await tx
-      .update(refunds)
-      .set({
-        state: 'pending',
-        attempt: sql`${refunds.attempt} + 1`,
-        providerRef: null,
-        checkAt: clock.now(),
-        finishedAt: null,
-      })
-      .where(and(eq(refunds.paymentId, paymentId), eq(refunds.state, 'failed')))
-      .returning({ id: refunds.id });
-    if (refund) await enqueue(tx, SEND_REFUND, { refundId: refund.id });
-    return refund !== undefined;
-  });
+  await updateAttempt(context.db, refund, { providerRef: answer.ref });
 }

@@ -1,9 +1,9 @@
-import { eq } from 'drizzle-orm';
-import { only, type Transaction } from '../../db/connection';
-import { payments, refunds, type RefundRow } from '../../db/tables/payments';
+import type { Transaction } from '../../db/connection';
+import { refunds, type RefundRow } from '../../db/tables/payments';
 import { enqueue, jobName } from '../../jobs/job';
 import { signal } from '../../live/signal';
 import { reversePoints } from '../loyalty/points';
+import { lockPayment } from './store-payment';
 
 export const SEND_REFUND = jobName<{ refundId: string }>('send-refund');
 
@@ -18,9 +18,7 @@ export async function requestRefund(
   request: RefundRequest,
   now: Date,
 ): Promise<RefundRow | undefined> {
-  const payment = only(
-    await tx.select().from(payments).where(eq(payments.id, request.paymentId)).for('no key update'),
-  );
+  const payment = await lockPayment(tx, request.paymentId);
   const [refund] = await tx
     .insert(refunds)
     .values({

@@ -1,6 +1,6 @@
 import { paymentSteps } from '@samobranka/core/rules/payments';
 import { and, eq, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { only, prepared, type Executor } from '../../db/connection';
+import { only, prepared, type Executor, type Transaction } from '../../db/connection';
 import { given } from '../../db/given';
 import { payments, type PaymentRow } from '../../db/tables/payments';
 import type { ServicePayment } from '../../gateways/payment-service';
@@ -94,6 +94,12 @@ const note = update(
 
 export async function reloadPayment(db: Executor, paymentId: string): Promise<PaymentRow> {
   return only(await db.select().from(payments).where(eq(payments.id, paymentId)));
+}
+
+/** Call it before writing the payment's refund or points, to keep the lock order. */
+export async function lockPayment(tx: Transaction, paymentId: string): Promise<PaymentRow> {
+  const query = tx.select().from(payments).where(eq(payments.id, paymentId));
+  return only(await query.for('no key update'));
 }
 
 /** Keeps an answer that changes no state, unless a final one has overtaken it. */
