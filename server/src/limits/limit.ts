@@ -24,6 +24,13 @@ const TOO_OFTEN: Localized = {
   en: 'Too many tries. Please try again later',
 };
 
+export function createLimitRefusal(
+  { code = 'too_many_tries', reason = TOO_OFTEN }: Pick<Limit, 'code' | 'reason'>,
+  retryAfterMs: number,
+): Refusal {
+  return new Refusal(429, code, reason, { retryAfterSeconds: Math.ceil(retryAfterMs / SECOND) });
+}
+
 function limiterFor({ db }: LimitContext, limit: Limit): RateLimiterPostgres {
   return new RateLimiterPostgres({
     storeClient: db.$client,
@@ -47,9 +54,7 @@ export async function spendTry(context: LimitContext, limit: Limit, who: string)
   } catch (outcome) {
     if (!(outcome instanceof RateLimiterRes)) throw outcome;
     await returnTry(context, limit, who);
-    const { code = 'too_many_tries', reason = TOO_OFTEN } = limit;
-    const retryAfterSeconds = Math.ceil(outcome.msBeforeNext / SECOND);
-    throw new Refusal(429, code, reason, { retryAfterSeconds });
+    throw createLimitRefusal(limit, outcome.msBeforeNext);
   }
 }
 

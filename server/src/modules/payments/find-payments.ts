@@ -1,7 +1,6 @@
 import type { Language, Page, PageQuery } from '@samobranka/core/contract/common';
 import type { Payment } from '@samobranka/core/contract/payments';
-import { unresolvedStates } from '@samobranka/core/rules/payments';
-import { and, eq, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { prepared, type Executor } from '../../db/connection';
 import { byTime, toPage } from '../../db/paging';
 import { payments, refunds } from '../../db/tables/payments';
@@ -9,7 +8,6 @@ import { venues } from '../../db/tables/venues';
 import { found } from '../../refusal';
 import { venueBriefColumns } from '../venues/venue-brief';
 import { toPayment, type PaymentRecord } from './payment-view';
-import { paymentUnderWay } from './refusals';
 
 export const recordColumns = { payment: payments, venue: venueBriefColumns, refund: refunds };
 
@@ -32,34 +30,6 @@ export async function findOwnPayment(
 ): Promise<PaymentRecord> {
   const [record] = await ownPayment(db).execute({ id, userId });
   return found(record);
-}
-
-const earlierPayments = prepared((db) =>
-  db
-    .select({ id: payments.id, requestHash: payments.requestHash })
-    .from(payments)
-    .where(
-      or(
-        eq(payments.id, sql.placeholder('id')),
-        and(
-          eq(payments.targetId, sql.placeholder('targetId')),
-          eq(payments.userId, sql.placeholder('userId')),
-          inArray(payments.state, unresolvedStates).inlineParams(),
-        ),
-      ),
-    )
-    .prepare('earlier_payments'),
-);
-
-/** Finds the payment that has this id. Without one, refuses a payer who has another under way. */
-export async function findEarlierPayment(
-  db: Executor,
-  attempt: { id: string | null; targetId: string; userId: string },
-): Promise<{ requestHash: string | null } | undefined> {
-  const earlier = await earlierPayments(db).execute(attempt);
-  const same = earlier.find((payment) => payment.id === attempt.id);
-  if (!same && earlier[0]) throw paymentUnderWay(earlier[0].id);
-  return same;
 }
 
 export async function findRecords(

@@ -1,7 +1,7 @@
 import type { Quote } from '@samobranka/core/contract/checkout';
 import type { Context } from '../../context';
 import type { Caller } from '../../http/caller';
-import { findEarlierPayment } from './find-payments';
+import { findEarlierPayments, requireNoneUnderWay } from './earlier-payments';
 import type { Payable } from './payable';
 import { toPurchase } from './payment-view';
 import { canSaveCards, listSavedCards } from './saved-cards';
@@ -16,7 +16,8 @@ export async function quote<Target extends { id: string }>(
   target: Target,
 ): Promise<Quote> {
   const now = clock.now();
-  await findEarlierPayment(db, { id: null, targetId: target.id, userId: payer.id });
+  const attempt = { id: null, targetId: target.id, userId: payer.id };
+  requireNoneUnderWay(await findEarlierPayments(db, attempt, now), target.id);
   const price = await payable.price(db, target, payer, now);
   const { venue, ...terms } = await findTerms(db, payer, price);
 

@@ -1,3 +1,4 @@
+import type { Localized } from '@samobranka/core/contract/common';
 import {
   formatRoubles,
   MAXIMUM_CHARGE,
@@ -5,6 +6,11 @@ import {
   type Kopecks,
 } from '@samobranka/core/rules/money';
 import { Refusal } from '../../refusal';
+
+export const TOO_MANY_PAYMENTS: Localized = {
+  ru: 'Слишком много попыток оплаты. Попробуйте через 10 минут',
+  en: 'Too many payment attempts. Try again in 10 minutes',
+};
 
 export function paymentUnderWay(paymentId: string): Refusal {
   return new Refusal(

@@ -9,7 +9,7 @@ import type { Caller } from '../../http/caller';
 import { keyedHash } from '../../limits/keyed-hash';
 import type { Settings } from '../../settings';
 import { holdPoints } from '../loyalty/points';
-import { findEarlierPayment } from './find-payments';
+import { findEarlierPayments, requireNoneUnderWay, requireWithinLimit } from './earlier-payments';
 import type { Payable, Price } from './payable';
 import type { PaymentRecord } from './payment-view';
 import { prepareCharge } from './prepare-charge';
@@ -53,9 +53,12 @@ export async function reservePayment(
 
   // Keyed, because the request may hold a name or a contact.
   const requestHash = keyedHash(settings, payer.id, JSON.stringify(request));
-  const earlier = await findEarlierPayment(tx, { id, targetId: target.id, userId: payer.id });
-  if (earlier?.requestHash === requestHash) return undefined;
-  if (earlier) throw paymentIdTaken();
+  const earlier = await findEarlierPayments(tx, { id, targetId: target.id, userId: payer.id }, now);
+  const withSameId = earlier.find((payment) => payment.id === id);
+  if (withSameId?.requestHash === requestHash) return undefined;
+  if (withSameId) throw paymentIdTaken();
+  requireNoneUnderWay(earlier, target.id);
+  requireWithinLimit(earlier, now);
 
   const price = await payable.price(tx, target, payer, now);
   const terms = await findTerms(tx, payer, price);
