@@ -1,21 +1,27 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import type { Transaction } from '../../db/connection';
 import { billMembers, bills, claims, settlements } from '../../db/tables/bills';
-import { signalBill } from './change-bill';
+import { signal } from '../../live/signal';
 import { isUncovered } from './cover';
-import { loadBill } from './load-bill';
 
-/** Frees a person's unpaid claims. What they paid or reserved stays covered, in nobody's name. */
+/**
+ * Frees a person's unpaid claims. What they paid or reserved stays covered, in nobody's name.
+ * The caller holds the locks of the person's unclosed bills.
+ */
 export async function eraseBills(tx: Transaction, user: { id: string }): Promise<void> {
-  const stillOpen = await tx
-    .select({ id: bills.id })
-    .from(billMembers)
-    .innerJoin(bills, and(eq(bills.id, billMembers.billId), ne(bills.state, 'closed')))
-    .where(eq(billMembers.userId, user.id))
-    .orderBy(bills.id)
-    .for('no key update', { of: bills });
-
   await tx.delete(claims).where(and(eq(claims.userId, user.id), isUncovered));
   await tx.update(settlements).set({ requestHash: null }).where(eq(settlements.userId, user.id));
-  for (const { id } of stillOpen) await signalBill(tx, await loadBill(tx, id));
+
+  const joinedBillIds = tx
+    .select({ id: billMembers.billId })
+    .from(billMembers)
+    .where(eq(billMembers.userId, user.id));
+  const members = await tx
+    .select({ userId: billMembers.userId, venueId: bills.venueId })
+    .from(bills)
+    .innerJoin(billMembers, eq(billMembers.billId, bills.id))
+    .where(and(inArray(bills.id, joinedBillIds), ne(bills.state, 'closed')));
+  for (const { userId, venueId } of members) {
+    await signal(tx, 'bills', { userIds: [userId], staffOf: venueId });
+  }
 }

@@ -1,9 +1,10 @@
 import { setTimeout } from 'node:timers/promises';
-import { eq, sql } from 'drizzle-orm';
+import { isDeepStrictEqual } from 'node:util';
+import { eq, sql, TransactionRollbackError } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { driverError } from '../../db/driver-error';
-import { users } from '../../db/tables/accounts';
+import { users, type UserRow } from '../../db/tables/accounts';
 import { forgetLinksTo } from '../accounts/email-links';
 import { deleteUsers } from '../accounts/users';
 import { eraseBills } from '../bills/erase-bills';
@@ -12,16 +13,31 @@ import { erasePayments } from '../payments/erase-payments';
 import { eraseOrders } from '../preorders/erase-orders';
 import { eraseReviews } from '../reviews/erase-reviews';
 import { eraseMembership } from '../team/erase-membership';
+import { findMoneyRows, lockMoneyRows } from './money-locks';
 
-const LOCK_CONFLICTS = ['55P03', '40P01'];
+const LOCK_NOT_AVAILABLE = '55P03';
 const MAX_ATTEMPTS = 40;
-const LONGEST_PAUSE_MS = 100;
+const MAX_RETRY_DELAY_MS = 100;
 
-async function erase(tx: Transaction, userId: string, now: Date): Promise<void> {
-  // With this lock held, nothing new can be written in the person's name.
+/**
+ * A payment locks its target and its own row before it writes anything that references a person, so
+ * erasure locks in the same order. Once the person is locked, no new row can reference them.
+ */
+async function lockForErasure(tx: Transaction, userId: string): Promise<UserRow | undefined> {
+  const moneyRows = await findMoneyRows(tx, userId);
+  await lockMoneyRows(tx, moneyRows);
   const [person] = await tx.select().from(users).where(eq(users.id, userId)).for('update');
-  if (!person) return;
+  // A row that was added before the person was locked could now be locked only out of order.
+  if (!isDeepStrictEqual(await findMoneyRows(tx, userId), moneyRows)) tx.rollback();
+  return person;
+}
+
+async function eraseRows(tx: Transaction, userId: string, now: Date): Promise<void> {
+  // Bookings, reviews and venues are locked after the person. Their holders may be waiting for the
+  // person, so erasure times out before PostgreSQL's deadlock check would abort one of them.
   await tx.execute(sql`set local lock_timeout = '200ms'`);
+  const person = await lockForErasure(tx, userId);
+  if (!person) return;
 
   await eraseMembership(tx, person, now);
   await eraseBookings(tx, person, now);
@@ -33,18 +49,21 @@ async function erase(tx: Transaction, userId: string, now: Date): Promise<void> 
   await deleteUsers(tx, [person.id]);
 }
 
-/**
- * Deletes all of a person in one transaction. That locks the person before their bills and orders,
- * while a payment locks them the other way round; so erasure gives way, and starts again.
- */
+function isLockConflict(error: unknown): boolean {
+  return (
+    error instanceof TransactionRollbackError || driverError(error).code === LOCK_NOT_AVAILABLE
+  );
+}
+
+/** Deletes all of a person's data in one transaction, which restarts after a lock conflict. */
 export async function erasePerson({ db, clock }: DataContext, userId: string): Promise<void> {
-  for (let attempt = 1; ; attempt++) {
+  for (let attempt = 1; attempt <= MAX_ATTEMPTS; attempt++) {
     try {
-      return await db.transaction((tx) => erase(tx, userId, clock.now()));
+      return await db.transaction((tx) => eraseRows(tx, userId, clock.now()));
     } catch (error) {
-      const { code = '' } = driverError(error);
-      if (!LOCK_CONFLICTS.includes(code) || attempt === MAX_ATTEMPTS) throw error;
-      await setTimeout(Math.random() * LONGEST_PAUSE_MS);
+      if (!isLockConflict(error)) throw error;
+      await setTimeout(Math.random() * MAX_RETRY_DELAY_MS);
     }
   }
+  throw new Error(`Erasure had a lock conflict in each of ${MAX_ATTEMPTS} attempts`);
 }

@@ -13,6 +13,8 @@ export async function erasePayments(tx: Transaction, user: { id: string }): Prom
     .set({
       userId: null,
       requestHash: null,
+      // A receipt holds a contact, and a charge cannot be resent with a different body.
+      charge: sql`case when ${payments.charge} -> 'receipt' is null then ${payments.charge} end`,
       pointsEarned: sql`case when ${payments.capturedAt} is null then 0 else ${payments.pointsEarned} end`,
     })
     .where(isTheirs);

@@ -2,7 +2,6 @@ import type { ReceiptLine } from '@samobranka/core/contract/payments';
 import type { Kopecks } from '@samobranka/core/rules/money';
 import type { DataContext } from '../../context';
 import type { Executor, Transaction } from '../../db/connection';
-import { driverError } from '../../db/driver-error';
 import type { PaymentRow } from '../../db/tables/payments';
 import type { Caller } from '../../http/caller';
 
@@ -40,12 +39,9 @@ export interface Payable<Target = never, Reservation = unknown> {
   refunded(tx: Transaction, payment: PaymentRow, now: Date): Promise<void>;
 }
 
-const DEADLOCK = '40P01';
-
 /**
- * Locks are taken in one order: the bill or order, the payment, the points balance. Erasure alone
- * starts from the person. It gives way, but when it is slow PostgreSQL may end this transaction
- * first. Then `work` runs once more, so it must touch nothing but the database.
+ * Runs `work` in a transaction that holds the target's lock. Every transaction that moves money
+ * locks in one order: the bill or order, the payment, its refund, the points balance.
  */
 export function withTargetLocked<Result>(
   { db, clock }: DataContext,
@@ -53,13 +49,8 @@ export function withTargetLocked<Result>(
   targetId: string,
   work: (tx: Transaction, now: Date) => Promise<Result>,
 ): Promise<Result> {
-  const run = (): Promise<Result> =>
-    db.transaction(async (tx) => {
-      await payable.lock(tx, targetId);
-      return work(tx, clock.now());
-    });
-  return run().catch((error: unknown) => {
-    if (driverError(error).code !== DEADLOCK) throw error;
-    return run();
+  return db.transaction(async (tx) => {
+    await payable.lock(tx, targetId);
+    return work(tx, clock.now());
   });
 }
