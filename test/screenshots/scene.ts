@@ -14,7 +14,9 @@ export interface Scene<Stage> {
   as: (stage: Stage, world: World) => SignedIn | Promise<SignedIn>;
   /** The link that starts the app. */
   link?: (stage: Stage, world: World) => string;
-  /** When the last step is a tap, what it loads is also pictured loading and failing. */
+  /** A web page of the server, opened in place of the app. */
+  url?: (stage: Stage, world: World) => string;
+  /** When the last step is a tap, the screen is also pictured loading and failing. */
   steps?: Step<Stage>[];
-  phone?: Omit<PhoneOptions, 'link' | 'viewport'>;
+  phone?: Omit<PhoneOptions, 'link' | 'url' | 'viewport'>;
 }

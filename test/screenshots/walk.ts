@@ -1,6 +1,7 @@
 import type { Locator, Page, ViewportSize } from '@playwright/test';
 import type { OpenPhone } from '../browser/support/fixtures';
 import type { World } from '../support/world';
+import { exposeStore } from './language';
 import type { Scene, Step } from './scene';
 import { nextFrames, Wire } from './wire';
 
@@ -11,7 +12,10 @@ export interface Phone {
 
 export interface Walker {
   walk(viewport?: ViewportSize): Promise<Phone>;
-  /** Leaves the last step's requests unanswered. Null when that step might wait for them. */
+  /**
+   * Leaves unanswered every read that no step depends on, prefetched ones too.
+   * Returns null for a web page, and when the last step is a function, which might wait for a reply.
+   */
   walkAndStall(viewport: ViewportSize): Promise<Phone | null>;
 }
 
@@ -35,6 +39,11 @@ function control(page: Page, label: string | RegExp): Locator {
     .last();
 }
 
+async function canTap(page: Page, label: string | RegExp): Promise<boolean> {
+  const target = control(page, label);
+  return (await target.isVisible()) && target.isEnabled();
+}
+
 export async function setTheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await nextFrames(page);
@@ -49,13 +58,15 @@ export function walker<Stage>({ scene, stage, world, openPhone }: Setting<Stage>
       ...scene.phone,
       ...(viewport && { viewport }),
       link: scene.link?.(stage, world),
+      url: scene.url?.(stage, world),
       async prepare(blank) {
         wire.attach(blank);
+        await exposeStore(blank);
         if (stalled) await wire.stall();
         await scene.phone?.prepare?.(blank);
       },
     });
-    await page.locator('#root [dir]').first().waitFor({ state: 'attached' });
+    if (!scene.url) await page.locator('#root [dir]').first().waitFor({ state: 'attached' });
     return { page, wire };
   }
 
@@ -73,13 +84,19 @@ export function walker<Stage>({ scene, stage, world, openPhone }: Setting<Stage>
       return phone;
     },
     async walkAndStall(viewport) {
-      if (typeof steps.at(-1) === 'function') return null;
-      if (steps.length === 0) return open(viewport, true);
-      const phone = await open(viewport);
-      await take(steps.slice(0, -1), phone);
-      await phone.wire.settled();
-      await phone.wire.stall();
-      await take(steps.slice(-1), phone);
+      if (scene.url || typeof steps.at(-1) === 'function') return null;
+      const phone = await open(viewport, true);
+      const { page, wire } = phone;
+      for (const step of steps) {
+        await wire.waitUntilIdle();
+        if (typeof step === 'function' || !(await canTap(page, step))) {
+          await wire.resume();
+          await wire.settled();
+        }
+        if (typeof step !== 'function') await wire.stall();
+        await take([step], phone);
+      }
+      await wire.waitUntilIdle();
       return phone;
     },
   };

@@ -10,6 +10,8 @@ export { expect };
 export interface PhoneOptions extends BrowserContextOptions {
   /** The link that starts the app. */
   link?: string;
+  /** A web page to open in place of the app. */
+  url?: string;
   /** Runs before the app loads, to set up routes and scripts. */
   prepare?: (page: Page) => Promise<unknown>;
 }
@@ -64,7 +66,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
     const pages: Page[] = [];
     const crashes: Error[] = [];
 
-    await provide(async (person, { link, prepare, ...options } = {}) => {
+    await provide(async (person, { link, url, prepare, ...options } = {}) => {
       const context = await browser.newContext({ ...PHONE, ...options });
       // The phone starts at the server's time and ticks on from there.
       await context.clock.setSystemTime(world.clock.now());
@@ -74,7 +76,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
       page.on('pageerror', (error) => crashes.push(error));
       await prepare?.(page);
       const query = new URLSearchParams({ phone: 'guest', api: world.url, ...(link && { link }) });
-      await page.goto(`${appUrl}/?${query}`);
+      await page.goto(url ?? `${appUrl}/?${query}`);
       return page;
     });
 

@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+import { nextFrames } from './wire';
+
+/** Runs in the page. */
+function scaleTextElements(scale: number): void {
+  // These match the text that the app renders with `allowFontScaling={false}`.
+  const FIXED_SIZE = '[style*="feather"], [role=img] *';
+  const TAB_LABEL_SIZE = 11;
+  const elements = document.querySelectorAll<HTMLElement>('[dir], [dir] span, input, textarea');
+  const sizes = [...elements].map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+  });
+  for (const { element, fontSize, lineHeight } of sizes) {
+    if (element.matches(FIXED_SIZE) || fontSize <= TAB_LABEL_SIZE) continue;
+    element.style.fontSize = `${fontSize * scale}px`;
+    if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
+  }
+}
+
+/**
+ * Multiplies the size of the text on screen by `scale`. It approximates a phone's font scale,
+ * which react-native-web lacks; `adjustsFontSizeToFit` has no effect here.
+ */
+export async function scaleText(page: Page, scale: number): Promise<void> {
+  await page.evaluate(scaleTextElements, scale);
+  await nextFrames(page);
+}
