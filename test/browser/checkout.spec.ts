@@ -92,7 +92,7 @@ test('acceptance 11: offline Pay is disabled, and a payment lost on its way wait
   await phone.context().setOffline(true);
   await button(phone, /^К оплате/).click();
   await expect(button(phone, 'Оплатить')).toBeDisabled();
-  await expect(phone.getByText('Нет связи. Кнопка заработает').last()).toBeVisible();
+  await expect(phone.getByText('Для этого нужен интернет').last()).toBeVisible();
   await phone.context().setOffline(false);
 
   await phone.route(

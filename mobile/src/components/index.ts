@@ -55,4 +55,4 @@ export { QrCode } from './pictures/QrCode';
 export { EmptyState } from './states/EmptyState';
 export { Loaded } from './states/Loaded';
 export { PagedList } from './states/PagedList';
-export { Bone, CardBones, Skeleton } from './states/Skeleton';
+export { Bone, CardBones, RowGroupBones, Skeleton } from './states/Skeleton';

@@ -8,6 +8,7 @@ export const lightColors = {
   controlBorder: '#D8D2B8',
   inputBorder: '#B3B39A',
   muted: '#EFEDDF',
+  skeleton: '#E7E1C9',
   backdrop: '#0B100A99',
   shadow: '#1F2A1924',
 
@@ -52,6 +53,7 @@ export const darkColors: Colors = {
   controlBorder: '#414E3A',
   inputBorder: '#5C6A53',
   muted: '#2C3727',
+  skeleton: '#323D2D',
   backdrop: '#000000B3',
   shadow: '#00000066',
 
@@ -92,6 +94,7 @@ export function onDeep(colors: Colors): Colors {
     border: colors.deepMuted,
     controlBorder: '#5C6A53',
     muted: '#485B41',
+    skeleton: '#485B41',
     deep: colors.deep,
     deepMuted: colors.deepMuted,
     text: colors.onDeep,

@@ -44,7 +44,7 @@ export function DayStrip(props: DayStripProps): ReactElement {
             disabled={isDisabled?.(date)}
             haptic
             onPress={() => onChange(date)}
-            style={[styles.day, selected && styles.selected]}
+            style={[styles.day, noteOf && styles.wide, selected && styles.selected]}
           >
             <Text variant="control" tone={tone}>
               {format.weekday(date)}
@@ -76,5 +76,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.card,
   },
+  wide: { minWidth: 70 },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
 }));

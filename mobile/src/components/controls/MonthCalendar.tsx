@@ -18,6 +18,8 @@ const CELLS = 6 * WEEK;
 
 interface MonthCalendarProps {
   today: string;
+  /** Its month is shown first. Defaults to `today`. */
+  initialDate?: string;
   /** The first and the last date that can be pressed. */
   min?: string;
   max: string;
@@ -26,11 +28,11 @@ interface MonthCalendarProps {
 }
 
 export function MonthCalendar(props: MonthCalendarProps): ReactElement {
-  const { today, min = '', max, isChosen, onPress } = props;
+  const { today, initialDate = today, min = '', max, isChosen, onPress } = props;
   const { t } = useTranslation();
   const { size, space } = useTheme();
   const format = useFormat();
-  const [month, setMonth] = useState(() => dayjs(today).startOf('month'));
+  const [month, setMonth] = useState(() => dayjs(initialDate).startOf('month'));
   const first = month.format('YYYY-MM-DD');
   const monday = addDays(first, 1 - isoWeekday(first));
   const dates = Array.from({ length: CELLS }, (_, cell) => addDays(monday, cell));

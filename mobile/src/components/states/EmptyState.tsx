@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
-import { Button, type Action } from '../controls/Button';
+import { Button, type ButtonProps } from '../controls/Button';
 import { Text } from '../display/Text';
 import { Stack } from '../layout/Stack';
 import { Illustration } from '../pictures/Illustration';
@@ -12,7 +12,7 @@ export interface EmptyStateProps extends PropsWithChildren {
   /** What to do next. */
   text?: string;
   illustration?: IllustrationName;
-  action?: Action;
+  action?: ButtonProps;
 }
 
 export function EmptyState(props: EmptyStateProps): ReactElement {
@@ -34,13 +34,18 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
         ) : null}
         {children}
       </Stack>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </Stack>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  state: { flexGrow: 1, paddingVertical: space.xxl + space.l },
+  state: { flexGrow: 1, paddingVertical: space.l },
   disc: { padding: space.xl, borderRadius: radius.pill, backgroundColor: colors.waitingTint },
   words: { width: '100%', maxWidth: 300 },
+  action: { minWidth: 200, maxWidth: '100%', marginTop: space.xs },
 }));

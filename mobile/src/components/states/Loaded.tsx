@@ -1,4 +1,4 @@
-import { onlineManager, type UseQueryResult } from '@tanstack/react-query';
+import { onlineManager, type RefetchOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { Scroll } from '../page/Scroll';
 import { Failure } from './Failure';
@@ -6,16 +6,22 @@ import { CardBones, Skeleton } from './Skeleton';
 
 export interface Loadable<Data> extends Pick<UseQueryResult, 'error' | 'fetchStatus'> {
   data: Data | undefined;
-  refetch: () => Promise<unknown>;
+  refetch: (options?: RefetchOptions) => Promise<unknown>;
 }
 
 interface NotLoadedProps {
   query: Loadable<unknown>;
   /** Bones in the shape of what is coming. */
   skeleton?: ReactNode;
+  /** For a part of a page or a sheet that already scrolls and has its margins. */
+  inline?: boolean;
 }
 
-export function NotLoaded({ query, skeleton = <CardBones /> }: NotLoadedProps): ReactElement {
+export function NotLoaded({
+  query,
+  skeleton = <CardBones />,
+  inline,
+}: NotLoadedProps): ReactElement {
   const { error, fetchStatus } = query;
   const stuck = fetchStatus === 'paused' || (error && fetchStatus === 'idle');
   if (!stuck) return <Skeleton>{skeleton}</Skeleton>;
@@ -25,19 +31,17 @@ export function NotLoaded({ query, skeleton = <CardBones /> }: NotLoadedProps): 
     onlineManager.setOnline(true);
     void query.refetch();
   }
-  return <Failure message={error?.message} onRetry={retry} />;
+  return <Failure message={error?.message} compact={inline} onRetry={retry} />;
 }
 
 interface LoadedProps<Data> extends NotLoadedProps {
   query: Loadable<Data>;
-  /** For a part of a page or a sheet that already scrolls and has its margins. */
-  inline?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data, however old; until there is any, its skeleton or why it failed. */
 export function Loaded<Data>({ query, skeleton, inline, children }: LoadedProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  const state = <NotLoaded query={query} skeleton={skeleton} />;
+  const state = <NotLoaded query={query} skeleton={skeleton} inline={inline} />;
   return inline ? state : <Scroll>{state}</Scroll>;
 }

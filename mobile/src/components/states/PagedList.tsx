@@ -46,6 +46,8 @@ interface PagedListProps<Item> {
   skeleton?: ReactNode;
   /** Scrolls with the list, and stays while it loads, fails or is empty. */
   header?: ReactNode;
+  /** Queries that `header` shows. Pull-to-refresh refetches them along with `query`. */
+  headerQueries?: Pick<Loadable<unknown>, 'refetch'>[];
   footer?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
   onScroll?: FlashListProps<Item>['onScroll'];
@@ -67,10 +69,15 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
     empty,
     skeleton,
     header,
+    headerQueries = [],
     footer,
     ...list
   } = props;
   const styles = useStyles();
+  const margins = usePageMargins();
+  const refreshControl = usePullToRefresh((options) =>
+    Promise.all([query, ...headerQueries].map(({ refetch }) => refetch(options))),
+  );
   const emptyState = isValidElement(empty) ? empty : <EmptyState {...(empty as EmptyStateProps)} />;
 
   function titleAbove(item: Item, index: number): string | null | undefined {
@@ -104,14 +111,17 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       }
       onEndReached={() => query.hasNextPage && void query.fetchNextPage?.({ cancelRefetch: false })}
       onEndReachedThreshold={1}
-      refreshControl={usePullToRefresh(query.refetch)}
+      refreshControl={refreshControl}
       maintainVisibleContentPosition={KEEP_POSITION}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       tabIndex={0}
-      contentContainerStyle={usePageMargins()}
+      contentContainerStyle={[margins, !items?.length && styles.filled]}
     />
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ block: { paddingBottom: space.m } }));
+const useStyles = makeStyles(({ space }) => ({
+  block: { paddingBottom: space.m },
+  filled: { flexGrow: 1 },
+}));

@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { makeStyles, scaled } from '../../theme';
 import { Card } from '../layout/Card';
+import { RowGroup } from '../layout/RowGroup';
 import { Row, Stack } from '../layout/Stack';
 
 /** Holds the bones of a screen that is loading, and makes them breathe. */
@@ -36,11 +37,14 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
 interface BoneProps {
   width?: DimensionValue;
   height?: number;
+  /** For an avatar or a badge. */
+  round?: boolean;
 }
 
 /** Stands where a line of text, a picture or a button will be. */
-export function Bone({ width = '100%', height = 14 }: BoneProps): ReactElement {
-  return <View style={[useStyles().bone, { width, height }]} />;
+export function Bone({ width = '100%', height = 14, round }: BoneProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.bone, round && styles.round, { width, height }]} />;
 }
 
 interface CardBonesProps {
@@ -73,7 +77,32 @@ export function CardBones({ count = 4, lines = 2, picture, button }: CardBonesPr
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+interface RowGroupBonesProps {
+  count?: number;
+  /** The size of an icon or an avatar at the left. */
+  leading?: number;
+}
+
+/** The skeleton of a `RowGroup` of `ListRow`s. */
+export function RowGroupBones({ count = 4, leading }: RowGroupBonesProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <RowGroup>
+      {Array.from({ length: count }, (_, index) => (
+        <Row key={index} gap="m" style={styles.row}>
+          {leading ? <Bone round width={leading} height={leading} /> : null}
+          <Stack grow>
+            <Bone width={LINE_WIDTHS[index % LINE_WIDTHS.length]} />
+          </Stack>
+        </Row>
+      ))}
+    </RowGroup>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  row: { minHeight: size.touch },
   skeleton: { gap: space.m },
-  bone: { borderRadius: radius.control, backgroundColor: colors.border },
+  bone: { borderRadius: radius.control, backgroundColor: colors.skeleton },
+  round: { borderRadius: radius.pill },
 }));

@@ -13,7 +13,7 @@ export const common = {
   showMore: 'Show more',
   openSettings: 'Open settings',
   loading: 'Loading',
-  failed: 'This did not load',
+  failed: 'Couldn’t load this',
   fewer: '{{label}}: fewer',
   more: '{{label}}: more',
   reason: 'Reason',
@@ -39,8 +39,9 @@ export const common = {
   format: { decimalMark: '.', weekday: 'ddd' },
 
   offline: {
-    banner: 'Offline. Showing what was saved',
-    action: 'You are offline. This will work once you reconnect',
+    banner: 'Offline. Showing saved data',
+    bannerSignedOut: 'Offline. Check your connection',
+    action: 'You need to be online for this',
     title: 'Waiting for a connection',
     text: 'Everything will load as soon as you are back online',
   },
