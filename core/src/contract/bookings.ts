@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   calendarDate,
+  defineQueryNumber,
   id,
   idParams,
   instant,
@@ -32,7 +33,7 @@ const endedBy = z.enum(['guest', 'staff', 'no_answer']);
 export type EndedBy = z.output<typeof endedBy>;
 
 const partySize = z.int().min(1).max(MAX_PARTY_SIZE);
-export const partySizeInQuery = z.coerce.number().pipe(partySize);
+export const partySizeInQuery = defineQueryNumber(partySize);
 const wishes = text(0, MAX_WISHES_LENGTH);
 
 /** A table for so many at such a time. */

@@ -29,8 +29,18 @@ export function text(min: number, max: number): z.ZodString {
     .refine((value) => !UNSTORABLE.test(value));
 }
 
+const DECIMAL_NUMBER = /^-?\d+(\.\d+)?(e[-+]?\d+)?$/i;
+
+/** A number in a query string. `z.coerce` would read `lat=` as 0 and `0x10` as 16. */
+export function defineQueryNumber(schema: z.ZodNumber): z.ZodType<number> {
+  return z.preprocess(
+    (value) => (typeof value === 'string' && DECIMAL_NUMBER.test(value) ? Number(value) : value),
+    schema,
+  );
+}
+
 export const MAX_PAGE_SIZE = 100;
-const pageSize = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE);
+const pageSize = defineQueryNumber(z.int().min(1).max(MAX_PAGE_SIZE));
 
 export const pageQuery = z.object({
   cursor: z.string().max(1000).optional(),

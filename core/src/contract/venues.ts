@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { cityById } from '../catalogue/cities';
 import { cuisineByName, cuisineIds } from '../catalogue/cuisines';
 import { partySizeInQuery } from './bookings';
-import { calendarDate, idParams, instant, kopecks, pageOf, pageQuery, text } from './common';
+import {
+  calendarDate,
+  idParams,
+  defineQueryNumber,
+  instant,
+  kopecks,
+  pageOf,
+  pageQuery,
+  text,
+} from './common';
 import { openingHours } from './hours';
 import { defineRoutes } from './route';
 import { photo, venueBrief } from './venue-brief';
@@ -45,8 +54,8 @@ const venueDetail = venueCard.extend({
 });
 export type VenueDetail = z.output<typeof venueDetail>;
 
-const latitude = z.coerce.number().min(-90).max(90);
-const longitude = z.coerce.number().min(-180).max(180);
+const latitude = defineQueryNumber(z.number().min(-90).max(90));
+const longitude = defineQueryNumber(z.number().min(-180).max(180));
 
 const viewport = z.object({ south: latitude, west: longitude, north: latitude, east: longitude });
 export type Viewport = z.output<typeof viewport>;
@@ -64,7 +73,7 @@ const venueFilters = z.object({
   acceptsPreorder: z.stringbool().optional(),
   hasStaff: z.stringbool().optional(),
   /** Has a table at this time, for `partySize` guests or for one. */
-  tableAt: instant.startsWith('2').optional(),
+  tableAt: instant.optional(),
   partySize: partySizeInQuery.optional(),
 });
 export type VenueFilters = z.output<typeof venueFilters>;
