@@ -47,7 +47,7 @@ export function invalidInput(faults: Record<string, string>): Refusal {
   return new Refusal(
     400,
     'invalid_input',
-    { ru: `Проверьте данные: ${fields}`, en: `Check these fields: ${fields}` },
+    { ru: 'Проверьте введённые данные', en: `Check these fields: ${fields}` },
     faults,
   );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { checkoutRoutes } from '@samobranka/core/contract/checkout';
 import { paymentRoutes } from '@samobranka/core/contract/payments';
 import { expect, test, vi } from 'vitest';
+import { DINNER, joinBill, openBill, wholeBill } from '../../support/bills';
 import { pay, paymentBody, startPayment } from '../../support/payments';
 import { addGuest } from '../../support/people';
 import { atCounter, payingWorld, read, storedState } from '../../support/counter';
@@ -125,4 +126,16 @@ test('payments made at once cannot spend the same points', async () => {
 
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 409, 409]);
   expect(await balance()).toMatchObject({ balance: 800, held: 600, spendable: 200 });
+});
+
+test.for([
+  ['7', 'Самовар, стол 7'],
+  ['Стол у окна', 'Самовар, Стол у окна'],
+])('a payment at table %j is described to the service as %j', async ([table, expected]) => {
+  const { guest, manager } = await atCounter(world, { name: 'Самовар' });
+  const bill = await joinBill(guest, await openBill(manager, DINNER, table));
+
+  const payment = await startPayment(guest, wholeBill(bill));
+
+  expect(ledger.payments(payment.id)[0].request.description).toBe(expected);
 });

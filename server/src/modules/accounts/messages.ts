@@ -47,7 +47,7 @@ const linkUses: Record<Purpose['to'], Record<'subject' | 'lead', Localized>> = {
 };
 
 const linkFootnote: Localized = {
-  ru: 'Ссылка работает 15 минут и один раз. Если вы её не запрашивали, просто удалите это письмо.',
+  ru: 'Ссылка одноразовая и действует 15 минут. Если вы её не запрашивали, просто удалите это письмо.',
   en: 'The link works once, for 15 minutes. If you did not ask for it, just delete this letter.',
 };
 

@@ -40,7 +40,7 @@ export function domainNotAllowed(domains: string[]): Refusal {
 
 export function contactTaken(): Refusal {
   return new Refusal(409, 'contact_taken', {
-    ru: 'Этот контакт уже привязан к другому аккаунту. Чтобы освободить его, войдите с ним и удалите данные',
+    ru: 'Этот номер или адрес уже привязан к другому аккаунту. Чтобы освободить его, войдите в тот аккаунт и удалите данные',
     en: 'Another account already uses this contact. To free it, sign in with it and delete that data',
   });
 }

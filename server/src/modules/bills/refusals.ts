@@ -48,7 +48,7 @@ export const alreadyClaimed = (): Refusal =>
 export const splitFixed = (parts: number): Refusal =>
   brokenRule(
     'split_fixed',
-    `Счёт уже делят на ${parts}`,
+    `Счёт уже делят поровну, число частей: ${parts}`,
     `The bill is already being split ${parts} ways`,
   );
 
@@ -111,7 +111,7 @@ export const moreThanFree = (free: Kopecks): Refusal =>
 export const settlementReliedOn = (): Refusal =>
   brokenRule(
     'settlement_relied_on',
-    'Эту оплату уже не отменить: благодаря ей другой гость платит меньше',
+    'Эту оплату уже не отменить: её учли в сумме, которую платит другой гость',
     "This can no longer be undone: it has made another guest's payment smaller",
   );
 

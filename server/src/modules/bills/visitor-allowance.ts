@@ -28,7 +28,7 @@ export async function visitorReservationTime(
 
   if (wasted >= WASTED_TIME_AN_HOUR || failures.length >= FAILURES_AN_HOUR) {
     throw new Refusal(429, 'too_many_tries', {
-      ru: 'По этому счёту слишком много незаконченных оплат. Заплатите в приложении или официанту',
+      ru: 'По этому счёту слишком много незавершённых оплат. Заплатите в приложении или официанту',
       en: 'Too many payments on this bill were left unfinished. Pay in the app, or pay your waiter',
     });
   }

@@ -14,15 +14,15 @@ const reasons = {
     en: 'This venue is not taking bookings in the app right now',
   },
   too_soon: {
-    ru: 'На это время бронировать уже поздно. Выберите время попозже',
+    ru: 'На это время бронь уже не принимаем. Выберите более позднее',
     en: 'It is too late to book this time. Choose a later one',
   },
   too_far: {
-    ru: `Забронировать можно не дальше чем на ${BOOKING_DAYS_AHEAD} дней вперёд`,
+    ru: `Забронировать можно не больше чем на ${BOOKING_DAYS_AHEAD} дней вперёд`,
     en: `Tables can be booked up to ${BOOKING_DAYS_AHEAD} days ahead`,
   },
   outside_hours: {
-    ru: 'На это время брони нет. Выберите одно из предложенных',
+    ru: 'На это время стол забронировать нельзя. Выберите другое',
     en: 'This time cannot be booked. Choose one of those offered',
   },
   already_booked: {
@@ -38,7 +38,7 @@ const reasons = {
     en: `You can have at most ${MAX_OPEN_BOOKINGS} upcoming bookings`,
   },
   too_many_watches: {
-    ru: `Ждать можно не больше ${MAX_SLOT_WATCHES} столов сразу`,
+    ru: `В листе ожидания может быть не больше ${MAX_SLOT_WATCHES} записей`,
     en: `You can wait for at most ${MAX_SLOT_WATCHES} tables at once`,
   },
   too_late_to_cancel: {
@@ -46,7 +46,7 @@ const reasons = {
     en: 'The visit is less than an hour away. Call the venue to cancel or change the booking',
   },
   too_early_or_late: {
-    ru: 'Сообщить об этом можно за три часа до визита и в течение часа после его начала',
+    ru: 'Сообщить об этом можно не раньше чем за три часа до визита и не позже чем через час после его начала',
     en: 'You can say this from three hours before the visit until an hour after it starts',
   },
   not_started: {

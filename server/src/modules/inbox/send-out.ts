@@ -19,7 +19,7 @@ const WORTH_SENDING_FOR = HOUR;
 
 const letterFootnote: Localized = {
   ru: 'Подробности — в приложении «Самобранка». Такие письма можно отключить в профиле.',
-  en: 'The details are in the Samobranka app. You can turn these letters off in your profile.',
+  en: 'The details are in the Samobranka app. You can turn these e-mails off in your profile.',
 };
 
 interface DueEntry extends PlacedEntry {

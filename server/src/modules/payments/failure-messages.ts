@@ -28,7 +28,7 @@ const theServices: Record<string, Localized> = {
     en: "The bank's confirmation did not go through",
   },
   call_issuer: {
-    ru: 'Банк отклонил оплату и просит позвонить ему',
+    ru: 'Банк отклонил оплату. Позвоните в банк, чтобы узнать причину',
     en: 'The bank declined the payment and asks you to call',
   },
   issuer_unavailable: {

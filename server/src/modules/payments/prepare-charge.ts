@@ -1,6 +1,7 @@
 import type { PaymentMethod, PaymentRequest } from '@samobranka/core/contract/checkout';
 import { readContact, type Contact } from '@samobranka/core/contract/contacts';
 import { linkTo } from '@samobranka/core/contract/links';
+import { isTableNumber } from '@samobranka/core/rules/bills';
 import type { Kopecks } from '@samobranka/core/rules/money';
 import { eq, sql } from 'drizzle-orm';
 import { prepared, type Executor } from '../../db/connection';
@@ -48,6 +49,11 @@ async function findCustomer(db: Executor, payer: Caller, typed?: string): Promis
   return contact;
 }
 
+function describeTarget({ table }: Price): string {
+  if (table === null) return 'предзаказ';
+  return isTableNumber(table) ? `стол ${table}` : table;
+}
+
 interface Sale {
   payer: Caller;
   request: Omit<PaymentRequest, 'target'>;
@@ -66,7 +72,7 @@ export async function prepareCharge(
   return {
     paymentId: id,
     amount: amount + tip,
-    description: `${venue.name}, ${price.table === null ? 'предзаказ' : `стол ${price.table}`}`,
+    description: `${venue.name}, ${describeTarget(price)}`,
     returnUrl: linkTo(settings.PUBLIC_URL, { kind: 'paymentReturn', value: id }),
     source: await findSource(db, settings, payer, request.method),
     ...(settings.FISCAL_RECEIPTS && {

@@ -67,7 +67,7 @@ export function chargeTooSmall(): Refusal {
 export function chargeTooLarge(): Refusal {
   const maximum = formatRoubles(MAXIMUM_CHARGE);
   return new Refusal(409, 'charge_too_large', {
-    ru: `За один раз можно оплатить не больше ${maximum}`,
+    ru: `За один раз можно заплатить не больше ${maximum}`,
     en: `One payment cannot be more than ${maximum}`,
   });
 }

@@ -26,7 +26,7 @@ const INVITATIONS_A_DAY = {
   tries: 50,
   periodMs: DAY,
   reason: {
-    ru: 'На сегодня приглашений достаточно. Остальные отправьте завтра',
+    ru: 'На сегодня лимит приглашений исчерпан. Остальные отправьте завтра',
     en: 'That is enough invitations for today. Send the rest tomorrow',
   },
 };

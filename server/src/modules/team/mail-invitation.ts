@@ -13,7 +13,7 @@ export const MAIL_INVITATION = jobName<{ invitationId: string }>('mail-invitatio
 
 const letters: Record<Language, (venue: string, link: string) => Omit<Letter, 'to'>> = {
   ru: (venue, link) => ({
-    subject: 'Приглашение в команду в Самобранке',
+    subject: 'Самобранка: вас приглашают в команду',
     text: `Вас приглашают в команду «${venue}».
 
 Войдите в Самобранку с этим адресом почты и откройте «Профиль»: приглашение будет ждать там ${INVITATION_DAYS} дней.

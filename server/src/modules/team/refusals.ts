@@ -3,7 +3,7 @@ import { Refusal } from '../../refusal';
 
 export function alreadyStaff(): Refusal {
   return new Refusal(409, 'already_staff', {
-    ru: 'Работать можно только в одном заведении. Сначала нужно выйти из нынешней команды',
+    ru: 'Работать можно только в одном заведении. Сначала нужно выйти из текущей команды',
     en: 'A person works at one venue only, and must leave their present team first',
   });
 }

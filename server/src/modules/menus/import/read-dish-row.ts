@@ -23,7 +23,7 @@ const reasons = {
     en: 'one price in roubles is needed, 1 or more',
   },
   unclearAlcohol: {
-    ru: 'алкоголь ли это? Напишите «да» или «нет»',
+    ru: 'непонятно, алкоголь ли это: напишите «да» или «нет»',
     en: 'is it alcohol? Write yes or no',
   },
   unknownAllergen: {
