@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import type { Access, Route } from '@samobranka/core/contract/route';
 import { fastify } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { version } from '../package.json';
 import { endpoints } from './endpoints';
 import { schemaOf } from './plugins/api';
@@ -33,6 +33,18 @@ function notesOn({ subject, summary, access, alsoFor }: Route): object {
   };
 }
 
+/** Each named schema gets an input and an output component, and most need only one of them. */
+function removeUnusedSchemas(description: { components?: { schemas?: object } }): object {
+  const json = JSON.stringify(description);
+  const schemas = Object.entries(description.components?.schemas ?? {});
+  const usedSchemas = schemas.filter(([name]) => json.includes(`"#/components/schemas/${name}"`));
+  if (usedSchemas.length === schemas.length) return description;
+
+  // A removed schema may have held the only reference to another.
+  const components = { ...description.components, schemas: Object.fromEntries(usedSchemas) };
+  return removeUnusedSchemas({ ...description, components });
+}
+
 /** The OpenAPI description of every route that the server serves. */
 export async function describeApi(): Promise<object> {
   const app = fastify();
@@ -45,6 +57,7 @@ export async function describeApi(): Promise<object> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
   });
   for (const { route } of endpoints) {
     const schema = { ...notesOn(route), ...schemaOf(route) };
@@ -59,5 +72,5 @@ export async function describeApi(): Promise<object> {
       requestBody: oneFile,
     });
   }
-  return description;
+  return 'components' in description ? removeUnusedSchemas(description) : description;
 }

@@ -22,21 +22,23 @@ const notificationSettings = z.object({
 });
 export type NotificationSettings = z.output<typeof notificationSettings>;
 
-const user = z.object({
-  id,
-  /** Empty until the first sign-in has asked for it. */
-  displayName: z.string(),
-  phone: z.string().nullable(),
-  email: z.string().nullable(),
-  city: z.string(),
-  language: z.enum(languages),
-  notifications: notificationSettings,
-  role: z.enum(['guest', 'staff']),
-  venueId: id.nullable(),
-  venue: venueBrief.nullable(),
-  isManager: z.boolean(),
-  createdAt: instant,
-});
+const user = z
+  .object({
+    id,
+    /** Empty until the first sign-in has asked for it. */
+    displayName: z.string(),
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+    city: z.string(),
+    language: z.enum(languages),
+    notifications: notificationSettings,
+    role: z.enum(['guest', 'staff']),
+    venueId: id.nullable(),
+    venue: venueBrief.nullable(),
+    isManager: z.boolean(),
+    createdAt: instant,
+  })
+  .meta({ id: 'User' });
 export type User = z.output<typeof user>;
 
 const profileChanges = z
@@ -49,7 +51,7 @@ const profileChanges = z
   .partial();
 export type ProfileChanges = z.output<typeof profileChanges>;
 
-const signedIn = z.object({ token: z.string(), user });
+const signedIn = z.object({ token: z.string(), user }).meta({ id: 'SignedIn' });
 export type SignedIn = z.output<typeof signedIn>;
 
 export const nameForm = z.object({ displayName });

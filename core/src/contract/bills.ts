@@ -9,61 +9,69 @@ export const MAX_BILL_MEMBERS = 50;
 export const MAX_DENOMINATOR = 100;
 export const BILL_CODE_LENGTH = 6;
 
-const claim = z.object({
-  /** Null for parts of the even split. */
-  lineId: id.nullable(),
-  /** Null for what was paid or reserved without being claimed. */
-  userId: id.nullable(),
-  /** Exact, as in `1`, `2/5`. */
-  shareFraction: z.string(),
-  state: z.enum(['unpaid', 'reserved', 'paid']),
-});
+const claim = z
+  .object({
+    /** Null for parts of the even split. */
+    lineId: id.nullable(),
+    /** Null for what was paid or reserved without being claimed. */
+    userId: id.nullable(),
+    /** Exact, as in `1`, `2/5`. */
+    shareFraction: z.string(),
+    state: z.enum(['unpaid', 'reserved', 'paid']),
+  })
+  .meta({ id: 'Claim' });
 
-export const contribution = z.object({
-  /** Of the payment, or of the settlement. */
-  id,
-  userId: id.nullable(),
-  method: z.enum(['online', 'cash', 'terminal']),
-  amount: kopecks,
-  state: z.enum(['reserved', 'paid']),
-});
+export const contribution = z
+  .object({
+    /** Of the payment, or of the settlement. */
+    id,
+    userId: id.nullable(),
+    method: z.enum(['online', 'cash', 'terminal']),
+    amount: kopecks,
+    state: z.enum(['reserved', 'paid']),
+  })
+  .meta({ id: 'Contribution' });
 
-const member = z.object({
-  userId: id,
-  displayName: z.string(),
-  /** Claimed, and neither paid nor reserved. */
-  share: kopecks,
-  reserved: kopecks,
-  paid: kopecks,
-});
+const member = z
+  .object({
+    userId: id,
+    displayName: z.string(),
+    /** Claimed, and neither paid nor reserved. */
+    share: kopecks,
+    reserved: kopecks,
+    paid: kopecks,
+  })
+  .meta({ id: 'BillMember' });
 export type Member = z.output<typeof member>;
 
-export const bill = z.object({
-  id,
-  venueId: id,
-  venue: venueBrief,
-  table: z.string(),
-  state: z.enum(billStates),
-  /** Both are null once the bill is closed or a day old. */
-  code: z.string().nullable(),
-  qrUrl: z.string().nullable(),
-  total: kopecks,
-  settled: kopecks,
-  reserved: kopecks,
-  writtenOff: kopecks,
-  /** Includes what is reserved. */
-  unpaid: kopecks,
-  free: kopecks,
-  evenParts: z.int().nullable(),
-  lines: z.array(z.object({ id, name: z.string(), price: kopecks, qty: z.int() })),
-  claims: z.array(claim),
-  contributions: z.array(contribution),
-  /** In the order of joining. */
-  members: z.array(member),
-  createdAt: instant,
-  /** Null on a closed bill means that it was voided. */
-  paidAt: instant.nullable(),
-});
+export const bill = z
+  .object({
+    id,
+    venueId: id,
+    venue: venueBrief,
+    table: z.string(),
+    state: z.enum(billStates),
+    /** Both are null once the bill is closed or a day old. */
+    code: z.string().nullable(),
+    qrUrl: z.string().nullable(),
+    total: kopecks,
+    settled: kopecks,
+    reserved: kopecks,
+    writtenOff: kopecks,
+    /** Includes what is reserved. */
+    unpaid: kopecks,
+    free: kopecks,
+    evenParts: z.int().nullable(),
+    lines: z.array(z.object({ id, name: z.string(), price: kopecks, qty: z.int() })),
+    claims: z.array(claim),
+    contributions: z.array(contribution),
+    /** In the order of joining. */
+    members: z.array(member),
+    createdAt: instant,
+    /** Null on a closed bill means that it was voided. */
+    paidAt: instant.nullable(),
+  })
+  .meta({ id: 'Bill' });
 export type Bill = z.output<typeof bill>;
 
 const myBill = bill.extend({ review: visitReview });

@@ -60,24 +60,32 @@ const bookingFacts = seating.extend({
 });
 export type BookingFacts = z.output<typeof bookingFacts>;
 
-const booking = bookingFacts.extend({
-  venue: venueBrief.extend({ phone: z.string().nullable() }),
-  /** Active, and not yet an hour past its start. */
-  upcoming: z.boolean(),
-  review: visitReview,
-});
+const booking = bookingFacts
+  .extend({
+    venue: venueBrief.extend({ phone: z.string().nullable() }),
+    /** Active, and not yet an hour past its start. */
+    upcoming: z.boolean(),
+    review: visitReview,
+  })
+  .meta({ id: 'Booking' });
 export type Booking = z.output<typeof booking>;
 
-const staffBooking = bookingFacts.extend({
-  guest: z.object({ name: z.string(), phone: z.string().nullable(), email: z.string().nullable() }),
-  /** The most confirmed guests of other bookings who sit at once during this visit. */
-  guestsAround: z.int(),
-  utcOffsetMinutes: z.int(),
-});
+const staffBooking = bookingFacts
+  .extend({
+    guest: z.object({
+      name: z.string(),
+      phone: z.string().nullable(),
+      email: z.string().nullable(),
+    }),
+    /** The most confirmed guests of other bookings who sit at once during this visit. */
+    guestsAround: z.int(),
+    utcOffsetMinutes: z.int(),
+  })
+  .meta({ id: 'StaffBooking' });
 export type StaffBooking = z.output<typeof staffBooking>;
 
 /** `maxPartySize` is the largest party that still fits. */
-const slot = z.object({ startAt: instant, maxPartySize: z.int() });
+const slot = z.object({ startAt: instant, maxPartySize: z.int() }).meta({ id: 'Slot' });
 export type Slot = z.output<typeof slot>;
 
 const slotsQuery = longPageQuery.extend({
@@ -132,7 +140,7 @@ export type Diary = z.output<typeof diary>;
 const newWatch = seating.extend({ venueId: id });
 export type NewSlotWatch = z.output<typeof newWatch>;
 
-const slotWatch = newWatch.extend({ id, venue: venueBrief });
+const slotWatch = newWatch.extend({ id, venue: venueBrief }).meta({ id: 'SlotWatch' });
 export type SlotWatch = z.output<typeof slotWatch>;
 
 const guestAction = { method: 'POST', access: 'user', params: idParams, reply: booking } as const;

@@ -7,23 +7,27 @@ import { defineRoutes } from './route';
 const billTarget = z.object({ type: z.literal('bill'), id, scope: z.enum(['share', 'all']) });
 export type BillTarget = z.output<typeof billTarget>;
 
-const target = z.discriminatedUnion('type', [billTarget, preorderTarget]);
+const target = z
+  .discriminatedUnion('type', [billTarget, preorderTarget])
+  .meta({ id: 'PaymentTarget' });
 export type Target = z.output<typeof target>;
 
-const quote = purchase.extend({
-  /** The smaller of `pointsCap` and `spendable`. */
-  maxPoints: z.int(),
-  /** `maxPointsPct` of the subtotal. */
-  pointsCap: z.int(),
-  balance: z.int(),
-  spendable: z.int(),
-  /** Both are zero where points do not apply: outside the loyalty programme, and for a visitor. */
-  maxPointsPct: z.number(),
-  bonusRatePct: z.number(),
-  options: paymentOptions,
-  /** Fiscal receipts are on and the payer has no phone or e-mail, so paying takes `contact`. */
-  needsContact: z.boolean(),
-});
+const quote = purchase
+  .extend({
+    /** The smaller of `pointsCap` and `spendable`. */
+    maxPoints: z.int(),
+    /** `maxPointsPct` of the subtotal. */
+    pointsCap: z.int(),
+    balance: z.int(),
+    spendable: z.int(),
+    /** Both are zero where points do not apply: outside the loyalty programme, and for a visitor. */
+    maxPointsPct: z.number(),
+    bonusRatePct: z.number(),
+    options: paymentOptions,
+    /** Fiscal receipts are on and the payer has no phone or e-mail, so paying takes `contact`. */
+    needsContact: z.boolean(),
+  })
+  .meta({ id: 'Quote' });
 export type Quote = z.output<typeof quote>;
 
 const paymentMethod = z.discriminatedUnion('type', [

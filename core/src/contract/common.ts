@@ -5,16 +5,19 @@ export type Language = (typeof languages)[number];
 export type Localized = Record<Language, string>;
 
 /** Lower case, because PostgreSQL returns ids so and the two must compare equal. */
-export const id = z.uuid().toLowerCase();
+export const id = z.uuid().toLowerCase().meta({ id: 'Id' });
 export const idParams = z.object({ id });
 
 // Of this millennium: PostgreSQL has no year 0, and year 9999 overflows once a day is added.
-export const instant = z.iso.datetime({ offset: true }).startsWith('2');
-export const calendarDate = z.iso.date({ abort: true }).startsWith('2');
+export const instant = z.iso.datetime({ offset: true }).startsWith('2').meta({ id: 'Instant' });
+export const calendarDate = z.iso
+  .date({ abort: true })
+  .startsWith('2')
+  .meta({ id: 'CalendarDate' });
 
 /** 100 million roubles: sums of any realistic number of amounts stay exact integers. */
 export const MAX_KOPECKS = 10_000_000_000;
-export const kopecks = z.int().min(0).max(MAX_KOPECKS);
+export const kopecks = z.int().min(0).max(MAX_KOPECKS).meta({ id: 'Kopecks' });
 
 // PostgreSQL cannot store NUL, and half of a surrogate pair is not text.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
@@ -62,9 +65,11 @@ export function pageOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
-export const refusalBody = z.object({
-  code: z.string(),
-  message: z.string(),
-  details: z.record(z.string(), z.unknown()).optional(),
-});
+export const refusalBody = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    details: z.record(z.string(), z.unknown()).optional(),
+  })
+  .meta({ id: 'Refusal' });
 export type RefusalBody = z.output<typeof refusalBody>;

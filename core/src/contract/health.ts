@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoutes } from './route';
 
-const healthy = z.object({ status: z.literal('ok') });
+const healthy = z.object({ status: z.literal('ok') }).meta({ id: 'Health' });
 
 export const healthRoutes = defineRoutes('health', {
   ready: {

@@ -14,5 +14,9 @@ export const openingInterval = z.object({
 export type OpeningInterval = z.output<typeof openingInterval>;
 
 /** Null when the hours are unknown, which is neither open nor closed. */
-export const openingHours = z.array(openingInterval).max(42).nullable();
+export const openingHours = z
+  .array(openingInterval)
+  .max(42)
+  .nullable()
+  .meta({ id: 'OpeningHours' });
 export type OpeningHours = z.output<typeof openingHours>;

@@ -3,22 +3,24 @@ import { eventTypes } from '../rules/events';
 import { id, idParams, instant, pageOf, pageQuery } from './common';
 import { defineRoutes } from './route';
 
-export const inboxEntry = z.object({
-  id,
-  type: z.enum(eventTypes),
-  /** The booking, order, bill, payment or post that the entry is about. */
-  subjectId: id,
-  venueId: id.nullable(),
-  venueName: z.string().nullable(),
-  /** The table that came free. */
-  seating: z.object({ startAt: instant, partySize: z.int() }).optional(),
-  title: z.string(),
-  body: z.string(),
-  read: z.boolean(),
-  /** No push should be shown for it. */
-  muted: z.boolean(),
-  createdAt: instant,
-});
+export const inboxEntry = z
+  .object({
+    id,
+    type: z.enum(eventTypes),
+    /** The booking, order, bill, payment or post that the entry is about. */
+    subjectId: id,
+    venueId: id.nullable(),
+    venueName: z.string().nullable(),
+    /** The table that came free. */
+    seating: z.object({ startAt: instant, partySize: z.int() }).optional(),
+    title: z.string(),
+    body: z.string(),
+    read: z.boolean(),
+    /** No push should be shown for it. */
+    muted: z.boolean(),
+    createdAt: instant,
+  })
+  .meta({ id: 'InboxEntry' });
 export type InboxEntry = z.output<typeof inboxEntry>;
 
 /** Counting stops here; a badge shows "99+". */

@@ -4,34 +4,38 @@ import { payment } from './payments';
 import { defineRoutes } from './route';
 import { venueBrief } from './venue-brief';
 
-const loyaltyBalance = z.object({
-  venueId: id,
-  venue: venueBrief,
-  /** Below zero when a refund took back points that had been spent. */
-  balance: z.int(),
-  spendable: z.int(),
-  /** Set aside by payments under way. */
-  held: z.int(),
-  /** Earned by pre-orders that staff have not accepted yet. */
-  pending: z.int(),
-  /** False once the venue has left the programme: the points stay, but cannot be spent. */
-  loyaltyPartner: z.boolean(),
-  bonusRatePct: z.number(),
-  maxPointsPct: z.number(),
-});
+const loyaltyBalance = z
+  .object({
+    venueId: id,
+    venue: venueBrief,
+    /** Below zero when a refund took back points that had been spent. */
+    balance: z.int(),
+    spendable: z.int(),
+    /** Set aside by payments under way. */
+    held: z.int(),
+    /** Earned by pre-orders that staff have not accepted yet. */
+    pending: z.int(),
+    /** False once the venue has left the programme: the points stay, but cannot be spent. */
+    loyaltyPartner: z.boolean(),
+    bonusRatePct: z.number(),
+    maxPointsPct: z.number(),
+  })
+  .meta({ id: 'LoyaltyBalance' });
 export type LoyaltyBalance = z.output<typeof loyaltyBalance>;
 
-const loyaltyEntry = z.object({
-  id,
-  userId: id,
-  venueId: id,
-  /** A `refund` above zero returns spent points; below zero it takes back earned ones. */
-  delta: z.int(),
-  reason: z.enum(['earn', 'spend', 'refund']),
-  paymentId: id,
-  targetType: payment.shape.targetType,
-  createdAt: instant,
-});
+const loyaltyEntry = z
+  .object({
+    id,
+    userId: id,
+    venueId: id,
+    /** A `refund` above zero returns spent points; below zero it takes back earned ones. */
+    delta: z.int(),
+    reason: z.enum(['earn', 'spend', 'refund']),
+    paymentId: id,
+    targetType: payment.shape.targetType,
+    createdAt: instant,
+  })
+  .meta({ id: 'LoyaltyEntry' });
 export type LoyaltyEntry = z.output<typeof loyaltyEntry>;
 
 export const loyaltyRoutes = defineRoutes('loyalty', {

@@ -79,14 +79,16 @@ export type VenueChanges = z.output<typeof venueChanges>;
 
 const pauses = venueChanges.pick({ bookingsPaused: true, preordersPaused: true });
 
-const managedVenue = venueFields.extend({
-  id,
-  city: z.string(),
-  phone: z.string().nullable(),
-  utcOffsetMinutes: z.int(),
-  photos: z.array(photo),
-  hasMenu: z.boolean(),
-});
+const managedVenue = venueFields
+  .extend({
+    id,
+    city: z.string(),
+    phone: z.string().nullable(),
+    utcOffsetMinutes: z.int(),
+    photos: z.array(photo),
+    hasMenu: z.boolean(),
+  })
+  .meta({ id: 'ManagedVenue' });
 export type ManagedVenue = z.output<typeof managedVenue>;
 
 export const STRANDS_VISITS = 'strands_visits';

@@ -51,31 +51,35 @@ const newDish = dishFields
   .required({ category: true, name: true, price: true });
 export type NewDish = z.output<typeof newDish>;
 
-const menuItem = z.object({
-  id,
-  venueId: id,
-  category: z.string(),
-  name: z.string(),
-  price: kopecks,
-  available: z.boolean(),
-  description: z.string(),
-  weight: z.string(),
-  allergens: z.array(z.enum(allergens)),
-  alcohol: z.boolean(),
-  photo: photo.nullable(),
-});
+const menuItem = z
+  .object({
+    id,
+    venueId: id,
+    category: z.string(),
+    name: z.string(),
+    price: kopecks,
+    available: z.boolean(),
+    description: z.string(),
+    weight: z.string(),
+    allergens: z.array(z.enum(allergens)),
+    alcohol: z.boolean(),
+    photo: photo.nullable(),
+  })
+  .meta({ id: 'MenuItem' });
 export type MenuItem = z.output<typeof menuItem>;
 
-const wholeMenu = z.object({
-  venue: venueBrief.extend({
-    takesOrders: z.boolean(),
-    prepMinutes: z.int(),
-    hours: openingHours,
-    closedDates: z.array(calendarDate),
-  }),
-  /** In the menu's order, so the dishes of a category stand together. */
-  items: z.array(menuItem),
-});
+const wholeMenu = z
+  .object({
+    venue: venueBrief.extend({
+      takesOrders: z.boolean(),
+      prepMinutes: z.int(),
+      hours: openingHours,
+      closedDates: z.array(calendarDate),
+    }),
+    /** In the menu's order, so the dishes of a category stand together. */
+    items: z.array(menuItem),
+  })
+  .meta({ id: 'Menu' });
 export type WholeMenu = z.output<typeof wholeMenu>;
 
 export const categoryRenaming = z.object({ from: categoryName, to: categoryName });

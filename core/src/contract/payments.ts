@@ -4,15 +4,17 @@ import { calendarDate, id, idParams, instant, kopecks, pageOf, pageQuery, text }
 import { defineRoutes } from './route';
 import { venueBrief } from './venue-brief';
 
-const receiptLine = z.object({
-  name: z.string(),
-  /** Whole units; 1 when the line is a `part`. */
-  qty: z.int(),
-  /** A share of a dish, such as `1/3`. Null for whole units. */
-  part: z.string().nullable(),
-  /** For the whole line, not for one unit. */
-  amount: kopecks,
-});
+const receiptLine = z
+  .object({
+    name: z.string(),
+    /** Whole units; 1 when the line is a `part`. */
+    qty: z.int(),
+    /** A share of a dish, such as `1/3`. Null for whole units. */
+    part: z.string().nullable(),
+    /** For the whole line, not for one unit. */
+    amount: kopecks,
+  })
+  .meta({ id: 'ReceiptLine' });
 export type ReceiptLine = z.output<typeof receiptLine>;
 
 /** What is being paid for, as Checkout and the receipt show it. */
@@ -27,57 +29,65 @@ export const purchase = z.object({
 });
 export type Purchase = z.output<typeof purchase>;
 
-const refund = z.object({
-  state: z.enum(['pending', 'succeeded', 'failed']),
-  /** `late_money` reached a payment that had already failed. */
-  cause: z.enum(['order_cancelled', 'manager', 'late_money']),
-  /** In the words of the staff member who made it. */
-  reason: z.string().nullable(),
-  createdAt: instant,
-});
+const refund = z
+  .object({
+    state: z.enum(['pending', 'succeeded', 'failed']),
+    /** `late_money` reached a payment that had already failed. */
+    cause: z.enum(['order_cancelled', 'manager', 'late_money']),
+    /** In the words of the staff member who made it. */
+    reason: z.string().nullable(),
+    createdAt: instant,
+  })
+  .meta({ id: 'Refund' });
 export type Refund = z.output<typeof refund>;
 
-export const payment = purchase.extend({
-  id,
-  userId: id.nullable(),
-  venueId: id,
-  targetType: z.enum(['bill', 'preorder']),
-  targetId: id,
-  state: z.enum(paymentStates),
-  method: z.enum(['card', 'saved_card', 'sbp']),
-  /** The subtotal less points. */
-  amount: kopecks,
-  pointsUsed: z.int(),
-  tip: kopecks,
-  /** The card charge: `amount + tip`. */
-  total: kopecks,
-  /** Credited at capture. */
-  pointsEarned: z.int(),
-  providerRef: z.string().nullable(),
-  /** The service's page, while the payment waits for the guest. */
-  confirmationUrl: z.string().optional(),
-  failureReason: z.string().optional(),
-  /** `failureReason` as a sentence in the request's language. */
-  failureMessage: z.string().optional(),
-  refund: refund.nullable(),
-  createdAt: instant,
-  /** When it fails, unless it has been authorised by then. */
-  expiresAt: instant,
-  capturedAt: instant.nullable(),
-});
+export const payment = purchase
+  .extend({
+    id,
+    userId: id.nullable(),
+    venueId: id,
+    targetType: z.enum(['bill', 'preorder']),
+    targetId: id,
+    state: z.enum(paymentStates),
+    method: z.enum(['card', 'saved_card', 'sbp']),
+    /** The subtotal less points. */
+    amount: kopecks,
+    pointsUsed: z.int(),
+    tip: kopecks,
+    /** The card charge: `amount + tip`. */
+    total: kopecks,
+    /** Credited at capture. */
+    pointsEarned: z.int(),
+    providerRef: z.string().nullable(),
+    /** The service's page, while the payment waits for the guest. */
+    confirmationUrl: z.string().optional(),
+    failureReason: z.string().optional(),
+    /** `failureReason` as a sentence in the request's language. */
+    failureMessage: z.string().optional(),
+    refund: refund.nullable(),
+    createdAt: instant,
+    /** When it fails, unless it has been authorised by then. */
+    expiresAt: instant,
+    capturedAt: instant.nullable(),
+  })
+  .meta({ id: 'Payment' });
 export type Payment = z.output<typeof payment>;
 
 /** A name is null when there is no such person, or their account is gone. */
-const venuePayment = payment.extend({
-  payerName: z.string().nullable(),
-  tipStaffName: z.string().nullable(),
-  refundedByName: z.string().nullable(),
-});
+const venuePayment = payment
+  .extend({
+    payerName: z.string().nullable(),
+    tipStaffName: z.string().nullable(),
+    refundedByName: z.string().nullable(),
+  })
+  .meta({ id: 'VenuePayment' });
 export type VenuePayment = z.output<typeof venuePayment>;
 
 export const refundForm = z.object({ reason: text(1, 300) });
 
-const savedCard = z.object({ id, last4: z.string(), cardType: z.string() });
+const savedCard = z
+  .object({ id, last4: z.string(), cardType: z.string() })
+  .meta({ id: 'SavedCard' });
 export type SavedCard = z.output<typeof savedCard>;
 
 export const paymentOptions = z.object({

@@ -10,17 +10,19 @@ export const postKinds = ['news', 'promotion'] as const;
 const postKind = z.enum(postKinds);
 export type PostKind = z.output<typeof postKind>;
 
-const post = z.object({
-  id,
-  venueId: id,
-  kind: postKind,
-  title: z.string(),
-  body: z.string(),
-  /** The last day on which guests see the post, by the venue's calendar. */
-  validUntil: calendarDate.nullable(),
-  createdAt: instant,
-  venue: venueBrief,
-});
+const post = z
+  .object({
+    id,
+    venueId: id,
+    kind: postKind,
+    title: z.string(),
+    body: z.string(),
+    /** The last day on which guests see the post, by the venue's calendar. */
+    validUntil: calendarDate.nullable(),
+    createdAt: instant,
+    venue: venueBrief,
+  })
+  .meta({ id: 'Post' });
 export type Post = z.output<typeof post>;
 
 export const postContent = z.object({

@@ -45,28 +45,30 @@ export type PreorderTarget = z.output<typeof preorderTarget>;
 const orderLine = cartLine.extend({ name: z.string(), price: kopecks });
 export type OrderLine = z.output<typeof orderLine>;
 
-const preorder = z.object({
-  id,
-  userId: id.nullable(),
-  venueId: id,
-  venue: venueBrief,
-  state: preorderState,
-  /** To say at the counter. Given on payment, counting from 1 on each pickup day. */
-  number: z.int().nullable(),
-  lines: z.array(orderLine),
-  total: kopecks,
-  pickupAt: instant,
-  asSoonAsPossible: z.boolean(),
-  /** Empty once the guest has deleted their data. */
-  pickupName: z.string(),
-  note: z.string(),
-  /** The latest attempt to pay; from `paid` on, the one that was captured. */
-  paymentId: id,
-  cancelCause: cancelCause.nullable(),
-  cancelReason: z.string().nullable(),
-  createdAt: instant,
-  review: visitReview,
-});
+const preorder = z
+  .object({
+    id,
+    userId: id.nullable(),
+    venueId: id,
+    venue: venueBrief,
+    state: preorderState,
+    /** To say at the counter. Given on payment, counting from 1 on each pickup day. */
+    number: z.int().nullable(),
+    lines: z.array(orderLine),
+    total: kopecks,
+    pickupAt: instant,
+    asSoonAsPossible: z.boolean(),
+    /** Empty once the guest has deleted their data. */
+    pickupName: z.string(),
+    note: z.string(),
+    /** The latest attempt to pay; from `paid` on, the one that was captured. */
+    paymentId: id,
+    cancelCause: cancelCause.nullable(),
+    cancelReason: z.string().nullable(),
+    createdAt: instant,
+    review: visitReview,
+  })
+  .meta({ id: 'Preorder' });
 export type Preorder = z.output<typeof preorder>;
 
 export const orderCancellation = z.object({ reason: text(1, 300) });

@@ -18,27 +18,31 @@ const visitRef = z
 export const visitReview = z.object({ id, stars: z.int() }).nullable();
 export type VisitReview = z.output<typeof visitReview>;
 
-const review = z.object({
-  id,
-  userId: id,
-  venueId: id,
-  authorName: z.string(),
-  stars: z.int(),
-  text: z.string(),
-  createdAt: instant,
-  edited: z.boolean(),
-  /** The venue's public answer. */
-  reply: z.string().nullable(),
-});
+const review = z
+  .object({
+    id,
+    userId: id,
+    venueId: id,
+    authorName: z.string(),
+    stars: z.int(),
+    text: z.string(),
+    createdAt: instant,
+    edited: z.boolean(),
+    /** The venue's public answer. */
+    reply: z.string().nullable(),
+  })
+  .meta({ id: 'Review' });
 export type Review = z.output<typeof review>;
 
 /** As its author and the venue's staff see it. */
-const fullReview = review.extend({
-  visitRef: z.string(),
-  wish: z.string().nullable(),
-  /** Taken down by the operator; only its author still finds it. */
-  removed: z.boolean(),
-});
+const fullReview = review
+  .extend({
+    visitRef: z.string(),
+    wish: z.string().nullable(),
+    /** Taken down by the operator; only its author still finds it. */
+    removed: z.boolean(),
+  })
+  .meta({ id: 'FullReview' });
 export type FullReview = z.output<typeof fullReview>;
 
 export const reviewContent = z.object({

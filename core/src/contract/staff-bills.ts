@@ -17,11 +17,13 @@ const staffContribution = contribution.extend({
 });
 export type StaffContribution = z.output<typeof staffContribution>;
 
-const staffBill = bill.extend({
-  createdBy: id.nullable(),
-  tips: kopecks,
-  contributions: z.array(staffContribution),
-});
+const staffBill = bill
+  .extend({
+    createdBy: id.nullable(),
+    tips: kopecks,
+    contributions: z.array(staffContribution),
+  })
+  .meta({ id: 'StaffBill' });
 export type StaffBill = z.output<typeof staffBill>;
 
 export const lineFields = z.object({

@@ -25,31 +25,37 @@ const newApplication = z.union([
 ]);
 export type NewApplication = z.output<typeof newApplication>;
 
-const application = z.object({
-  id,
-  state: z.enum(['pending', 'approved', 'declined']),
-  venueName: z.string(),
-  /** Why it was declined. */
-  reason: z.string().nullable(),
-});
+const application = z
+  .object({
+    id,
+    state: z.enum(['pending', 'approved', 'declined']),
+    venueName: z.string(),
+    /** Why it was declined. */
+    reason: z.string().nullable(),
+  })
+  .meta({ id: 'Application' });
 export type Application = z.output<typeof application>;
 
 const receivedInvitation = z.object({ id, venue: venueBrief, isManager: z.boolean() });
 export type ReceivedInvitation = z.output<typeof receivedInvitation>;
 
-const joining = z.object({
-  /** The latest one, unless it was approved. */
-  application: application.nullable(),
-  invitations: z.array(receivedInvitation),
-});
+const joining = z
+  .object({
+    /** The latest one, unless it was approved. */
+    application: application.nullable(),
+    invitations: z.array(receivedInvitation),
+  })
+  .meta({ id: 'Joining' });
 
-const member = z.object({
-  id,
-  /** Empty before the first sign-in. */
-  displayName: z.string(),
-  contact: z.string(),
-  isManager: z.boolean(),
-});
+const member = z
+  .object({
+    id,
+    /** Empty before the first sign-in. */
+    displayName: z.string(),
+    contact: z.string(),
+    isManager: z.boolean(),
+  })
+  .meta({ id: 'TeamMember' });
 export type Member = z.output<typeof member>;
 
 export const newInvitation = z.object({
@@ -59,12 +65,14 @@ export const newInvitation = z.object({
 });
 export type NewInvitation = z.output<typeof newInvitation>;
 
-const sentInvitation = z.object({
-  id,
-  contact: z.string(),
-  isManager: z.boolean(),
-  expiresAt: instant,
-});
+const sentInvitation = z
+  .object({
+    id,
+    contact: z.string(),
+    isManager: z.boolean(),
+    expiresAt: instant,
+  })
+  .meta({ id: 'SentInvitation' });
 export type SentInvitation = z.output<typeof sentInvitation>;
 
 export const joiningRoutes = defineRoutes('team', {

@@ -4,12 +4,14 @@ import { defineRoutes } from './route';
 
 export const MAX_TILL_KEYS = 10;
 
-const tillKey = z.object({
-  id,
-  name: z.string(),
-  createdAt: instant,
-  lastBillAt: instant.nullable(),
-});
+const tillKey = z
+  .object({
+    id,
+    name: z.string(),
+    createdAt: instant,
+    lastBillAt: instant.nullable(),
+  })
+  .meta({ id: 'TillKey' });
 export type TillKey = z.output<typeof tillKey>;
 
 /** `key` is the till's bearer token. It is given once, and only its hash is kept. */

@@ -17,41 +17,45 @@ import { defineRoutes } from './route';
 import { photo, venueBrief } from './venue-brief';
 
 export const cityId = text(1, 40).refine((value) => cityById(value) !== undefined, 'Unknown city');
-export const cuisineId = z.enum(cuisineIds);
+export const cuisineId = z.enum(cuisineIds).meta({ id: 'CuisineId' });
 
 export const MAX_SEARCH_LENGTH = 100;
 
 /** A venue as lists show it. It holds enough to open the venue's screen without waiting. */
-export const venueCard = venueBrief.extend({
-  city: z.string(),
-  lat: z.number(),
-  lng: z.number(),
-  timeZone: z.string(),
-  phone: z.string().nullable(),
-  hours: openingHours,
-  closedDates: z.array(calendarDate),
-  /** Zero until the first review. */
-  ratingAvg: z.number(),
-  ratingCount: z.int(),
-  /** Without staff it is a listing, which cannot be booked, ordered from or paid. */
-  hasStaff: z.boolean(),
-  bookingsPaused: z.boolean(),
-  acceptsPreorder: z.boolean(),
-  preordersPaused: z.boolean(),
-  prepMinutes: z.int(),
-  loyaltyPartner: z.boolean(),
-  bonusRatePct: z.number(),
-  maxPointsPct: z.number(),
-  hasPromotions: z.boolean(),
-});
+export const venueCard = venueBrief
+  .extend({
+    city: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    timeZone: z.string(),
+    phone: z.string().nullable(),
+    hours: openingHours,
+    closedDates: z.array(calendarDate),
+    /** Zero until the first review. */
+    ratingAvg: z.number(),
+    ratingCount: z.int(),
+    /** Without staff it is a listing, which cannot be booked, ordered from or paid. */
+    hasStaff: z.boolean(),
+    bookingsPaused: z.boolean(),
+    acceptsPreorder: z.boolean(),
+    preordersPaused: z.boolean(),
+    prepMinutes: z.int(),
+    loyaltyPartner: z.boolean(),
+    bonusRatePct: z.number(),
+    maxPointsPct: z.number(),
+    hasPromotions: z.boolean(),
+  })
+  .meta({ id: 'VenueCard' });
 export type VenueCard = z.output<typeof venueCard>;
 
-const venueDetail = venueCard.extend({
-  description: z.string(),
-  averageBill: kopecks.nullable(),
-  photos: z.array(photo),
-  autoConfirm: z.boolean(),
-});
+const venueDetail = venueCard
+  .extend({
+    description: z.string(),
+    averageBill: kopecks.nullable(),
+    photos: z.array(photo),
+    autoConfirm: z.boolean(),
+  })
+  .meta({ id: 'VenueDetail' });
 export type VenueDetail = z.output<typeof venueDetail>;
 
 const latitude = defineQueryNumber(z.number().min(-90).max(90));

@@ -5,6 +5,9 @@ import { withValue, type Path } from './calls';
 
 type Schema = z.core.JSONSchema.JSONSchema;
 
+// An empty registry inlines the named schemas.
+const JSON_SCHEMA_OPTIONS = { io: 'input', unrepresentable: 'any', metadata: z.registry() };
+
 const cursorOf = (key: unknown) => Buffer.from(JSON.stringify(key)).toString('base64url');
 const SOME_ID = '00000000-0000-4000-8000-000000000000';
 
@@ -81,7 +84,7 @@ export function* spoil(
 ): Generator<{ what: string; input: AnyInput }> {
   for (const part of ['params', 'query', 'body'] as const) {
     if (!route[part]) continue;
-    const schema = z.toJSONSchema(route[part], { io: 'input', unrepresentable: 'any' });
+    const schema = z.toJSONSchema(route[part], JSON_SCHEMA_OPTIONS);
     for (const [path, extremes] of fieldsOf(schema, input[part] ?? {}, [part])) {
       if (part !== 'body' && path.length === 1) continue;
       const special =
