@@ -2,7 +2,9 @@ import type { Bill } from '@samobranka/core/contract/bills';
 import { formatBillCode } from '@samobranka/core/rules/bills';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QrCode, Sheet, Stack, Text } from '../../src/components';
+import { Button, QrCode, Sheet, Stack, Text } from '../../src/components';
+import { shareText } from '../../src/services/hand-off';
+import { scaled } from '../../src/theme';
 import { tableTitle } from './wording';
 
 interface InvitationSheetProps {
@@ -14,21 +16,28 @@ interface InvitationSheetProps {
 /** The bill's QR and code, large enough to be read from across the table. */
 export function InvitationSheet({ bill, ...sheet }: InvitationSheetProps): ReactElement | null {
   const { t } = useTranslation();
-  if (!bill.qrUrl || !bill.code) return null;
+  const { qrUrl, code } = bill;
+  if (!qrUrl || !code) return null;
   return (
     <Sheet title={tableTitle(t, bill.table)} subtitle={bill.venue.name} {...sheet}>
       <Stack align="center">
-        <QrCode value={bill.qrUrl} label={t('bills.invitation.qr')} size={240} />
+        <QrCode value={qrUrl} label={t('bills.invitation.qr')} size={scaled(240)} />
         <Text variant="display" tabular selectable>
-          {formatBillCode(bill.code)}
+          {formatBillCode(code)}
         </Text>
         <Text tone="quiet" align="center">
           {t('bills.invitation.hint')}
         </Text>
-        <Text variant="caption" align="center" selectable>
-          {bill.qrUrl}
-        </Text>
       </Stack>
+      <Text variant="badge" tone="quiet" align="center" selectable>
+        {qrUrl}
+      </Text>
+      <Button
+        variant="secondary"
+        icon="share"
+        label={t('bills.invitation.share')}
+        onPress={() => shareText(qrUrl)}
+      />
     </Sheet>
   );
 }

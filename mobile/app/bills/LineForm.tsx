@@ -2,7 +2,7 @@ import { lineFields, MAX_LINE_QTY, type LineFields } from '@samobranka/core/cont
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Field, MainAction, MoneyField } from '../../src/components';
+import { Field, MainAction, MoneyField, RowGroup } from '../../src/components';
 import { useSchemaForm } from '../../src/hooks/useSchemaForm';
 import { CountRow } from './CountRow';
 
@@ -24,13 +24,15 @@ export function LineForm({ line, action, onSubmit, ...button }: LineFormProps): 
     <>
       <Field control={control} name="name" label={t('bills.line.name')} />
       <MoneyField control={control} name="price" label={t('bills.line.price')} />
-      <CountRow
-        label={t('bills.line.qty')}
-        min={1}
-        max={MAX_LINE_QTY}
-        value={qty}
-        onChange={setQty}
-      />
+      <RowGroup gap="xs">
+        <CountRow
+          label={t('bills.line.qty')}
+          min={1}
+          max={MAX_LINE_QTY}
+          value={qty}
+          onChange={setQty}
+        />
+      </RowGroup>
       <MainAction {...button} label={action} onPress={handleSubmit((fields) => onSubmit(fields))} />
     </>
   );

@@ -1,24 +1,22 @@
 import type { MemberSums } from '@samobranka/core/rules/shares';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Appear, Avatar, Badge, Money, Row, Stack, Text } from '../../src/components';
+import { Avatar, Badge, Money, Row, Stack, Text } from '../../src/components';
 
 interface MemberRowProps extends MemberSums {
   displayName: string;
-  /** Their place in the order of joining, which picks their colour. */
-  place: number;
+  /** Index in `bill.members`, which selects the avatar's colour. */
+  memberIndex: number;
   isMe?: boolean;
 }
 
-export function MemberRow(props: MemberRowProps): ReactElement {
-  const { displayName, place, isMe, paid, reserved, share } = props;
+export const MemberRow = memo(function MemberRow(props: MemberRowProps): ReactElement {
+  const { displayName, memberIndex, isMe, paid, reserved, share } = props;
   const { t } = useTranslation();
   const name = displayName || t('bills.guest');
   return (
     <Row accessible role="listitem">
-      <Appear by="pop">
-        <Avatar name={name} seat={place} />
-      </Appear>
+      <Avatar name={name} seat={memberIndex} />
       <Text grow lines={2}>
         {isMe ? t('bills.you') : name}
       </Text>
@@ -40,4 +38,4 @@ export function MemberRow(props: MemberRowProps): ReactElement {
       </Stack>
     </Row>
   );
-}
+});

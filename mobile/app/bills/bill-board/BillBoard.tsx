@@ -3,8 +3,9 @@ import { staffBillRoutes } from '@samobranka/core/contract/staff-bills';
 import { awaitsMoney } from '@samobranka/core/rules/bills';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, CardBones, PagedList } from '../../../src/components';
+import { BottomAction, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
+import { BoardBones } from '../skeletons';
 import { BoardCard } from './BoardCard';
 
 export function BillBoard(): ReactElement {
@@ -19,7 +20,7 @@ export function BillBoard(): ReactElement {
         row={(bill) => (
           <BoardCard bill={bill} isCurrent={bill === newest || bill.state === 'partially_paid'} />
         )}
-        skeleton={<CardBones count={3} picture={84} button />}
+        skeleton={<BoardBones />}
         empty={{
           illustration: 'receipt',
           title: t('bills.board.empty'),

@@ -1,6 +1,8 @@
+import type { MenuItem } from '@samobranka/core/contract/menus';
 import { MAX_BILL_LINES, newBill, staffBillRoutes } from '@samobranka/core/contract/staff-bills';
 import { formatRoubles, totalOf } from '@samobranka/core/rules/money';
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomAction,
@@ -33,6 +35,7 @@ export function BillLinesScreen({ route, navigation }: ScreenProps<'BillLines'>)
   const { control, handleSubmit } = useSchemaForm(tableForm, {
     defaultValues: { table: existing?.table ?? '' },
   });
+  const listRef = useRef<FlashListRef<MenuItem>>(null);
   const markSaved = useLeaveGuard(draft.length > 0);
 
   function onSuccess(): void {
@@ -43,11 +46,14 @@ export function BillLinesScreen({ route, navigation }: ScreenProps<'BillLines'>)
   const open = useWrite(staffBillRoutes.open, { onSuccess });
   const add = useWrite(staffBillRoutes.addLines, { onSuccess });
   const lines = draft.map(({ key, isTyped, ...line }) => line);
-  const save = handleSubmit(({ table }) =>
-    existing
-      ? add.mutate({ params: { id }, body: { lines } })
-      : open.mutate({ body: { id, table, lines } }),
-  );
+
+  function saveLines({ table }: { table: string }): void {
+    if (existing) add.mutate({ params: { id }, body: { lines } });
+    else open.mutate({ body: { id, table, lines } });
+  }
+
+  // The field and its error are in the list header, which may be scrolled out of view.
+  const scrollToTableField = (): void => listRef.current?.scrollToTop();
 
   const action = t(existing ? 'bills.draft.addToBill' : 'bills.board.open');
   const isEmpty = lines.length === 0;
@@ -61,6 +67,7 @@ export function BillLinesScreen({ route, navigation }: ScreenProps<'BillLines'>)
       }
     >
       <PagedList
+        ref={listRef}
         query={menu}
         items={dishes}
         sectionOf={(item) => item.category}
@@ -93,7 +100,7 @@ export function BillLinesScreen({ route, navigation }: ScreenProps<'BillLines'>)
         note={t('bills.draft.count', { count: lines.length })}
         blockedBy={isEmpty ? t('bills.draft.chooseFirst') : tooMany}
         loading={open.isPending || add.isPending}
-        onPress={save}
+        onPress={() => handleSubmit(saveLines, scrollToTableField)()}
       />
     </Page>
   );

@@ -1,11 +1,12 @@
 import { awaitsMoney, formatBillCode } from '@samobranka/core/rules/bills';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, IconButton, Loaded, Page, PillSwitch } from '../../../src/components';
-import { dotted } from '../../../src/i18n/dotted';
+import { View } from 'react-native';
+import { IconButton, Loaded, Page, PillSwitch, Row, Text } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
 import { BillProgress } from '../BillProgress';
 import { InvitationSheet } from '../InvitationSheet';
+import { BillBones, BillProgressSkeleton } from '../skeletons';
 import { tableTitle } from '../wording';
 import { ByDishes } from './ByDishes';
 import { Evenly } from './Evenly';
@@ -16,6 +17,35 @@ import { WholeBill } from './WholeBill';
 const WAYS_TO_PAY = { dishes: ByDishes, evenly: Evenly, all: WholeBill };
 type WayToPay = keyof typeof WAYS_TO_PAY;
 
+/** Truncates a long `venueName`, never `code`. */
+function VenueAndCode({ venueName, code }: { venueName: string; code: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs">
+      <Text variant="caption" lines={1}>
+        {venueName}
+      </Text>
+      <View>
+        <Text variant="caption">· {t('bills.code', { code: formatBillCode(code) })}</Text>
+      </View>
+    </Row>
+  );
+}
+
+interface WaySwitchProps {
+  value: WayToPay;
+  onChange: (way: WayToPay) => void;
+}
+
+const WaySwitch = memo(function WaySwitch(props: WaySwitchProps): ReactElement {
+  const { t } = useTranslation();
+  const options = (Object.keys(WAYS_TO_PAY) as WayToPay[]).map((value) => ({
+    value,
+    label: t(`bills.ways.${value}`),
+  }));
+  return <PillSwitch options={options} {...props} />;
+});
+
 export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
   const { t } = useTranslation();
   const { query, seat } = useBill(route.params.billId);
@@ -24,8 +54,8 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
 
   if (!seat) {
     return (
-      <Page title={t('bills.title')}>
-        <Loaded query={query} skeleton={<CardBones count={2} lines={5} />}>
+      <Page title={t('bills.title')} header={query.isLoading && <BillProgressSkeleton />}>
+        <Loaded query={query} skeleton={<BillBones />}>
           {() => null}
         </Loaded>
       </Page>
@@ -34,17 +64,13 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
 
   const { bill } = seat;
   const isUnpaid = awaitsMoney(bill.state);
-  const code = isUnpaid && bill.code && t('bills.code', { code: formatBillCode(bill.code) });
-  const ways = (Object.keys(WAYS_TO_PAY) as WayToPay[]).map((value) => ({
-    value,
-    label: t(`bills.ways.${value}`),
-  }));
+  const code = isUnpaid && bill.code;
   const Body = isUnpaid ? WAYS_TO_PAY[way] : Finished;
 
   return (
     <Page
       title={tableTitle(t, bill.table)}
-      subtitle={dotted([bill.venue.name, code])}
+      subtitle={code ? <VenueAndCode venueName={bill.venue.name} code={code} /> : bill.venue.name}
       actions={
         code ? (
           <IconButton
@@ -57,7 +83,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
       header={
         <>
           <BillProgress bill={bill} />
-          {isUnpaid && <PillSwitch options={ways} value={way} onChange={setWay} />}
+          {isUnpaid && <WaySwitch value={way} onChange={setWay} />}
         </>
       }
     >

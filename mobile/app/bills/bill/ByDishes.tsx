@@ -1,10 +1,11 @@
 import { lineStatuses, type LineStatus } from '@samobranka/core/rules/line-status';
 import { shareOf } from '@samobranka/core/rules/shares';
-import { Fragment, useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Scroll } from '../../../src/components';
+import { Card, Scroll } from '../../../src/components';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { makeStyles } from '../../../src/theme';
+import { selectClaimants } from '../LineSummary';
 import type { BodyProps } from './body';
 import { DishRow } from './DishRow';
 import { DishSheet } from './DishSheet';
@@ -17,11 +18,6 @@ export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
   const styles = useStyles();
   const online = useOnline();
   const [dividedId, setDividedId] = useState<string>();
-  const people = bill.members.map(({ userId: id, displayName: name }, place) => ({
-    id,
-    name,
-    place,
-  }));
   const mayJoinSplit = standing.evenSplit.parts !== null && standing.evenSplit.unclaimed.n > 0;
 
   const toggle = useCallback(
@@ -38,16 +34,15 @@ export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
       <Scroll onRefresh={onRefresh}>
         <Card gap="none" style={styles.dishes}>
           {lineStatuses(bill, standing, userId).map((line, index) => (
-            <Fragment key={line.id}>
-              {index > 0 && <Divider />}
-              <DishRow
-                line={line}
-                holders={people.filter(({ id }) => line.userIds.includes(id))}
-                locked={!online || line.mark === 'taken'}
-                onToggle={toggle}
-                onDivide={setDividedId}
-              />
-            </Fragment>
+            <DishRow
+              key={line.id}
+              line={line}
+              claimants={selectClaimants(bill.members, line.userIds)}
+              isFirst={index === 0}
+              locked={!online || line.mark === 'taken'}
+              onToggle={toggle}
+              onDivide={setDividedId}
+            />
           ))}
         </Card>
         <Members seat={seat} />

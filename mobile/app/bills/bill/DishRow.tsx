@@ -1,33 +1,31 @@
 import { formatPart, lineTitle, type LineStatus } from '@samobranka/core/rules/line-status';
-import { formatRoubles } from '@samobranka/core/rules/money';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { formatRoubles, totalOf } from '@samobranka/core/rules/money';
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Appear, Avatar, Icon, Money, Pulse, Row, Stack, Tap, Text } from '../../../src/components';
-import { makeStyles, scaled } from '../../../src/theme';
+import { View } from 'react-native';
+import { Icon, Money, Pulse, Row, Stack, Tap, Text } from '../../../src/components';
+import { makeStyles } from '../../../src/theme';
+import { isDeepEqual } from '../is-deep-equal';
+import { LineSummary, type Claimant } from '../LineSummary';
 
-const ICONS = { mine: 'check-circle', free: 'circle', taken: 'lock' } as const;
 const NAMED_PARTS = { '1/2': 'half', '1/3': 'third', '1/4': 'quarter' } as const;
-const MOST_AVATARS = 3;
-
-interface Holder {
-  id: string;
-  name: string;
-  place: number;
-}
+const MARK_SIZE = 24;
 
 interface DishRowProps {
   line: LineStatus;
-  holders: Holder[];
+  claimants: Claimant[];
+  isFirst: boolean;
   locked: boolean;
   onToggle: (line: LineStatus) => void;
   onDivide: (lineId: string) => void;
 }
 
-function captionOf(t: TFunction, { note, qty }: LineStatus, holders: Holder[]): string {
+function formatCaption(t: TFunction, { note, qty }: LineStatus, claimants: Claimant[]): string {
   if (note.kind === 'claimed') {
-    const names = holders.filter(({ id }) => note.userIds.includes(id)).map(({ name }) => name);
+    const names = claimants
+      .filter(({ userId }) => note.userIds.includes(userId))
+      .map(({ name }) => name);
     const key = names.length > 1 ? 'claimedBySeveral' : 'claimedByOne';
     return t(`bills.note.${key}`, { names: names.join(', ') });
   }
@@ -41,29 +39,28 @@ function captionOf(t: TFunction, { note, qty }: LineStatus, holders: Holder[]): 
   return t(`bills.note.${kind}.part`, { part: formatPart(helping.part) });
 }
 
-function Holders({ holders }: { holders: Holder[] }): ReactElement {
-  const shown = holders.length > MOST_AVATARS ? holders.slice(0, MOST_AVATARS - 1) : holders;
+function ClaimMark({ mark }: Pick<LineStatus, 'mark'>): ReactElement {
+  const styles = useStyles();
   return (
-    <Row gap="xxs" aria-hidden>
-      {shown.map(({ id, name, place }) => (
-        <Appear key={id} by="pop">
-          <Avatar name={name} seat={place} />
-        </Appear>
-      ))}
-      {shown !== holders && <Text variant="caption">+{holders.length - shown.length}</Text>}
-    </Row>
+    <Pulse on={mark}>
+      <View style={[styles.mark, mark !== 'taken' && styles[mark]]}>
+        {mark === 'mine' && <Icon name="check" size={16} tone="onPrimary" />}
+        {mark === 'taken' && <Icon name="lock" size={18} tone="quiet" />}
+      </View>
+    </Pulse>
   );
 }
 
-function Dish({ line, holders, locked, onToggle, onDivide }: DishRowProps): ReactElement {
+function Dish(props: DishRowProps): ReactElement {
+  const { line, claimants, isFirst, locked, onToggle, onDivide } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const title = lineTitle(line);
-  const amount = line.price * line.qty;
-  const caption = captionOf(t, line, holders);
+  const amount = totalOf([line]);
+  const caption = formatCaption(t, line, claimants);
 
   return (
-    <Row align="stretch">
+    <Row align="stretch" style={!isFirst && styles.separated}>
       <Tap
         role="checkbox"
         aria-checked={line.mark === 'mine'}
@@ -73,22 +70,8 @@ function Dish({ line, holders, locked, onToggle, onDivide }: DishRowProps): Reac
         onPress={() => onToggle(line)}
         style={styles.dish}
       >
-        <Pulse on={line.mark}>
-          <Icon
-            name={ICONS[line.mark]}
-            size={22}
-            tone={line.mark === 'mine' ? 'primary' : 'quiet'}
-          />
-        </Pulse>
-        <Row gap="xs" grow wrap>
-          <Stack gap="none" style={styles.words}>
-            <Text variant="label">{title}</Text>
-            <Text variant="caption" lines={2}>
-              {caption}
-            </Text>
-          </Stack>
-          {holders.length > 0 && <Holders holders={holders} />}
-        </Row>
+        <ClaimMark mark={line.mark} />
+        <LineSummary title={title} caption={caption} claimants={claimants} />
       </Tap>
       {locked ? (
         <Stack style={styles.price} aria-hidden>
@@ -110,20 +93,32 @@ function Dish({ line, holders, locked, onToggle, onDivide }: DishRowProps): Reac
   );
 }
 
-/** The statuses are worked out afresh at every claim; only a row that reads differently is drawn. */
-export const DishRow = memo(Dish, (was, now) => replaceEqualDeep(was, now) === was);
+export const DishRow = memo(Dish, isDeepEqual);
 
-const useStyles = makeStyles(({ size, space }) => ({
-  // A dish that cannot be taken must still be easy to read.
+const useStyles = makeStyles(({ colors, radius, size, space }) => ({
+  separated: { borderTopWidth: 1, borderTopColor: colors.border },
   dish: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.s,
+    gap: space.m,
     paddingVertical: space.s,
+    // Overrides Tap's disabled opacity: a locked line must stay readable.
     opacity: 1,
   },
-  // With less room than this, the avatars go under the name.
-  words: { flexBasis: scaled(116), flexGrow: 1, flexShrink: 1 },
-  price: { minWidth: size.touch + space.side, alignItems: 'flex-end', justifyContent: 'center' },
+  mark: {
+    width: MARK_SIZE,
+    height: MARK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  mine: { backgroundColor: colors.primary },
+  free: { borderWidth: 1.5, borderColor: colors.quiet },
+  price: {
+    minWidth: size.touch + space.side,
+    alignItems: 'flex-end',
+    gap: space.xs,
+    paddingVertical: space.s,
+  },
 }));

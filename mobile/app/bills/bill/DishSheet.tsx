@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ChoiceGrid, MainAction, Sheet } from '../../../src/components';
 import { CountRow } from '../CountRow';
+import { PartsBar } from './PartsBar';
 import type { Seat } from './useBill';
 
 interface DishFormProps {
@@ -35,6 +36,7 @@ function DishForm({ seat, dish, onClose }: DishFormProps): ReactElement {
   const [byUnits, setByUnits] = useState(parts === line.qty);
 
   const room = roomFor(dish, seat.userId);
+  const availableCount = room.mul(parts).floor().valueOf();
   const wish = { numerator: take, denominator: parts };
   const granted = grantClaim(dish, seat.userId, wish);
   const priceOf = (fraction: typeof room): string => formatRoubles(worthOf([{ line, fraction }]));
@@ -62,6 +64,7 @@ function DishForm({ seat, dish, onClose }: DishFormProps): ReactElement {
         />
       )}
       <Card>
+        <PartsBar partCount={parts} ownCount={take} availableCount={availableCount} />
         {!byUnits && (
           <CountRow
             label={t('bills.divide.parts')}
@@ -76,7 +79,7 @@ function DishForm({ seat, dish, onClose }: DishFormProps): ReactElement {
           hint={byUnits ? t('bills.divide.each', { amount: formatRoubles(line.price) }) : null}
           value={take}
           min={1}
-          max={room.mul(parts).floor().valueOf()}
+          max={availableCount}
           onChange={(count) => setCut([count, parts])}
         />
       </Card>

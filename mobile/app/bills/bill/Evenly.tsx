@@ -16,6 +16,7 @@ import { useOnline } from '../../../src/hooks/useOnline';
 import { CountRow } from '../CountRow';
 import type { BodyProps } from './body';
 import { Members } from './Members';
+import { PartsBar } from './PartsBar';
 import { PayAction } from './PayAction';
 
 export function Evenly({ seat, onRefresh }: BodyProps): ReactElement {
@@ -46,7 +47,7 @@ export function Evenly({ seat, onRefresh }: BodyProps): ReactElement {
           <Text variant="caption">
             {t(pool > 0 ? 'bills.even.hint' : 'bills.even.nothingLeft')}
           </Text>
-          <Divider />
+          <PartsBar partCount={parts} ownCount={taken} availableCount={most} />
           <CountRow
             label={t('bills.divide.parts')}
             hint={isFixed ? t('bills.even.fixed') : null}

@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Appear, Card, Illustration, MoneyRow, Scroll, Stack, Text } from '../../../src/components';
+import {
+  Appear,
+  Card,
+  Illustration,
+  MoneyRow,
+  Scroll,
+  SectionTitle,
+  Stack,
+  Text,
+} from '../../../src/components';
 import { Receipts } from '../Receipts';
 import type { BodyProps } from './body';
 import { Members } from './Members';
@@ -28,6 +37,7 @@ export function Finished({ seat, onRefresh }: BodyProps): ReactElement {
       </Card>
       {bill.paidAt && <Members seat={seat} />}
       <Card>
+        <SectionTitle title={t('bills.staff.lines')} />
         <PrintedLines bill={bill} />
         {bill.writtenOff > 0 && (
           <MoneyRow tone="quiet" label={t('bills.sum.rounding')} amount={-bill.writtenOff} />

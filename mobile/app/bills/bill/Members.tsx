@@ -16,11 +16,11 @@ export function Members({ seat: { bill, standing, userId } }: { seat: Seat }): R
   return (
     <Card>
       <Stack gap="s" role="list" aria-label={t('bills.members')}>
-        {bill.members.map((member, place) => (
+        {bill.members.map((member, index) => (
           <MemberRow
             key={member.userId}
             displayName={member.displayName}
-            place={place}
+            memberIndex={index}
             isMe={member.userId === userId}
             {...sumsOf(bill, standing, member.userId)}
           />

@@ -4,8 +4,8 @@ import { breakdownOf, type ShareBreakdown } from '@samobranka/core/rules/share-b
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Icon, MoneyRow, Sheet, Tap, Text } from '../../../src/components';
-import { makeStyles } from '../../../src/theme';
+import { Card, Divider, Icon, MoneyRow, Sheet, Text } from '../../../src/components';
+import { BarLink } from '../BarLink';
 import type { Seat } from './useBill';
 
 interface Term {
@@ -44,7 +44,6 @@ function formulaOf(terms: Term[]): string {
 /** How the guest's own sum is made up: a line above the button, which opens in full. */
 export function MySum({ seat }: { seat: Seat }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [open, setOpen] = useState(false);
   const breakdown = breakdownOf(seat.standing, seat.userId);
   const terms = termsOf(t, breakdown);
@@ -52,16 +51,12 @@ export function MySum({ seat }: { seat: Seat }): ReactElement {
 
   return (
     <>
-      <Tap
-        aria-label={`${t('bills.sum.title')}: ${formula}`}
-        onPress={() => setOpen(true)}
-        style={styles.formula}
-      >
+      <BarLink aria-label={`${t('bills.sum.title')}: ${formula}`} onPress={() => setOpen(true)}>
         <Text variant="caption" lines={1} tabular>
           {formula}
         </Text>
         <Icon name="info" size={14} tone="quiet" />
-      </Tap>
+      </BarLink>
       <Sheet open={open} onClose={() => setOpen(false)} title={t('bills.sum.title')}>
         <Card>
           {terms.map(({ label, amount }, index) => (
@@ -77,15 +72,3 @@ export function MySum({ seat }: { seat: Seat }): ReactElement {
     </>
   );
 }
-
-const useStyles = makeStyles(({ size, space }) => ({
-  formula: {
-    minHeight: size.touch,
-    marginTop: -space.m,
-    marginBottom: -space.s,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-  },
-}));

@@ -3,7 +3,7 @@ import type { BillTarget } from '@samobranka/core/contract/checkout';
 import type { Balance } from '@samobranka/core/rules/bills';
 import { formatRoubles } from '@samobranka/core/rules/money';
 import { dueFrom, shareOf, sumsOf, type MemberSums } from '@samobranka/core/rules/shares';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomAction, BottomBar, MainAction, useConfirm } from '../../../src/components';
 import { MySum } from './MySum';
@@ -33,6 +33,7 @@ export function PayAction({ seat, scope, hint }: PayActionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const [isSavingClaims, setIsSavingClaims] = useState(false);
   const mine = sumsOf(bill, standing, userId);
   const due = dueFrom(standing, userId, scope);
   const checkOut = (): void =>
@@ -50,8 +51,11 @@ export function PayAction({ seat, scope, hint }: PayActionProps): ReactElement {
     });
   }
 
-  async function pay(): Promise<void> {
-    if ((await seat.choicesSaved()) && (await agreesToTreat())) checkOut();
+  async function startCheckout(): Promise<void> {
+    setIsSavingClaims(true);
+    const areClaimsSaved = await seat.choicesSaved();
+    setIsSavingClaims(false);
+    if (areClaimsSaved && (await agreesToTreat())) checkOut();
   }
 
   if (mine.reserved > 0) {
@@ -76,7 +80,8 @@ export function PayAction({ seat, scope, hint }: PayActionProps): ReactElement {
         variant={remark === 'minePaid' ? 'secondary' : 'primary'}
         note={remark ? t(`bills.pay.${remark}`) : hint}
         disabled={due === 0}
-        onPress={pay}
+        loading={isSavingClaims}
+        onPress={startCheckout}
       />
     </BottomBar>
   );

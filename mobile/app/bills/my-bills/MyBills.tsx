@@ -5,6 +5,7 @@ import { formatRoubles } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   Card,
   CardBones,
   PagedList,
@@ -17,44 +18,44 @@ import {
 import { usePages } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useMe } from '../../../src/hooks/useMe';
+import { dotted } from '../../../src/i18n/dotted';
 import { RatePrompt } from '../../reviews/RatePrompt';
 import { BillBadge } from '../BillBadge';
-import { PaidBar, Remainder } from '../BillProgress';
+import { BillProgress } from '../BillProgress';
 import { Receipts } from '../Receipts';
+import { tableTitle } from '../wording';
 
 function MyBillCard({ bill, userId }: { bill: MyBill; userId: string }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { venue } = bill;
   const isUnpaid = awaitsMoney(bill.state);
+  const openBill = (): void => navigation.navigate('Bill', { billId: bill.id });
   return (
-    <Card variant={isUnpaid ? 'deep' : 'plain'}>
-      <Tap onPress={() => navigation.navigate('Bill', { billId: bill.id })}>
-        <Stack gap="s">
-          <Row gap="m">
-            <VenuePicture venue={venue} />
-            <Stack gap="xxs" grow>
-              <Text variant="subheading" lines={2}>
-                {venue.name}
+    <Card variant={isUnpaid ? 'deep' : 'plain'} gap={isUnpaid ? 'm' : 's'}>
+      <Tap onPress={openBill}>
+        <Row gap="m">
+          <VenuePicture venue={venue} />
+          <Stack gap="xxs" grow>
+            <Text variant="subheading" lines={2}>
+              {venue.name}
+            </Text>
+            <Row gap="xs" justify="space-between" wrap>
+              <Text variant="caption">
+                {dotted([
+                  format.day(bill.createdAt, venue.utcOffsetMinutes),
+                  isUnpaid ? tableTitle(t, bill.table) : formatRoubles(bill.total),
+                ])}
               </Text>
-              <Text variant="caption" tabular>
-                {format.day(bill.createdAt, venue.utcOffsetMinutes)} · {formatRoubles(bill.total)}
-              </Text>
-            </Stack>
-            {!isUnpaid && <BillBadge bill={bill} />}
-          </Row>
-          {isUnpaid && (
-            <>
-              <PaidBar bill={bill} />
-              <Row justify="space-between" wrap>
-                <Remainder bill={bill} />
-                <BillBadge bill={bill} />
-              </Row>
-            </>
-          )}
-        </Stack>
+              {!isUnpaid && <BillBadge bill={bill} />}
+            </Row>
+          </Stack>
+        </Row>
       </Tap>
+      {isUnpaid && <BillProgress bill={bill} />}
       <Receipts bill={bill} userId={userId} />
+      {isUnpaid && <Button compact label={t('bills.mine.open')} onPress={openBill} />}
       {mayReview(bill, userId) && (
         <RatePrompt visitRef={`bill:${bill.id}`} venue={venue} review={bill.review} />
       )}
@@ -71,7 +72,7 @@ export function MyBills(): ReactElement {
     <PagedList
       query={bills}
       row={(bill) => <MyBillCard bill={bill} userId={userId} />}
-      skeleton={<CardBones picture={52} />}
+      skeleton={<CardBones count={3} picture={52} button />}
       empty={{
         illustration: 'receipt',
         title: t('bills.mine.empty'),

@@ -2,9 +2,9 @@ import { BILL_CODE_LENGTH, type Invitation } from '@samobranka/core/contract/bil
 import type { VenueCard } from '@samobranka/core/contract/venues';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CodeInput, SectionTitle, Text } from '../../../src/components';
+import { CardBones, CodeInput, SectionTitle, Skeleton, Text } from '../../../src/components';
 import { useOnline } from '../../../src/hooks/useOnline';
-import { useNearestVenues, VenueChoice } from './VenueChoice';
+import { useNearestVenues, VENUE_PICTURE_SIZE, VenueChoice } from './VenueChoice';
 
 interface CodeEntryProps {
   /** Without it the guest says where they are, since a code works only within its venue. */
@@ -20,21 +20,31 @@ export function CodeEntry({ venueId: givenId, error, onEnter }: CodeEntryProps):
   const [chosen, setChosen] = useState<VenueCard>();
   const [typed, setTyped] = useState('');
   const venue = chosen ?? nearest.data?.[0];
+  const venueId = givenId ?? venue?.id;
+  // The venue sheet refetches the same query after a failure, and must stay mounted meanwhile.
+  const isFirstLoad = nearest.isLoading && !nearest.isFetched;
+  const hint = venueId || isFirstLoad ? 'codeHint' : 'chooseVenueFirst';
 
-  function enter(code: string, venueId = givenId ?? venue?.id): void {
+  function submitCode(code: string, targetVenueId = venueId): void {
     setTyped(code);
-    if (venueId && code.length === BILL_CODE_LENGTH) onEnter({ venueId, code });
+    if (targetVenueId && code.length === BILL_CODE_LENGTH)
+      onEnter({ venueId: targetVenueId, code });
   }
 
   return (
     <>
       <SectionTitle title={t('bills.find.orCode')} />
-      {!givenId && (
+      {isFirstLoad && (
+        <Skeleton>
+          <CardBones count={1} picture={VENUE_PICTURE_SIZE} />
+        </Skeleton>
+      )}
+      {!givenId && !isFirstLoad && (
         <VenueChoice
           venue={venue}
           onChoose={(other) => {
             setChosen(other);
-            enter(typed, other.id);
+            submitCode(typed, other.id);
           }}
         />
       )}
@@ -42,11 +52,11 @@ export function CodeEntry({ venueId: givenId, error, onEnter }: CodeEntryProps):
         label={t('bills.find.code')}
         length={BILL_CODE_LENGTH}
         autoFocus={false}
-        disabled={!online || !(givenId ?? venue)}
+        disabled={!online || !venueId}
         error={error}
-        onTextChange={enter}
+        onTextChange={submitCode}
       />
-      <Text variant="caption">{t(online ? 'bills.find.codeHint' : 'bills.find.offline')}</Text>
+      <Text variant="caption">{t(`bills.find.${online ? hint : 'offline'}`)}</Text>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, Notice, Page, Scroll, Skeleton } from '../../../src/components';
+import { Notice, Page, Scroll, Skeleton } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
+import { BillBones, BillProgressSkeleton } from '../skeletons';
 import { CodeEntry } from './CodeEntry';
 import { useJoinBill } from './useJoinBill';
 import { Viewfinder } from './Viewfinder';
@@ -15,6 +16,22 @@ export function PayBillScreen({ route }: ScreenProps<'PayBill'>): ReactElement {
     if (token) join({ token });
   }, [token, join]);
 
+  if (token && !problem) {
+    return (
+      <Page
+        title={t('bills.title')}
+        subtitle={t('bills.find.opening')}
+        header={<BillProgressSkeleton />}
+      >
+        <Scroll>
+          <Skeleton>
+            <BillBones />
+          </Skeleton>
+        </Scroll>
+      </Page>
+    );
+  }
+
   const isAboutCode = problem?.with === 'code' && !problem.retry;
   return (
     <Page
@@ -22,23 +39,15 @@ export function PayBillScreen({ route }: ScreenProps<'PayBill'>): ReactElement {
       subtitle={t(isBusy ? 'bills.find.opening' : 'bills.camera.aim')}
     >
       <Scroll>
-        {token && !problem ? (
-          <Skeleton>
-            <CardBones count={2} lines={5} />
-          </Skeleton>
-        ) : (
-          <>
-            <Viewfinder onScan={scan} />
-            {problem && !isAboutCode && (
-              <Notice
-                tone="bad"
-                text={problem.text}
-                action={problem.retry && { label: t('common.retry'), onPress: problem.retry }}
-              />
-            )}
-            <CodeEntry venueId={venueId} error={isAboutCode ? problem.text : null} onEnter={join} />
-          </>
+        <Viewfinder onScan={scan} />
+        {problem && !isAboutCode && (
+          <Notice
+            tone="bad"
+            text={problem.text}
+            action={problem.retry && { label: t('common.retry'), onPress: problem.retry }}
+          />
         )}
+        <CodeEntry venueId={venueId} error={isAboutCode ? problem.text : null} onEnter={join} />
       </Scroll>
     </Page>
   );

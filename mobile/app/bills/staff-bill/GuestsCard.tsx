@@ -1,5 +1,6 @@
 import type { Member } from '@samobranka/core/contract/bills';
 import { staffBillRoutes, type StaffBill } from '@samobranka/core/contract/staff-bills';
+import { formatRoubles } from '@samobranka/core/rules/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ChoiceSheet, SectionTitle, Stack } from '../../../src/components';
@@ -19,8 +20,8 @@ export function GuestsCard({ bill }: { bill: StaffBill }): ReactElement | null {
     <Card>
       <SectionTitle title={t('bills.members')} />
       <Stack gap="s" role="list">
-        {bill.members.map((member, place) => (
-          <MemberRow key={member.userId} place={place} {...member} />
+        {bill.members.map((member, index) => (
+          <MemberRow key={member.userId} memberIndex={index} {...member} />
         ))}
       </Stack>
       {claimants.length > 0 && bill.state !== 'closed' && (
@@ -38,9 +39,10 @@ export function GuestsCard({ bill }: { bill: StaffBill }): ReactElement | null {
         onClose={() => setReleasing(false)}
         title={t('bills.staff.release')}
         subtitle={t('bills.staff.releaseHint')}
-        options={claimants.map(({ userId, displayName }) => ({
+        options={claimants.map(({ userId, displayName, share }) => ({
           value: userId,
           label: displayName,
+          hint: formatRoubles(share),
         }))}
         value={null}
         onChange={(userId) => release.mutate({ params: { id: bill.id, userId } })}

@@ -8,9 +8,25 @@ import { lineTitle } from '@samobranka/core/rules/line-status';
 import { formatRoubles, totalOf } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CardBones, Loaded, Stack, Text } from '../../../src/components';
+import { ListRow, Loaded, RowGroup, type IconName } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { dotted } from '../../../src/i18n/dotted';
+import { LineBones } from '../skeletons';
+
+const CHANGE_ICONS: Record<BillChange['kind'], IconName> = {
+  opened: 'file-plus',
+  line_added: 'plus-circle',
+  line_changed: 'edit-3',
+  line_removed: 'minus-circle',
+  claim_released: 'unlock',
+  payment_ended: 'x-circle',
+  cash_recorded: 'pocket',
+  terminal_recorded: 'credit-card',
+  settlement_undone: 'corner-up-left',
+  closed: 'check-circle',
+  voided: 'slash',
+};
 
 const describe = (line: LineFields): string =>
   `${lineTitle(line)}, ${formatRoubles(totalOf([line]))}`;
@@ -20,26 +36,33 @@ function detailOf({ line, was, amount }: BillChange): string | null {
   return amount === null ? null : formatRoubles(amount);
 }
 
-export function History({ bill }: { bill: StaffBill }): ReactElement {
+function ChangeRow({ change, bill }: { change: BillChange; bill: StaffBill }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  return (
+    <ListRow
+      icon={CHANGE_ICONS[change.kind]}
+      title={[t(`bills.history.${change.kind}`), detailOf(change)].filter(Boolean).join(': ')}
+      subtitle={dotted([
+        format.dayTime(change.createdAt, bill.venue.utcOffsetMinutes),
+        change.madeByName ?? t('bills.history.formerStaff'),
+      ])}
+    />
+  );
+}
+
+export function History({ bill }: { bill: StaffBill }): ReactElement {
+  const { t } = useTranslation();
   const history = usePages(staffBillRoutes.history, { params: { id: bill.id } }, { whole: true });
   return (
-    <Loaded query={history} skeleton={<CardBones count={1} lines={4} />} inline>
+    <Loaded query={history} skeleton={<LineBones />} inline>
       {(changes) => (
-        <Card gap="m">
+        <RowGroup gap="xs">
+          {changes.length === 0 && <ListRow icon="clock" title={t('bills.history.empty')} />}
           {changes.map((change) => (
-            <Stack key={change.id} gap="none" accessible>
-              <Text variant="label">
-                {[t(`bills.history.${change.kind}`), detailOf(change)].filter(Boolean).join(': ')}
-              </Text>
-              <Text variant="caption">
-                {format.dayTime(change.createdAt, bill.venue.utcOffsetMinutes)} ·{' '}
-                {change.madeByName ?? t('bills.history.formerStaff')}
-              </Text>
-            </Stack>
+            <ChangeRow key={change.id} change={change} bill={bill} />
           ))}
-        </Card>
+        </RowGroup>
       )}
     </Loaded>
   );

@@ -5,7 +5,15 @@ import { formatRoubles } from '@samobranka/core/rules/money';
 import { portionsFor } from '@samobranka/core/rules/shares';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Checkbox, ChoiceGrid, SectionTitle } from '../../../src/components';
+import {
+  Checkbox,
+  ChoiceGrid,
+  Money,
+  Row,
+  RowGroup,
+  SectionTitle,
+  Stack,
+} from '../../../src/components';
 
 export type NamedPurpose = Pick<NewSettlement, 'userId' | 'lineIds'>;
 
@@ -42,20 +50,26 @@ export function PurposeChoice({
         onChange={(chosen) => onChange(PURPOSES[chosen] ?? { userId: chosen })}
       />
       {lineIds && (
-        <Card gap="none">
+        <RowGroup gap="xxs">
           {portionsFor(standingOf(bill), { everything: true }).map((unpaid) => {
             const { id } = unpaid.line;
             const others = lineIds.filter((lineId) => lineId !== id);
             return (
-              <Checkbox
-                key={id}
-                label={`${lineTitle(unpaid.line)} · ${formatRoubles(worthOf([unpaid]))}`}
-                value={lineIds.includes(id)}
-                onChange={(checked) => onChange({ lineIds: checked ? [...others, id] : others })}
-              />
+              <Row key={id}>
+                <Stack grow>
+                  <Checkbox
+                    label={lineTitle(unpaid.line)}
+                    value={lineIds.includes(id)}
+                    onChange={(checked) =>
+                      onChange({ lineIds: checked ? [...others, id] : others })
+                    }
+                  />
+                </Stack>
+                <Money variant="label" amount={worthOf([unpaid])} />
+              </Row>
             );
           })}
-        </Card>
+        </RowGroup>
       )}
     </>
   );

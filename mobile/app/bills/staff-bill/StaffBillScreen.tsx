@@ -1,11 +1,11 @@
 import { staffBillRoutes } from '@samobranka/core/contract/staff-bills';
 import { awaitsMoney, endingOf } from '@samobranka/core/rules/bills';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomBar,
   Card,
-  CardBones,
   IconButton,
   Loaded,
   Page,
@@ -13,11 +13,12 @@ import {
   Sheet,
   Text,
 } from '../../../src/components';
-import { useRead } from '../../../src/hooks/requests';
+import { loadedItems, useRead } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
 import type { ScreenProps } from '../../navigation/params';
 import { BillBadge } from '../BillBadge';
 import { BillProgress } from '../BillProgress';
+import { BillProgressSkeleton, StaffBillBones } from '../skeletons';
 import { tableTitle } from '../wording';
 import { CloseButton, SettleButton, VoidButton } from './buttons';
 import { CodeAndQr } from './CodeAndQr';
@@ -30,7 +31,11 @@ export function StaffBillScreen({ route, navigation }: ScreenProps<'StaffBill'>)
   const { billId } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
-  const query = useRead(staffBillRoutes.get, { params: { id: billId } });
+  // The board's cached copy renders immediately, and offline too.
+  const placeholderData = loadedItems(useQueryClient(), staffBillRoutes.list).find(
+    ({ id }) => id === billId,
+  );
+  const query = useRead(staffBillRoutes.get, { params: { id: billId } }, { placeholderData });
   const [showsHistory, setShowsHistory] = useState(false);
   const { data } = query;
   const leave = (): void => navigation.goBack();
@@ -39,19 +44,21 @@ export function StaffBillScreen({ route, navigation }: ScreenProps<'StaffBill'>)
     <Page
       title={data ? tableTitle(t, data.table) : t('bills.title')}
       subtitle={data && format.dayTime(data.createdAt, data.venue.utcOffsetMinutes)}
-      header={data && <BillProgress bill={data} />}
+      header={data ? <BillProgress bill={data} /> : query.isLoading && <BillProgressSkeleton />}
       actions={
-        <>
-          {data && !awaitsMoney(data.state) && <BillBadge bill={data} />}
-          <IconButton
-            icon="clock"
-            label={t('bills.history.title')}
-            onPress={() => setShowsHistory(true)}
-          />
-        </>
+        data && (
+          <>
+            {!awaitsMoney(data.state) && <BillBadge bill={data} />}
+            <IconButton
+              icon="clock"
+              label={t('bills.history.title')}
+              onPress={() => setShowsHistory(true)}
+            />
+          </>
+        )
       }
     >
-      <Loaded query={query} skeleton={<CardBones count={3} lines={3} />}>
+      <Loaded query={query} skeleton={<StaffBillBones />}>
         {(bill) => (
           <>
             <Scroll onRefresh={query.refetch}>

@@ -46,10 +46,9 @@ export function NewKey({ onDone }: { onDone: () => void }): ReactElement {
   if (create.data) return <ShownOnce secret={create.data.key} onDone={onDone} />;
   return (
     <>
-      <Field control={control} name="name" label={t('tills.name')} />
+      <Field control={control} name="name" label={t('tills.name')} hint={t('tills.nameHint')} />
       <MainAction
         label={t('tills.create')}
-        note={t('tills.nameHint')}
         loading={create.isPending}
         onPress={handleSubmit((body) => create.mutate({ body }))}
       />

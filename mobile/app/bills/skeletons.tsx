@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { Bone, Card, CardBones, Row, RowGroup, Skeleton, Stack } from '../../src/components';
+
+const LABEL_WIDTHS = ['55%', '40%', '62%', '35%'] as const;
+
+/** Rows of a label and an amount. */
+export function MoneyRowBones({ rowCount }: { rowCount: number }): ReactElement {
+  return (
+    <Stack gap="card" padding="xxs">
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} justify="space-between">
+          <Bone width={LABEL_WIDTHS[index % LABEL_WIDTHS.length]} />
+          <Bone width={52} />
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+export function LineBones(): ReactElement {
+  return (
+    <RowGroup gap="m">
+      {LABEL_WIDTHS.map((width) => (
+        <Row key={width} gap="m">
+          <Bone width={24} height={24} />
+          <Stack gap="s" grow>
+            <Bone width={width} />
+            <Bone width="30%" height={12} />
+          </Stack>
+          <Bone width={52} />
+        </Row>
+      ))}
+    </RowGroup>
+  );
+}
+
+/** Replaces `BillProgress` in the page header. */
+export function BillProgressSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Bone width={120} height={12} />
+      <Bone width={140} height={24} />
+      <Bone height={8} />
+    </Skeleton>
+  );
+}
+
+export function BillBones(): ReactElement {
+  return (
+    <>
+      <LineBones />
+      <Card>
+        <MoneyRowBones rowCount={3} />
+      </Card>
+    </>
+  );
+}
+
+export function StaffBillBones(): ReactElement {
+  return (
+    <>
+      <CardBones count={1} lines={3} picture={92} />
+      <BillBones />
+    </>
+  );
+}
+
+function BoardTitleBones(): ReactElement {
+  return (
+    <Row justify="space-between">
+      <Bone width={80} height={20} />
+      <Bone width={96} height={22} />
+    </Row>
+  );
+}
+
+export function BoardBones(): ReactElement {
+  return (
+    <>
+      <Card gap="m">
+        <BoardTitleBones />
+        <Row gap="m">
+          <Bone width={88} height={88} />
+          <Stack grow>
+            <Bone width="55%" height={24} />
+            <Bone height={8} />
+            <Bone width="80%" height={12} />
+          </Stack>
+        </Row>
+        <Row justify="space-between">
+          <Bone width="49%" height={44} />
+          <Bone width="48%" height={44} />
+        </Row>
+      </Card>
+      {LABEL_WIDTHS.slice(0, 2).map((width) => (
+        <Card key={width}>
+          <BoardTitleBones />
+          <Bone width={width} height={12} />
+        </Card>
+      ))}
+    </>
+  );
+}
