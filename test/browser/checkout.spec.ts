@@ -142,9 +142,9 @@ test('a new price, a sold-out soup and a late pickup each stop the payment, and 
 
   await cafe.manager.call(menuRoutes.changeDish, { ...soup, body: { available: false } });
   await button(phone, 'Оплатить 2 040 ₽').click();
-  await button(phone, 'Убрать его и продолжить').waitFor();
+  await button(phone, 'Убрать блюдо и продолжить').waitFor();
   await expect(phone.getByText('Блюдо «Борщ» закончилось')).toBeVisible();
-  await button(phone, 'Убрать его и продолжить').click();
+  await button(phone, 'Убрать блюдо и продолжить').click();
   await button(phone, 'Оплатить 1 000 ₽').waitFor();
 
   world.clock.set('2027-03-12T22:41:00+03:00');

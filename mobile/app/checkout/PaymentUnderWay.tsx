@@ -4,7 +4,15 @@ import { allows } from '@samobranka/core/rules/steps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { BottomBar, Button, EmptyState, Scroll } from '../../src/components';
+import {
+  BottomBar,
+  Button,
+  EmptyState,
+  MainAction,
+  Money,
+  Row,
+  Scroll,
+} from '../../src/components';
 import { useWrite } from '../../src/hooks/requests';
 import { useTheme } from '../../src/theme';
 import { useCardPage } from './useCardPage';
@@ -25,17 +33,16 @@ export function PaymentUnderWay({ payment }: { payment?: Payment }): ReactElemen
           title={t(`checkout.${stage}.title`)}
           text={t(`checkout.${stage}.text`)}
         >
-          <ActivityIndicator color={colors.primary} aria-hidden />
+          <Row padding="s">
+            <ActivityIndicator color={colors.primary} aria-hidden />
+            {payment && <Money variant="headline" amount={payment.total} />}
+          </Row>
         </EmptyState>
       </Scroll>
       {payment && allows(paymentSteps.end, payment.state) && (
         <BottomBar>
           {stage === 'waiting' && (
-            <Button
-              label={t('checkout.openCardPage')}
-              needsNetwork
-              onPress={() => openCardPage(payment)}
-            />
+            <MainAction label={t('checkout.openCardPage')} onPress={() => openCardPage(payment)} />
           )}
           <Button
             variant="secondary"

@@ -1,23 +1,17 @@
 import type { Purchase, ReceiptLine } from '@samobranka/core/contract/payments';
-import { formatPart, lineTitle } from '@samobranka/core/rules/line-status';
-import { formatRoubles, ROUBLE } from '@samobranka/core/rules/money';
+import { formatRoubles } from '@samobranka/core/rules/money';
+import { classifyAdjustment, formatReceiptLine } from '@samobranka/core/rules/receipt-lines';
 import type { TFunction } from 'i18next';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, MoneyRow, Stack, Text } from '../../src/components';
+import { Button, Card, MoneyRow, Stack, Text } from '../../src/components';
 import { tableTitle } from '../bills/wording';
+
+const MAX_UNCOLLAPSED_LINES = 6;
+const COLLAPSED_LINE_COUNT = 4;
 
 export function placeOf(t: TFunction, { venue, table }: Purchase): string {
   return `${venue.name} · ${table === null ? t('checkout.preorder') : tableTitle(t, table)}`;
-}
-
-function titleOf(line: ReceiptLine): string {
-  return line.part ? `${line.name}, ${formatPart(line.part)}` : lineTitle(line);
-}
-
-function causeOf(adjustment: number): 'rounding' | 'alreadyPaid' | 'remainder' {
-  if (Math.abs(adjustment) < ROUBLE) return 'rounding';
-  return adjustment < 0 ? 'alreadyPaid' : 'remainder';
 }
 
 interface PurchaseLinesProps extends PropsWithChildren {
@@ -26,26 +20,32 @@ interface PurchaseLinesProps extends PropsWithChildren {
   seen?: ReceiptLine[];
 }
 
+/** A long list is collapsed to keep the tip and the total in view, unless `seen` is given. */
 export function PurchaseLines({
   purchase: { lines, adjustment },
   seen,
   children,
 }: PurchaseLinesProps): ReactElement {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = lines.length > MAX_UNCOLLAPSED_LINES && !isExpanded && !seen;
+  const visibleLines = isCollapsed ? lines.slice(0, COLLAPSED_LINE_COUNT) : lines;
 
-  function changeOf({ name, amount }: ReceiptLine): string | null {
+  function describeChange({ name, amount }: ReceiptLine): string | null {
     if (!seen || seen.some((line) => line.name === name && line.amount === amount)) return null;
-    const was = seen.find((line) => line.name === name);
-    return was ? t('checkout.was', { amount: formatRoubles(was.amount) }) : t('checkout.added');
+    const previous = seen.find((line) => line.name === name);
+    return previous
+      ? t('checkout.was', { amount: formatRoubles(previous.amount) })
+      : t('checkout.added');
   }
 
   return (
     <Card>
-      {lines.map((line, index) => {
-        const change = changeOf(line);
+      {visibleLines.map((line, index) => {
+        const change = describeChange(line);
         return (
           <Stack key={index} gap="none">
-            <MoneyRow label={titleOf(line)} amount={line.amount} />
+            <MoneyRow label={formatReceiptLine(line)} amount={line.amount} />
             {change && (
               <Text variant="caption" tone="accent" align="right">
                 {change}
@@ -54,8 +54,21 @@ export function PurchaseLines({
           </Stack>
         );
       })}
+      {isCollapsed && (
+        <Button
+          variant="plain"
+          compact
+          icon="chevron-down"
+          label={t('checkout.moreLines', { count: lines.length - COLLAPSED_LINE_COUNT })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
       {adjustment !== 0 && (
-        <MoneyRow label={t(`checkout.${causeOf(adjustment)}`)} amount={adjustment} tone="quiet" />
+        <MoneyRow
+          label={t(`checkout.${classifyAdjustment(adjustment)}`)}
+          amount={adjustment}
+          tone="quiet"
+        />
       )}
       {children}
     </Card>

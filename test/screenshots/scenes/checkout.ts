@@ -54,12 +54,17 @@ scenes(regularGuest, {
   order: walking('Тесто и пар', 'Предзаказ', 'Добавить: Борщ', 'Корзина', 'К оплате'),
   share: payingAShare('Максимум', '10%'),
   'payment-method': payingAShare(/••/),
+  'large-tip': payingAShare(
+    'Сумма',
+    (page) => page.getByRole('textbox', { name: 'Чаевые' }).fill('1000'),
+    'Оплатить 1',
+  ),
   declined: payingAShare('Оплатить 840'),
   waiting: backFromTheBank('waiting'),
   failed: backFromTheBank('declined'),
   receipt: backFromTheBank('paid'),
   refund: backFromTheBank('refunded'),
   loyalty: walking('Бонусы'),
-  ledger: walking('Бонусы', /балл.*возвращаем/),
+  ledger: walking('Бонусы', /Списание до/),
   'saved-cards': walking('Профиль', /карты/),
 });

@@ -1,82 +1,107 @@
 import type { Target } from '@samobranka/core/contract/checkout';
-import { formatRoubles } from '@samobranka/core/rules/money';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BottomBar,
-  CardBones,
-  Loaded,
-  MainAction,
-  Notice,
-  Page,
-  Scroll,
-} from '../../../src/components';
+import { BottomAction, BottomBar, Loaded, Notice, Page, Scroll } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
 import { PaymentUnderWay } from '../PaymentUnderWay';
 import { placeOf, PurchaseLines } from '../PurchaseLines';
+import { CheckoutBones } from '../skeletons';
 import { Sums } from '../Sums';
-import { MethodCard } from './MethodCard';
+import { MethodPicker, SaveCardCheckbox } from './MethodPicker';
+import { PayButton } from './PayButton';
 import { PickupRow } from './PickupRow';
 import { PointsCard } from './PointsCard';
 import { Refused } from './Refused';
 import { TipCard } from './TipCard';
-import { useCheckout } from './useCheckout';
-import { useCheckoutForm } from './useCheckoutForm';
+import { useCheckout, type CheckoutState } from './useCheckout';
+import { useCheckoutForm, useFigures, type QuotedFormProps } from './useCheckoutForm';
 import { useTarget } from './useTarget';
+
+function FormSums({
+  subtotalLabel,
+  ...props
+}: QuotedFormProps & { subtotalLabel: string }): ReactElement {
+  return <Sums subtotalLabel={subtotalLabel} figures={useFigures(props)} />;
+}
+
+/** Hides `children` while points cover the whole total. */
+function WhenCharged({ children, ...props }: PropsWithChildren<QuotedFormProps>): ReactNode {
+  return useFigures(props).total > 0 && children;
+}
+
+interface CheckoutFormProps extends QuotedFormProps {
+  target: Target;
+  checkout: CheckoutState;
+}
+
+function CheckoutForm({ form, quote, target, checkout }: CheckoutFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { failure, seenLines } = checkout;
+  const scope = target.type === 'bill' ? target.scope : target.type;
+  // A changed total is a new offer to confirm, not a failure to retry.
+  const isRetry = failure !== undefined && !seenLines;
+  return (
+    <>
+      <Scroll>
+        <PurchaseLines purchase={quote} seen={seenLines}>
+          {target.type === 'preorder' && <PickupRow order={target} venue={quote.venue} />}
+        </PurchaseLines>
+        <PointsCard form={form} quote={quote} scope={scope} />
+        <TipCard form={form} />
+        <FormSums form={form} quote={quote} subtotalLabel={t(`checkout.subtotal.${scope}`)} />
+        <WhenCharged form={form} quote={quote}>
+          <SaveCardCheckbox form={form} quote={quote} />
+        </WhenCharged>
+      </Scroll>
+      <BottomBar>
+        <WhenCharged form={form} quote={quote}>
+          <MethodPicker form={form} quote={quote} />
+        </WhenCharged>
+        {failure && <Notice tone={isRetry ? 'bad' : 'waiting'} text={failure} />}
+        <PayButton
+          form={form}
+          quote={quote}
+          isRetry={isRetry}
+          loading={checkout.busy}
+          onPay={checkout.pay}
+        />
+      </BottomBar>
+    </>
+  );
+}
 
 function Checkout({ target }: { target: Target }): ReactElement {
   const { t } = useTranslation();
   const checkout = useCheckout(target);
-  const { quote, failure, refusal, seenLines } = checkout;
-  const { form, figures, obstacle, submit } = useCheckoutForm(quote.data, checkout.pay);
-  const frame = { title: t('checkout.title'), subtitle: quote.data && placeOf(t, quote.data) };
+  const { quote, refusal } = checkout;
+  // Owned here so that the entered values outlive `CheckoutForm`, which unmounts during a payment.
+  const form = useCheckoutForm(quote.data?.maxPoints ?? 0);
 
-  if (checkout.underWay) {
+  function renderBody(): ReactElement {
+    if (checkout.underWay) return <PaymentUnderWay payment={checkout.payment} />;
+    if (refusal) {
+      return <Refused target={target} refusal={refusal} onMended={checkout.forgetFailure} />;
+    }
     return (
-      <Page {...frame}>
-        <PaymentUnderWay payment={checkout.payment} />
-      </Page>
-    );
-  }
-  if (refusal) {
-    return (
-      <Page {...frame}>
-        <Refused target={target} refusal={refusal} onMended={checkout.forgetFailure} />
-      </Page>
-    );
-  }
-
-  const scope = target.type === 'bill' ? target.scope : target.type;
-  const amount = quote.data ? formatRoubles(figures.total) : '';
-  const action = figures.total === 0 && figures.pointsUsed > 0 ? 'payWithPoints' : 'pay';
-  // A changed total is agreed to afresh, not tried again.
-  const isRetry = failure && !seenLines;
-  return (
-    <Page {...frame}>
-      <Loaded query={quote} skeleton={<CardBones count={4} lines={3} />}>
-        {(purchase) => (
-          <Scroll>
-            <PurchaseLines purchase={purchase} seen={seenLines}>
-              {target.type === 'preorder' && <PickupRow order={target} venue={purchase.venue} />}
-            </PurchaseLines>
-            <PointsCard form={form} quote={purchase} scope={scope} tip={figures.tip} />
-            <TipCard form={form} />
-            <Sums subtotalLabel={t(`checkout.subtotal.${scope}`)} figures={figures} />
-            {figures.total > 0 && <MethodCard form={form} options={purchase.options} />}
-          </Scroll>
+      <>
+        <Loaded query={quote} skeleton={<CheckoutBones />}>
+          {(data) => <CheckoutForm form={form} quote={data} target={target} checkout={checkout} />}
+        </Loaded>
+        {!quote.data && (
+          <BottomAction
+            icon="lock"
+            label={t('checkout.payUnquoted')}
+            blockedBy={t('checkout.awaitingQuote')}
+            onPress={quote.refetch}
+          />
         )}
-      </Loaded>
-      <BottomBar>
-        {failure && <Notice tone={isRetry ? 'bad' : 'waiting'} text={failure} />}
-        <MainAction
-          icon="lock"
-          label={t(`checkout.${isRetry ? 'retry' : action}`, { amount }).trim()}
-          disabled={!quote.data}
-          blockedBy={obstacle}
-          loading={checkout.busy}
-          onPress={submit}
-        />
-      </BottomBar>
+      </>
+    );
+  }
+
+  return (
+    <Page title={t('checkout.title')} subtitle={quote.data && placeOf(t, quote.data)}>
+      {renderBody()}
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import type { BillTarget, Quote } from '@samobranka/core/contract/checkout';
-import { groupDigits, type Kopecks } from '@samobranka/core/rules/money';
+import { groupDigits } from '@samobranka/core/rules/money';
 import { mostPoints } from '@samobranka/core/rules/points';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -8,13 +8,10 @@ import { View } from 'react-native';
 import { Button, Card, NumberField, Row, SectionTitle, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useTheme } from '../../../src/theme';
-import type { CheckoutFields } from './useCheckoutForm';
+import { calculateTip, type QuotedFormProps } from './useCheckoutForm';
 
-interface PointsCardProps {
-  form: CheckoutFields;
-  quote: Quote;
+interface PointsCardProps extends QuotedFormProps {
   scope: BillTarget['scope'] | 'preorder';
-  tip: Kopecks;
 }
 
 function limitOf({ balance, spendable, pointsCap }: Quote): 'none' | 'cap' | 'notYet' | 'balance' {
@@ -23,7 +20,7 @@ function limitOf({ balance, spendable, pointsCap }: Quote): 'none' | 'cap' | 'no
   return spendable < balance ? 'notYet' : 'balance';
 }
 
-export function PointsCard({ form, quote, scope, tip }: PointsCardProps): ReactElement | null {
+export function PointsCard({ form, quote, scope }: PointsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { size } = useTheme();
   const format = useFormat();
@@ -31,6 +28,11 @@ export function PointsCard({ form, quote, scope, tip }: PointsCardProps): ReactE
   // Points typed earlier stay in sight, to be corrected, even if none can be spent any more.
   const editable = quote.maxPoints > 0 || typed !== null;
   if (!editable && quote.maxPointsPct === 0) return null;
+
+  function applyMaxPoints(): void {
+    const tip = calculateTip(form.getValues(), quote.subtotal);
+    form.setValue('points', mostPoints(quote, tip), { shouldValidate: true });
+  }
 
   const balance = t('checkout.points.youHave', { balance: groupDigits(quote.balance) });
   return (
@@ -56,9 +58,7 @@ export function PointsCard({ form, quote, scope, tip }: PointsCardProps): ReactE
               compact
               grow
               label={t('checkout.points.maximum')}
-              onPress={() =>
-                form.setValue('points', mostPoints(quote, tip), { shouldValidate: true })
-              }
+              onPress={applyMaxPoints}
             />
           </View>
         </Row>

@@ -18,7 +18,7 @@ import { useAppDispatch } from '../../../src/state/store';
 import { PAYING, usePayment } from '../usePayment';
 import { useSendPayment, type Choices } from './useSendPayment';
 
-interface Checkout {
+export interface CheckoutState {
   quote: UseQueryResult<Quote>;
   /** Why this cannot be paid as it stands, such as "already paid". */
   refusal?: ApiError;
@@ -59,7 +59,7 @@ function showPayment(
   };
 }
 
-export function useCheckout(target: Target): Checkout {
+export function useCheckout(target: Target): CheckoutState {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();

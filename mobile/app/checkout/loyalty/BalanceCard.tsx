@@ -2,7 +2,7 @@ import type { LoyaltyBalance } from '@samobranka/core/contract/loyalty';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Icon, Row, Stack, Text, VenuePicture } from '../../../src/components';
+import { Badge, Card, Icon, Row, Stack, Text, VenuePicture } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 
 /** Why less than the balance can be spent. */
@@ -17,37 +17,40 @@ function caveatsOf(t: TFunction, { balance, held, pending }: LoyaltyBalance): st
 
 interface BalanceCardProps {
   balance: LoyaltyBalance;
-  variant?: 'deep';
   onPress: () => void;
 }
 
-export function BalanceCard({ balance, variant, onPress }: BalanceCardProps): ReactElement {
+export function BalanceCard({ balance, onPress }: BalanceCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const rates = {
-    bonus: format.percent(balance.bonusRatePct),
-    cap: format.percent(balance.maxPointsPct),
-  };
   return (
-    <Card variant={variant} onPress={onPress}>
+    <Card gap="m" onPress={onPress}>
       <Row gap="m">
-        <VenuePicture venue={balance.venue} />
+        <VenuePicture venue={balance.venue} size={64} />
         <Stack gap="none" grow>
           <Text variant="label" lines={1}>
             {balance.venue.name}
           </Text>
-          <Text variant="headline" tabular>
-            {t('loyalty.points', { count: balance.balance })}
-          </Text>
+          <Text variant="title">{t('loyalty.points', { count: balance.balance })}</Text>
         </Stack>
         <Icon name="chevron-right" size={18} tone="quiet" />
       </Row>
-      <Divider />
-      <Text variant="caption">
-        {balance.loyaltyPartner ? t('loyalty.rates', rates) : t('loyalty.left')}
-      </Text>
+      {balance.loyaltyPartner ? (
+        <Row gap="xs" wrap>
+          <Badge
+            tone="waiting"
+            label={t('loyalty.earnRate', { percent: format.percent(balance.bonusRatePct) })}
+          />
+          <Badge
+            tone="good"
+            label={t('loyalty.spendCap', { percent: format.percent(balance.maxPointsPct) })}
+          />
+        </Row>
+      ) : (
+        <Text variant="caption">{t('loyalty.left')}</Text>
+      )}
       {caveatsOf(t, balance).map((caveat) => (
-        <Text key={caveat} variant="caption" tone="accent">
+        <Text key={caveat} variant="caption">
           {caveat}
         </Text>
       ))}

@@ -1,9 +1,10 @@
 import { loyaltyRoutes, type LoyaltyEntry } from '@samobranka/core/contract/loyalty';
 import { groupDigits } from '@samobranka/core/rules/money';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CardBones, ListRow, Page, PagedList, Text } from '../../../src/components';
-import { usePages } from '../../../src/hooks/requests';
+import { loadedItems, usePages } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
 import type { ScreenProps } from '../../navigation/params';
 import { BalanceCard } from './BalanceCard';
@@ -36,21 +37,17 @@ export function LedgerScreen({ route, navigation }: ScreenProps<'Ledger'>): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const { venueId, venueName } = route.params;
-  const balance = usePages(loyaltyRoutes.balances, { query: { venueId } }).data?.[0];
-  const entries = usePages(loyaltyRoutes.entries, { params: { venueId } });
+  const balances = usePages(loyaltyRoutes.balances, { query: { venueId } });
+  // The Loyalty tab's cached balance renders immediately, so the entries do not shift under it.
+  const cachedBalances = loadedItems(useQueryClient(), loyaltyRoutes.balances);
+  const balance = (balances.data ?? cachedBalances).find((item) => item.venueId === venueId);
+  const openVenue = (): void => navigation.navigate('Venue', { venueId });
+  const entries = usePages(loyaltyRoutes.entries, { params: { venueId } }, { keepOffline: true });
   return (
     <Page title={t('loyalty.history')} subtitle={venueName}>
       <PagedList
         query={entries}
-        header={
-          balance && (
-            <BalanceCard
-              balance={balance}
-              variant="deep"
-              onPress={() => navigation.navigate('Venue', { venueId })}
-            />
-          )
-        }
+        header={balance && <BalanceCard balance={balance} onPress={openVenue} />}
         sectionOf={(entry) => format.day(entry.createdAt, balance?.venue.utcOffsetMinutes)}
         row={(entry) => (
           <EntryCard
@@ -58,8 +55,13 @@ export function LedgerScreen({ route, navigation }: ScreenProps<'Ledger'>): Reac
             onPress={() => navigation.navigate('Receipt', { paymentId: entry.paymentId })}
           />
         )}
-        skeleton={<CardBones count={5} />}
-        empty={{ illustration: 'coin', title: t('loyalty.empty'), text: t('loyalty.emptyHint') }}
+        skeleton={<CardBones count={4} picture={24} />}
+        empty={{
+          illustration: 'coin',
+          title: t('loyalty.empty'),
+          text: t('loyalty.emptyHint'),
+          action: { label: t('loyalty.openVenue'), onPress: openVenue },
+        }}
       />
     </Page>
   );

@@ -2,11 +2,11 @@ import type { Payment } from '@samobranka/core/contract/payments';
 import { formatRoubles } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Appear, Card, Icon, Money, Notice, Stack, Text } from '../../../src/components';
+import { Card, Money, Notice, Stack, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
-import { makeStyles } from '../../../src/theme';
 import { PurchaseLines } from '../PurchaseLines';
 import { Sums } from '../Sums';
+import { SuccessMark } from './SuccessMark';
 
 export const REFUND_TONES = { pending: 'waiting', succeeded: 'neutral', failed: 'bad' } as const;
 
@@ -30,20 +30,20 @@ export function RefundNotice({ payment }: { payment: Payment }): ReactElement | 
   );
 }
 
-export function Receipt({ payment }: { payment: Payment }): ReactElement {
+interface ReceiptProps {
+  payment: Payment;
+  isJustPaid: boolean;
+}
+
+export function Receipt({ payment, isJustPaid }: ReceiptProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const { refund, venue } = payment;
   return (
     <>
       <Card variant="deep" padding="xl">
         <Stack gap="xs" align="center">
-          {!refund && (
-            <Appear by="pop" style={styles.tick}>
-              <Icon name="check" size={30} tone="onAccent" />
-            </Appear>
-          )}
+          {!refund && <SuccessMark animated={isJustPaid} />}
           <Text variant="subheading" role="heading">
             {t(refund ? 'checkout.wasPaid' : 'checkout.paid')}
           </Text>
@@ -65,17 +65,3 @@ export function Receipt({ payment }: { payment: Payment }): ReactElement {
     </>
   );
 }
-
-const TICK_SIZE = 56;
-
-const useStyles = makeStyles(({ colors, radius, space }) => ({
-  tick: {
-    width: TICK_SIZE,
-    height: TICK_SIZE,
-    marginBottom: space.s,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.accentFill,
-  },
-}));

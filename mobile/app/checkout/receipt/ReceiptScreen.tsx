@@ -2,19 +2,20 @@ import type { Payment } from '@samobranka/core/contract/payments';
 import { isUnresolved } from '@samobranka/core/rules/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, CardBones, EmptyState, Loaded, Page, Scroll } from '../../../src/components';
+import { BottomAction, EmptyState, Loaded, Page, Scroll } from '../../../src/components';
 import { selectCart } from '../../../src/state/cart';
 import { useAppSelector } from '../../../src/state/store';
 import type { ScreenProps } from '../../navigation/params';
 import { PaymentUnderWay } from '../PaymentUnderWay';
-import { placeOf } from '../PurchaseLines';
+import { placeOf, PurchaseLines } from '../PurchaseLines';
+import { ReceiptBones } from '../skeletons';
 import { usePayment } from '../usePayment';
 import { Receipt, RefundNotice } from './Receipt';
 
 /** Any payment by its id: the receipt, or else how it stands. */
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): ReactElement {
   const { t } = useTranslation();
-  const { paymentId, paying } = route.params;
+  const { paymentId, paying = false } = route.params;
   const query = usePayment(paymentId);
   const isFollowed = useAppSelector((state) => state.payment.underWayIds.includes(paymentId));
   const cart = useAppSelector(selectCart);
@@ -53,13 +54,16 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
         <Scroll onRefresh={query.refetch}>
           <RefundNotice payment={payment} />
           {failed ? (
-            <EmptyState
-              illustration="card"
-              title={t('checkout.failed')}
-              text={payment.failureMessage}
-            />
+            <>
+              <EmptyState
+                illustration="card"
+                title={t('checkout.failed')}
+                text={payment.failureMessage}
+              />
+              <PurchaseLines purchase={payment} />
+            </>
           ) : (
-            <Receipt payment={payment} />
+            <Receipt payment={payment} isJustPaid={paying} />
           )}
         </Scroll>
         <BottomAction
@@ -79,7 +83,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
       {isFollowed && query.data === undefined ? (
         <PaymentUnderWay />
       ) : (
-        <Loaded query={query} skeleton={<CardBones count={3} lines={3} />}>
+        <Loaded query={query} skeleton={<ReceiptBones />}>
           {body}
         </Loaded>
       )}

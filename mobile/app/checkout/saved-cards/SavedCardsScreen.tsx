@@ -1,20 +1,26 @@
 import { paymentRoutes, type SavedCard } from '@samobranka/core/contract/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
+  Bone,
   Card,
-  CardBones,
   IconButton,
-  ListRow,
+  Mark,
+  Notice,
   Page,
   PagedList,
+  Row,
+  Text,
   useConfirm,
 } from '../../../src/components';
 import { usePages, useWrite } from '../../../src/hooks/requests';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { cardTitle } from './card-title';
 
-function CardRow({ card }: { card: SavedCard }): ReactElement {
+const CARD_HEIGHT = 160;
+
+function BankCard({ card }: { card: SavedCard }): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const online = useOnline();
@@ -28,20 +34,18 @@ function CardRow({ card }: { card: SavedCard }): ReactElement {
   }
 
   return (
-    <Card>
-      <ListRow
-        icon="credit-card"
-        title={cardTitle(t, card)}
-        trailing={
-          <IconButton
-            icon="trash-2"
-            tone="bad"
-            label={t('checkout.cards.remove')}
-            disabled={!online || removal.isPending}
-            onPress={remove}
-          />
-        }
-      />
+    <Card variant="deep" padding="side" aria-label={cardTitle(t, card)} style={styles.card}>
+      <Row justify="space-between">
+        <Mark size={40} />
+        <IconButton
+          icon="trash-2"
+          variant="muted"
+          label={t('checkout.cards.remove')}
+          disabled={!online || removal.isPending}
+          onPress={remove}
+        />
+      </Row>
+      <Text variant="headline">{cardTitle(t, card)}</Text>
     </Card>
   );
 }
@@ -53,8 +57,13 @@ export function SavedCardsScreen(): ReactElement {
     <Page title={t('checkout.cards.title')}>
       <PagedList
         query={cards}
-        row={(card) => <CardRow card={card} />}
-        skeleton={<CardBones count={2} lines={1} />}
+        row={(card) => <BankCard card={card} />}
+        skeleton={<Bone height={CARD_HEIGHT} />}
+        footer={
+          Boolean(cards.data?.length) && (
+            <Notice tone="neutral" icon="shield" text={t('checkout.cards.security')} />
+          )
+        }
         empty={{
           illustration: 'card',
           title: t('checkout.cards.empty'),
@@ -64,3 +73,7 @@ export function SavedCardsScreen(): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { minHeight: CARD_HEIGHT, justifyContent: 'space-between' },
+});

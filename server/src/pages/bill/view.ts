@@ -10,6 +10,7 @@ import {
   type LineStatus,
 } from '@samobranka/core/rules/line-status';
 import { formatRoubles, totalOf, type Kopecks } from '@samobranka/core/rules/money';
+import { classifyAdjustment, formatReceiptLine } from '@samobranka/core/rules/receipt-lines';
 import { unclaimedSum } from '@samobranka/core/rules/shares';
 import { venueDate, venueTime } from '@samobranka/core/rules/time';
 import type { Words } from './words';
@@ -53,11 +54,8 @@ export function purchaseRows(
   words: Words,
 ): SumRow[] {
   return sumRows(
-    ...lines.map((line): [string, Kopecks] => [
-      line.part ? `${line.name}, ${formatPart(line.part)}` : lineTitle(line),
-      line.amount,
-    ]),
-    [words.adjustment(adjustment), adjustment],
+    ...lines.map((line): [string, Kopecks] => [formatReceiptLine(line), line.amount]),
+    [words.adjustment[classifyAdjustment(adjustment)], adjustment],
     [words.tip, tip],
   );
 }

@@ -1,10 +1,4 @@
 import type { Language } from '@samobranka/core/contract/common';
-import { ROUBLE, type Kopecks } from '@samobranka/core/rules/money';
-
-const nameAdjustment = (rounding: string, less: string, more: string) => (amount: Kopecks) => {
-  if (Math.abs(amount) < ROUBLE) return rounding;
-  return amount < 0 ? less : more;
-};
 
 const ru = {
   title: 'Счёт',
@@ -46,7 +40,11 @@ const ru = {
   you: 'Вы',
   paidForTable: 'Уже внесено за стол',
   unclaimed: 'Никто не выбрал',
-  adjustment: nameAdjustment('Округление', 'Уже внесено за стол', 'Остаток счёта'),
+  adjustment: {
+    rounding: 'Округление',
+    alreadyPaid: 'Уже внесено за стол',
+    remainder: 'Остаток счёта',
+  },
   treating: (names: string[]) =>
     `Уже выбрали своё, но ещё не заплатили: ${names.join(', ')}. Их блюда тоже войдут в вашу сумму.`,
   tip: 'Чаевые',
@@ -111,7 +109,11 @@ const en: Words = {
   you: 'You',
   paidForTable: 'Already paid for the table',
   unclaimed: 'Still unclaimed',
-  adjustment: nameAdjustment('Rounding', 'Already paid for the table', 'The rest of the bill'),
+  adjustment: {
+    rounding: 'Rounding',
+    alreadyPaid: 'Already paid for the table',
+    remainder: 'Rest of the bill',
+  },
   treating: (names) =>
     `Claimed but not yet paid: ${names.join(', ')}. Their dishes will be in your sum too.`,
   tip: 'Tip',
