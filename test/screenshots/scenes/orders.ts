@@ -59,6 +59,7 @@ scenes(lunchRush, {
   'menu-with-cart': onTheMenu('Добавить: Борщ', 'Добавить: Пирог'),
   dish: onTheMenu('Борщ'),
   cart: inTheCart(),
+  'empty-cart': onTheMenu('Добавить: Борщ', 'Корзина', 'Борщ: меньше'),
   'pickup-time': inTheCart('Как можно скорее'),
   'order-again': inMyOrders('Заказать снова'),
   'my-orders': inMyOrders(),

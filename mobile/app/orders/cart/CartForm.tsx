@@ -13,21 +13,24 @@ import { BottomAction, Field, Notice, Scroll, SectionTitle } from '../../../src/
 import { useMe } from '../../../src/hooks/useMe';
 import { useNow } from '../../../src/hooks/useNow';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
-import { dishesRemoved, pickupChosen, type Cart } from '../../../src/state/cart';
-import { useAppDispatch } from '../../../src/state/store';
+import { dishesRemoved, pickupChosen, selectCart } from '../../../src/state/cart';
+import { useAppDispatch, useAppStore } from '../../../src/state/store';
 import { CartLines } from './CartLines';
 import { PickupTime } from './PickupTime';
 import { priceCart } from './price-cart';
+import type { CartContents } from './useCartContents';
 
 const fields = preorderTarget.pick({ pickupName: true, note: true }).required();
 
-export function CartForm({ cart, menu }: { cart: Cart; menu: WholeMenu }): ReactElement {
+export function CartForm({ cart, menu }: { cart: CartContents; menu: WholeMenu }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const now = useNow();
   const ownName = useMe().data?.displayName;
-  const { pickupAt, pickupName = ownName, note = '' } = cart;
+  const { pickupAt } = cart;
+  // Read without subscribing: only the form's default values need these two.
+  const { pickupName = ownName, note = '' } = selectCart(useAppStore().getState()) ?? {};
   const { control, subscribe, handleSubmit } = useSchemaForm(fields, {
     defaultValues: { pickupName, note },
   });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { WholeMenu } from '@samobranka/core/contract/menus';
 import { formatRoubles } from '@samobranka/core/rules/money';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -24,7 +24,7 @@ export const LINE_PICTURE = 44;
 
 type Venue = WholeMenu['venue'];
 
-function Line({ line, venue }: { line: PricedLine; venue: Venue }): ReactElement {
+const Line = memo(function Line({ venue, ...line }: PricedLine & { venue: Venue }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { menuItemId, dish, name, qty, price, seenPrice, orderable } = line;
@@ -69,7 +69,7 @@ function Line({ line, venue }: { line: PricedLine; venue: Venue }): ReactElement
       </Stack>
     </Row>
   );
-}
+});
 
 export function CartLines({ lines, venue }: { lines: PricedLine[]; venue: Venue }): ReactElement {
   const { t } = useTranslation();
@@ -78,7 +78,7 @@ export function CartLines({ lines, venue }: { lines: PricedLine[]; venue: Venue 
     <Card>
       {lines.map((line) => (
         <Fragment key={line.menuItemId}>
-          <Line line={line} venue={venue} />
+          <Line {...line} venue={venue} />
           <Divider />
         </Fragment>
       ))}

@@ -10,14 +10,15 @@ import {
   Scroll,
   useConfirm,
 } from '../../../src/components';
-import { cartEmptied, selectCart, type Cart } from '../../../src/state/cart';
-import { useAppDispatch, useAppSelector } from '../../../src/state/store';
+import { cartEmptied } from '../../../src/state/cart';
+import { useAppDispatch } from '../../../src/state/store';
 import type { ScreenProps } from '../../navigation/params';
 import { useMenu } from '../menu/useMenu';
 import { CartForm } from './CartForm';
 import { LINE_PICTURE } from './CartLines';
+import { useCartContents, type CartContents } from './useCartContents';
 
-function FilledCart({ cart }: { cart: Cart }): ReactElement {
+function FilledCart({ cart }: { cart: CartContents }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
@@ -49,7 +50,7 @@ function FilledCart({ cart }: { cart: Cart }): ReactElement {
 
 export function CartScreen({ navigation }: ScreenProps<'Cart'>): ReactElement {
   const { t } = useTranslation();
-  const cart = useAppSelector(selectCart);
+  const cart = useCartContents();
   if (cart) return <FilledCart cart={cart} />;
   return (
     <Page title={t('orders.cart.title')}>

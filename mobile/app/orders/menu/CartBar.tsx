@@ -3,15 +3,19 @@ import type { WholeMenu } from '@samobranka/core/contract/menus';
 import { formatRoubles } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Appear, BottomAction, BottomBar, Notice } from '../../../src/components';
-import { selectCart } from '../../../src/state/cart';
-import { useAppSelector } from '../../../src/state/store';
 import { priceCart } from '../cart/price-cart';
+import { useCartContents } from '../cart/useCartContents';
 
+/** The bar's height at the largest font scale, without the bottom inset. */
+export const CART_BAR_MAX_HEIGHT = 112;
+
+/** Overlays the list: resizing the list would leave a gap while the bar fades in. */
 export function CartBar({ menu: { venue, items } }: { menu: WholeMenu }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const cart = useAppSelector(selectCart);
+  const cart = useCartContents();
 
   if (!venue.takesOrders) {
     return (
@@ -24,7 +28,7 @@ export function CartBar({ menu: { venue, items } }: { menu: WholeMenu }): ReactE
 
   const { count, total } = priceCart(cart.lines, items);
   return (
-    <Appear>
+    <Appear style={styles.overlay}>
       <BottomAction
         icon="shopping-bag"
         label={t('orders.menu.toCart', { amount: formatRoubles(total) })}
@@ -35,3 +39,7 @@ export function CartBar({ menu: { venue, items } }: { menu: WholeMenu }): ReactE
     </Appear>
   );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+});

@@ -1,11 +1,13 @@
 import type { MenuItem, WholeMenu } from '@samobranka/core/contract/menus';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
 import { SectionTitle, Stack } from '../../../src/components';
 import { usePageMargins } from '../../../src/components/page/usePageMargins';
 import { usePullToRefresh } from '../../../src/components/page/usePullToRefresh';
 import { makeStyles } from '../../../src/theme';
 import { DishCard } from '../dish/DishCard';
+import { CART_BAR_MAX_HEIGHT } from './CartBar';
 import { DishCounter } from './DishCounter';
 
 interface DishListProps extends Pick<FlashListProps<MenuItem>, 'onScroll'> {
@@ -34,10 +36,14 @@ export const DishList = memo(function DishList(props: DishListProps): ReactEleme
           </DishCard>
         </Stack>
       )}
+      ListFooterComponent={<View style={styles.cartBarSpacer} />}
       refreshControl={usePullToRefresh(onRefresh)}
       contentContainerStyle={{ ...usePageMargins(), paddingTop: 0 }}
     />
   );
 });
 
-const useStyles = makeStyles(({ space }) => ({ row: { paddingTop: space.m } }));
+const useStyles = makeStyles(({ space }) => ({
+  row: { paddingTop: space.m },
+  cartBarSpacer: { height: CART_BAR_MAX_HEIGHT },
+}));

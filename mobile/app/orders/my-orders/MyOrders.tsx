@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, CardBones, ListRow, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
-import { selectCart, type Cart } from '../../../src/state/cart';
+import { selectCart } from '../../../src/state/cart';
 import { useAppSelector } from '../../../src/state/store';
 import { dishCount } from '../cart/price-cart';
+import { useCartContents } from '../cart/useCartContents';
 import { OrderUnderWay } from './OrderUnderWay';
 import { PastOrder } from './PastOrder';
 
@@ -14,9 +15,12 @@ function isPast(state: Preorder['state']): state is 'collected' | 'cancelled' | 
   return state === 'collected' || state === 'cancelled' || state === 'refunded';
 }
 
-function WaitingCart({ cart }: { cart: Cart }): ReactElement {
+function WaitingCart(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const cart = useCartContents();
+  if (!cart) return null;
+
   const dishes = t('orders.menu.dishes', { count: dishCount(cart.lines) });
   return (
     <Card variant="offer">
@@ -34,15 +38,15 @@ export function MyOrders(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const orders = usePages(preorderRoutes.mine, {}, { keepOffline: true });
-  const cart = useAppSelector(selectCart);
+  const cartId = useAppSelector((state) => selectCart(state)?.id);
   const isListedUnpaid = orders.data?.some(
-    ({ id, state }) => id === cart?.id && state === 'pending_payment',
+    ({ id, state }) => id === cartId && state === 'pending_payment',
   );
 
   return (
     <PagedList
       query={orders}
-      header={cart && !isListedUnpaid && <WaitingCart cart={cart} />}
+      header={cartId !== undefined && !isListedUnpaid && <WaitingCart />}
       sectionOf={({ state }) => (isPast(state) ? t('orders.mine.earlier') : null)}
       row={(order) =>
         isPast(order.state) ? (
