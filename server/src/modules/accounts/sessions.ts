@@ -1,4 +1,5 @@
 import { before, DAY, HOUR } from '@samobranka/core/rules/time';
+import DataLoader from 'dataloader';
 import { eq, lt, sql } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import { prepared, type Executor } from '../../db/connection';
@@ -16,8 +17,12 @@ export async function openSession(db: Executor, userId: string, now: Date): Prom
   return token;
 }
 
-const sessionByHash = prepared((db) =>
-  db
+/**
+ * Requests that arrive in one turn of the event loop share one query. Nothing is cached, so a
+ * sign-out or a change of role applies to the very next request.
+ */
+const getSessionLoader = prepared((db) => {
+  const query = db
     .select({
       id: users.id,
       kind: users.kind,
@@ -25,23 +30,36 @@ const sessionByHash = prepared((db) =>
       city: users.city,
       venueId: users.venueId,
       isManager: users.isManager,
+      tokenHash: sessions.tokenHash,
       lastUsedAt: sessions.lastUsedAt,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('session_by_hash'),
-);
+    // The subquery hides the array's length, so PostgreSQL plans the statement only once.
+    .where(
+      sql`${sessions.tokenHash} = any((select ${sql.placeholder('tokenHashes')}::text[])::text[])`,
+    )
+    .prepare('sessions_by_hash');
+
+  return new DataLoader(
+    async (tokenHashes: readonly string[]) => {
+      const rows = await query.execute({ tokenHashes });
+      const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+      return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash));
+    },
+    { cache: false, batchScheduleFn: (dispatch) => setImmediate(dispatch) },
+  );
+});
 
 export async function findCaller(
   { db, clock }: DataContext,
   token: string,
 ): Promise<Caller | null> {
   const tokenHash = hashToken(token);
-  const [session] = await sessionByHash(db).execute({ tokenHash });
+  const session = await getSessionLoader(db).load(tokenHash);
   if (!session) return null;
 
-  const { lastUsedAt, ...user } = session;
+  const { lastUsedAt, ...caller } = session;
   const now = clock.now();
   const idle = now.getTime() - lastUsedAt.getTime();
   if (idle > IDLE_LIMIT) return null;
@@ -49,7 +67,7 @@ export async function findCaller(
   if (idle > HOUR) {
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.tokenHash, tokenHash));
   }
-  return { ...user, tokenHash };
+  return caller;
 }
 
 export async function endSession(db: Executor, caller: Caller): Promise<void> {
