@@ -259,6 +259,8 @@ CREATE TABLE "refunds" (
 	"made_by" uuid,
 	"state" text NOT NULL,
 	"attempt" integer DEFAULT 1 NOT NULL,
+	"send_count" integer DEFAULT 0 NOT NULL,
+	"first_sent_at" timestamp (3) with time zone,
 	"provider_ref" text,
 	"failure_reason" text,
 	"check_at" timestamp (3) with time zone,
@@ -408,9 +410,9 @@ CREATE TABLE "venue_cuisines" (
 --> statement-breakpoint
 CREATE TABLE "venue_words" (
 	"city" text collate "C" NOT NULL,
-	"head" text collate "C" NOT NULL,
-	"tail" text collate "C" NOT NULL,
-	CONSTRAINT "venue_words_city_tail_head_pk" PRIMARY KEY("city","tail","head")
+	"key" text collate "C" NOT NULL,
+	"word" text collate "C" NOT NULL,
+	CONSTRAINT "venue_words_city_key_word_pk" PRIMARY KEY("city","key","word")
 );
 --> statement-breakpoint
 CREATE TABLE "venues" (
@@ -579,4 +581,5 @@ CREATE INDEX "venues_nearest_staffed" ON "venues" USING gist ("city","point") WH
 CREATE INDEX "venues_nearest_promoted" ON "venues" USING gist ("city","point") WHERE promoted_until is not null;--> statement-breakpoint
 CREATE INDEX "venues_best" ON "venues" USING btree ("city","rating_avg","rating_count");--> statement-breakpoint
 CREATE INDEX "venues_partners" ON "venues" USING btree ("city","bonus_rate_pct","id") WHERE loyalty_partner;--> statement-breakpoint
+CREATE INDEX "venues_cuisines" ON "venues" USING gin ("cuisines") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "venues_search" ON "venues" USING gin ("search_terms") WITH (fastupdate=off);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { addListings, venueNames } from '../support/discovery';
 import { addGuest } from '../support/people';
 import { everyDay } from '../support/venues';
@@ -84,4 +84,37 @@ test('a beginning finds every venue, however many different words have it', asyn
     Array.from({ length: 1100 }, (_, number) => ({ name: `Буфетная${number}` })),
   );
   expect(await search('буфетн', { city: 'omsk', limit: 100 })).toHaveLength(1100);
+});
+
+describe('in a city larger than one scan', () => {
+  const city = 'tomsk';
+  // Every third venue is a cafe. Only the nearest and the farthest serve pizza.
+  const names = Array.from({ length: 1200 }, (_, index) => {
+    if (index === 1 || index === 1199) return `Пицца ${index}`;
+    return index % 3 === 0 ? `Кафе ${index}` : `Место ${index}`;
+  });
+  const cafeNames = names.filter((name) => name.startsWith('Кафе'));
+
+  beforeAll(async () => {
+    const listings = names.map((name, index) => ({
+      name,
+      ratingSum: 5 * index,
+      ratingCount: index,
+    }));
+    await addListings(world, city, listings);
+  });
+
+  test('a common word lists every match once, nearest first', async () => {
+    expect(await search('кафе', { city, limit: 70 })).toEqual(cafeNames);
+  });
+
+  test('a common word lists every match once, best first', async () => {
+    expect(await search('кафе', { city, limit: 70, sort: 'rating' })).toEqual(
+      cafeNames.toReversed(),
+    );
+  });
+
+  test('a cuisine word finds a match beyond the scanned venues', async () => {
+    expect(await search('пицца', { city })).toEqual(['Пицца 1', 'Пицца 1199']);
+  });
 });

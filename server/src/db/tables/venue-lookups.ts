@@ -33,11 +33,11 @@ export const venueCuisines = pgTable(
 /** Sorted by code point in any locale, so that all texts with one beginning form a range. */
 const plainText = customType<{ data: string }>({ dataType: () => 'text collate "C"' });
 
-/** Each word of a city's venue names, cut in two at every letter. */
+/** Each word of a city's venue names, under every key from `listStoredKeys`. */
 export const venueWords = pgTable(
   'venue_words',
-  { city: plainText().notNull(), head: plainText().notNull(), tail: plainText().notNull() },
-  (table) => [primaryKey({ columns: [table.city, table.tail, table.head] })],
+  { city: plainText().notNull(), key: plainText().notNull(), word: plainText().notNull() },
+  (table) => [primaryKey({ columns: [table.city, table.key, table.word] })],
 );
 
 /** Venues counted by squares of the map. At a level the world is 2^level squares wide. */

@@ -86,6 +86,7 @@ export const venues = pgTable(
     index('venues_partners')
       .on(table.city, table.bonusRatePct, table.id)
       .where(sql`loyalty_partner`),
+    index('venues_cuisines').using('gin', table.cuisines).with({ fastupdate: 'off' }),
     index('venues_search').using('gin', table.searchTerms).with({ fastupdate: 'off' }),
   ],
 );

@@ -2,7 +2,7 @@ import type { VenueFilters } from '@samobranka/core/contract/venues';
 import { and, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import { venues } from '../../db/tables/venues';
-import { readSearch } from './search/read-search';
+import { readSearch, type Search } from './search/read-search';
 import { largestParty } from './seats';
 
 const { placeholder } = sql;
@@ -18,7 +18,7 @@ function openAt(moment: SQLWrapper): SQL {
 }
 
 const conditions = {
-  cuisine: sql`${placeholder('cuisine')} = any(cuisines)`,
+  cuisine: sql`cuisines @> array[${placeholder('cuisine')}::text]`,
   openNow: openAt(placeholder('now')),
   hasPromotions: sql`loyalty_partner and promoted_until > ${placeholder('now')}`,
   acceptsPreorder: sql`has_staff and accepts_preorder and not preorders_paused`,
@@ -54,12 +54,16 @@ export const foundBySearch = matches(sql`
   case when exists (select from ${matches(placeholder('strict'))})
   then ${placeholder('strict')} else ${placeholder('lenient')}::tsquery end`);
 
+/** A row filter that agrees with `foundBySearch` whenever at least one venue passes it. */
+export const matchesSearch = sql`
+  search_terms @@ coalesce(${placeholder('strict')}::tsquery, ${placeholder('lenient')})`;
+
 /** The values for the placeholders of the filters and the search. */
 export async function filterValues(
   { db, clock }: DataContext,
   city: string,
   filters: VenueFilters,
-): Promise<Record<string, unknown>> {
+): Promise<Record<string, unknown> & Partial<Search>> {
   const { q, cuisine, tableAt, partySize = 1 } = filters;
   return {
     now: clock.now(),

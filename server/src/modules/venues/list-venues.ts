@@ -8,7 +8,7 @@ import { z } from 'zod';
 import type { DataContext } from '../../context';
 import { readCursor, toPage } from '../../db/paging';
 import { chosenFilters, filterValues } from './filters';
-import { listQuery } from './list-query';
+import { getListQuery, type ListShape } from './list-query';
 import { cuisineTerm } from './search/terms';
 import { toVenueCard } from './venue-card';
 
@@ -43,21 +43,30 @@ export async function listVenues(
   const box = hasViewport(query) ? toMapBox(query) : undefined;
   const last = readCursor(sortKey, query.cursor);
 
-  const rows = await listQuery(context.db, {
+  const shape: ListShape = {
     filters: chosenFilters(query),
     sort: query.sort,
-    searched: Boolean(query.q),
-    boxed: Boolean(box),
-    continued: Boolean(last),
-  }).execute({
+    search: query.q ? 'index' : 'none',
+    hasBox: Boolean(box),
+    hasCursor: Boolean(last),
+  };
+  const values = {
     city,
     cuisineTerm: query.cuisine && cuisineTerm(city, query.cuisine),
-    rows: query.limit + 1,
+    rowLimit: query.limit + 1,
     ...(await filterValues(context, city, query)),
     ...toMapPoint(origin),
     ...box,
     ...last,
-  });
+  };
+  const scannedRows = values.isLikelyCommon
+    ? await getListQuery(context.db, { ...shape, search: 'scan' }).execute(values)
+    : [];
+  // A scan that did not fill the page may have stopped before the other matches.
+  const rows =
+    scannedRows.length >= values.rowLimit
+      ? scannedRows
+      : await getListQuery(context.db, shape).execute(values);
 
   const now = context.clock.now();
   return toPage(rows, query.limit, {

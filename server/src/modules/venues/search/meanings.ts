@@ -7,6 +7,7 @@ import { cuisineTerm, quoted, wordTerm } from './terms';
 const TELLING_LENGTH = 7;
 /** PostgreSQL walks a query by recursion, and runs out of stack on tens of thousands of terms. */
 const MOST_TERMS = 1000;
+const MAX_LISTED_COMPLETIONS = 8;
 
 /** The terms that one typed word may stand for. */
 interface Meanings {
@@ -14,6 +15,7 @@ interface Meanings {
   mistyped: string[];
   /** Whether some word begins just so. One that merely holds the letters may be a coincidence. */
   looksRight: boolean;
+  namesCuisine: boolean;
 }
 
 function termsOf(found: { term: string }[]): string[] {
@@ -34,18 +36,30 @@ function meaningsOfSpelling(typed: string, city: string, cityWords: string[]): M
   const likely = near.filter(
     ({ word }) => word.length <= typed.length + 1 || typed.length >= TELLING_LENGTH,
   );
-  // Names that begin as typed need no terms of their own: one prefix finds them all.
+  // `listPrefixTerms` covers the words that start with `typed`.
   const holding = inNames.filter(({ word }) => word.indexOf(typed) > 0);
   return {
     exact: termsOf([...inCuisines.filter(({ word }) => word.includes(typed)), ...holding]),
     mistyped: termsOf(likely.length > 0 ? likely : near),
     looksRight: alike.some(({ word }) => word.startsWith(typed)),
+    namesCuisine: inCuisines.length > 0,
   };
+}
+
+/** GIN reads every match of a prefix term but can skip through an exact one, so a few words are listed. */
+function listPrefixTerms(typed: string, city: string, cityWords: string[]): string[] {
+  const completions = cityWords.filter((word) => word.startsWith(typed));
+  const canList =
+    isDictionaryWord(typed) &&
+    completions.length > 0 &&
+    completions.length <= MAX_LISTED_COMPLETIONS;
+  if (canList) return completions.map((word) => quoted(wordTerm(city, word)));
+  return [`${quoted(wordTerm(city, typed))}:*`];
 }
 
 export function meaningsOf(word: string, city: string, cityWords: string[]): Meanings {
   const spellings = spellingsOf(word);
-  const beginnings = spellings.map((typed) => `${quoted(wordTerm(city, typed))}:*`);
+  const beginnings = spellings.flatMap((typed) => listPrefixTerms(typed, city, cityWords));
   const found = spellings
     .filter(isDictionaryWord)
     .map((typed) => meaningsOfSpelling(typed, city, cityWords));
@@ -54,5 +68,6 @@ export function meaningsOf(word: string, city: string, cityWords: string[]): Mea
     // A like sound with a typo on top is a long way off, so typos in the letters themselves go first.
     mistyped: found.find(({ mistyped }) => mistyped.length > 0)?.mistyped ?? [],
     looksRight: !isDictionaryWord(word) || found.some(({ looksRight }) => looksRight),
+    namesCuisine: found.some(({ namesCuisine }) => namesCuisine),
   };
 }
