@@ -20,6 +20,8 @@ export function createPool(url: string, options: ConnectionOptions = {}): pg.Poo
     connectionTimeoutMillis: CONNECTION_WAIT_MS,
     statement_timeout: options.statementTimeoutMs,
     idle_in_transaction_session_timeout: options.statementTimeoutMs,
+    // Compiling a report's query takes longer than running it.
+    options: '-c jit=off',
   });
   // An unheard error event ends the process. The query under way, if any, fails by itself.
   pool.on('connect', (client) => client.on('error', (error) => options.onError?.(error)));
