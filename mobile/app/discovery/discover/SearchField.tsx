@@ -3,20 +3,26 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchInput } from '../../../src/components';
 
-const PAUSE_MS = 200;
+const DEBOUNCE_MS = 200;
 
-/** Keeps the typed text to itself until a pause, so that a keystroke redraws only this field. */
-export function SearchField({ onSearch }: { onSearch: (text: string) => void }): ReactElement {
+interface SearchFieldProps {
+  /** Defaults to the label of the venue search. */
+  label?: string;
+  onSearch: (text: string) => void;
+}
+
+/** Debounces `onSearch`, so that a keystroke re-renders only this field. */
+export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => onSearch(typed.trim()), PAUSE_MS);
+    const timer = setTimeout(() => onSearch(typed.trim()), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [typed, onSearch]);
 
   return (
     <SearchInput
-      label={t('discovery.search')}
+      label={label ?? t('discovery.search')}
       value={typed}
       onChangeText={setTyped}
       maxLength={MAX_SEARCH_LENGTH}
