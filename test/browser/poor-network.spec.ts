@@ -62,9 +62,9 @@ test('My visits opens offline though never opened before, and catches up once on
   await phone.route(`${world.url}/**`, (route) => route.abort());
   await phone.reload();
   await openTabs(phone, 'Визиты', 'Счета');
-  await expect(phone.getByText('Осталось 3 000 ₽')).toBeVisible();
+  await expect(phone.getByText('из 3 000 ₽', { exact: true })).toBeVisible();
 
   await joinBill(anna, await openBill(waiter, [['Чай', 100]], '8'));
   await phone.route(`${world.url}/**`, (route) => route.continue());
-  await expect(phone.getByText('Осталось 100 ₽')).toBeVisible();
+  await expect(phone.getByText('из 100 ₽', { exact: true })).toBeVisible();
 });
