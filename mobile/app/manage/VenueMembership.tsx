@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { joiningRoutes } from '@samobranka/core/contract/team';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Illustration, ListRow, VenuePicture } from '../../src/components';
+import {
+  Card,
+  CardBones,
+  Illustration,
+  ListRow,
+  Skeleton,
+  VenuePicture,
+} from '../../src/components';
 import { useRead } from '../../src/hooks/requests';
 import { useMe } from '../../src/hooks/useMe';
 import { ApplicationCard } from './membership/ApplicationCard';
@@ -13,8 +20,16 @@ export function VenueMembership(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe().data;
-  const joining = useRead(joiningRoutes.mine, {}, { keepOffline: true }).data;
+  const { data: joining, isLoading } = useRead(joiningRoutes.mine, {}, { keepOffline: true });
   const application = joining?.application;
+
+  if (isLoading && !me?.venue) {
+    return (
+      <Skeleton>
+        <CardBones count={1} picture={44} />
+      </Skeleton>
+    );
+  }
 
   return (
     <>

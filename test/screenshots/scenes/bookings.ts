@@ -5,6 +5,7 @@ import {
   staffBookingRoutes,
 } from '@samobranka/core/contract/bookings';
 import { linkTo } from '@samobranka/core/contract/links';
+import { managementRoutes } from '@samobranka/core/contract/management';
 import { addReview, addVisit, at, book, bookConfirmed } from '../../support/bookings';
 import { addGuest, addStaff } from '../../support/people';
 import { addVenue } from '../../support/venues';
@@ -35,11 +36,13 @@ scenes(
     await regular.call(slotWatchRoutes.start, { body: watched });
 
     const former = await addGuest(world, { displayName: 'Вера' });
-    const { id } = await book(former, venue);
+    const ramenStaff = await addStaff(world, ramen);
+    const { id } = await book(former, ramen);
     const body = { reason: 'Закрытое мероприятие' };
-    await staff.call(staffBookingRoutes.decline, { params: { id }, body });
+    await ramenStaff.call(staffBookingRoutes.decline, { params: { id }, body });
     await addVisit(world, former, ramen);
     await addReview(world, former, venue, { stars: 5 });
+    await ramenStaff.call(managementRoutes.pause, { body: { bookingsPaused: true } });
     const link = linkTo(world.url, { kind: 'venue', value: venue.id });
     return { staff, guest, regular, former, link };
   },
@@ -60,7 +63,9 @@ scenes(
     waiting: { as: ({ regular }) => regular, steps: ['Визиты'] },
     earlier: { as: ({ former }) => former, steps: ['Визиты'] },
     'running-late': { as: ({ guest }) => guest, steps: ['Визиты', 'Опаздываем'] },
-    change: { as: ({ guest }) => guest, steps: ['Визиты', 'Изменить', '20:00'] },
+    change: { as: ({ regular }) => regular, steps: ['Визиты', 'Изменить', '14:00'] },
+    cancel: { as: ({ regular }) => regular, steps: ['Визиты', 'Отменить'] },
+    'not-bookable': { as: ({ former }) => former, steps: ['Визиты', 'Выбрать другое время'] },
     'staff-requests': { as: ({ staff }) => staff, steps: ['Зал'] },
     'staff-day': {
       as: ({ staff }) => staff,

@@ -2,6 +2,7 @@ import { managementRoutes } from '@samobranka/core/contract/management';
 import { teamRoutes } from '@samobranka/core/contract/team';
 import { at, book } from '../../support/bookings';
 import { snapshot, uploadOf } from '../../support/files';
+import { addDishes } from '../../support/menus';
 import { addGuest, addManager, addStaff, type Person } from '../../support/people';
 import { addVenue, everyDay } from '../../support/venues';
 import type { Scene } from '../scene';
@@ -33,6 +34,7 @@ scenes(
       seats: 40,
     });
     const manager = await addManager(world, venue);
+    await addDishes(world, venue, [{ name: 'Пельмени с судаком', price: 64_000 }]);
     for (const colour of ['#B8482A', '#4F6633', '#44607A']) {
       await manager.call(managementRoutes.addPhoto, { body: uploadOf(await snapshot(colour)) });
     }

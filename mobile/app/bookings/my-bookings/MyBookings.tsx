@@ -12,7 +12,8 @@ export function MyBookings(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bookings = usePages(bookingRoutes.list, {}, { keepOffline: true });
-  const { data: watches = [] } = usePages(slotWatchRoutes.list, {}, { keepOffline: true });
+  const watchesQuery = usePages(slotWatchRoutes.list, {}, { keepOffline: true });
+  const watches = watchesQuery.data ?? [];
 
   return (
     <PagedList
@@ -20,6 +21,7 @@ export function MyBookings(): ReactElement {
       header={
         watches.length > 0 && watches.map((watch) => <SlotWatchCard key={watch.id} watch={watch} />)
       }
+      headerQueries={[watchesQuery]}
       sectionOf={({ upcoming }) => (upcoming ? null : t('bookings.mine.earlier'))}
       row={(booking) =>
         booking.upcoming ? <UpcomingBooking booking={booking} /> : <PastBooking booking={booking} />

@@ -87,7 +87,7 @@ export function UpcomingBooking({ booking }: { booking: Booking }): ReactElement
           />
         </StatusRow>
         <SeatingHeadline booking={booking} />
-        {wishes ? <Text tone="quiet">{t('bookings.mine.quotedWishes', { wishes })}</Text> : null}
+        {wishes ? <Text tone="quiet">{wishes}</Text> : null}
       </Stack>
       <Surface kind="page">
         {change && (

@@ -74,7 +74,7 @@ export function TimeGridBones(): ReactElement {
         <Row key={row}>
           {Array.from({ length: COLUMNS }, (_, column) => (
             <Stack key={column} grow>
-              <Bone height={size.touch} />
+              <Bone round height={size.touch} />
             </Stack>
           ))}
         </Row>

@@ -45,9 +45,12 @@ function Occupancy({ booking, seats }: StaffBookingCardProps): ReactElement {
   const isOverbooked = taken + partySize > seats;
   return (
     <Stack gap="xs">
-      <Text variant="caption" tone={isOverbooked ? 'bad' : 'quiet'}>
-        {t('bookings.staff.aroundOfSeats', { taken, count: seats })}
-      </Text>
+      <Row>
+        <Text variant="caption" tone={isOverbooked ? 'bad' : 'quiet'} grow>
+          {t('bookings.staff.aroundOfSeats', { taken, count: seats })}
+        </Text>
+        <Text variant="control" tone="accent">{`+${partySize}`}</Text>
+      </Row>
       <ProgressBar
         label={t('bookings.staff.occupancy')}
         value={taken / seats}
@@ -169,7 +172,7 @@ export function StaffBookingBones(): ReactElement {
               <Bone width="30%" />
               <Bone width="50%" />
             </Stack>
-            <Bone width={size.touch} height={size.touch} />
+            <Bone round width={size.touch} height={size.touch} />
           </Row>
         </Card>
       ))}

@@ -18,10 +18,11 @@ function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
   const today = venueDate(useNow(), venue.utcOffsetMinutes);
   const [date = today, setDate] = useState<string>();
 
-  const waiting = useWaitingBookings();
-  const diary = useRead(staffBookingRoutes.diary, {}).data;
+  const waitingQuery = useWaitingBookings();
+  const diary = useRead(staffBookingRoutes.diary, {});
   const day = usePages(staffBookingRoutes.list, { query: { date } });
-  const seats = diary?.seats ?? null;
+  const waiting = waitingQuery.data ?? [];
+  const seats = diary.data?.seats ?? null;
 
   return (
     <>
@@ -34,9 +35,10 @@ function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
             {waiting.map((booking) => (
               <StaffBookingCard key={booking.id} booking={booking} seats={seats} />
             ))}
-            <DiaryDays diary={diary} today={today} value={date} onChange={setDate} />
+            <DiaryDays diary={diary.data} today={today} value={date} onChange={setDate} />
           </>
         }
+        headerQueries={[waitingQuery, diary]}
         row={(booking) => <StaffBookingCard booking={booking} seats={seats} />}
         skeleton={<StaffBookingBones />}
         empty={{

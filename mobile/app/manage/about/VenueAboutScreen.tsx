@@ -7,6 +7,7 @@ import { Field, MoneyField } from '../../../src/components';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
+import { useVenueInputs } from '../form/useVenueInputs';
 import { CuisinePicker } from './CuisinePicker';
 
 const about = venueFields.pick({
@@ -19,6 +20,7 @@ const about = venueFields.pick({
 
 function AboutForm({ venue }: VenueProps): ReactElement {
   const { t } = useTranslation();
+  const inputs = useVenueInputs();
   const { name, description, phone, averageBill, cuisines } = venue;
   const form = useSchemaForm(about, {
     defaultValues: { name, description, phone: formatPhone(phone ?? ''), averageBill, cuisines },
@@ -28,12 +30,7 @@ function AboutForm({ venue }: VenueProps): ReactElement {
 
   return (
     <SettingsForm form={form}>
-      <Field
-        control={control}
-        name="name"
-        label={t('manage.about.name')}
-        maxLength={venueLimits.nameLength}
-      />
+      <Field control={control} name="name" {...inputs.name} />
       <Field
         control={control}
         name="description"
@@ -42,13 +39,7 @@ function AboutForm({ venue }: VenueProps): ReactElement {
         maxLength={venueLimits.descriptionLength}
         multiline
       />
-      <Field
-        control={control}
-        name="phone"
-        label={t('manage.about.phone')}
-        invalid={t('manage.about.badPhone')}
-        inputMode="tel"
-      />
+      <Field control={control} name="phone" {...inputs.phone} />
       <MoneyField control={control} name="averageBill" label={t('manage.about.averageBill')} />
       <CuisinePicker value={chosen.value} onChange={chosen.onChange} />
     </SettingsForm>

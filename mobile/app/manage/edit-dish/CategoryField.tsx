@@ -2,7 +2,7 @@ import { dishLengths } from '@samobranka/core/contract/menus';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, Field, Stack, Strip } from '../../../src/components';
+import { ChoiceStrip, Field, Stack } from '../../../src/components';
 import { useOwnCategories } from '../menu-editor/useOwnMenu';
 import type { DishForm } from './useSaveDish';
 
@@ -20,16 +20,12 @@ export function CategoryField({ control }: { control: Control<DishForm> }): Reac
         label={t('menu.dish.category')}
         maxLength={dishLengths.category}
       />
-      <Strip>
-        {offered.map((category) => (
-          <Chip
-            key={category}
-            label={category}
-            selected={category === value}
-            onPress={() => onChange(category)}
-          />
-        ))}
-      </Strip>
+      <ChoiceStrip
+        label={t('menu.categories.title')}
+        options={offered.map((category) => ({ value: category, label: category }))}
+        value={value}
+        onChange={onChange}
+      />
     </Stack>
   );
 }

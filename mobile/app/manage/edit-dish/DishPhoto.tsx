@@ -17,10 +17,17 @@ interface DishPhotoProps {
   onChange: (choice: PhotoChoice) => void;
 }
 
+function CurrentPicture({
+  control,
+  stored,
+}: Pick<DishPhotoProps, 'control' | 'stored'>): ReactElement {
+  const [name, category] = useWatch({ control, name: ['name', 'category'] });
+  return <DishPicture name={name} category={category} photo={stored} size={SIDE} />;
+}
+
 export function DishPhoto({ control, stored, value, onChange }: DishPhotoProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const name = useWatch({ control, name: 'name' });
   const choose = useFilePicker('pickPhoto', onChange);
   const picked = typeof value === 'object' ? value : null;
   const kept = value === 'keep' ? stored : null;
@@ -36,12 +43,13 @@ export function DishPhoto({ control, stored, value, onChange }: DishPhotoProps):
             style={styles.preview}
           />
         ) : (
-          <DishPicture name={name} photo={kept} size={SIDE} />
+          <CurrentPicture control={control} stored={kept} />
         )}
         <Stack grow>
           <Button
             compact
             variant="secondary"
+            icon={hasPhoto ? undefined : 'camera'}
             label={t(hasPhoto ? 'menu.dish.changePhoto' : 'manage.photos.add')}
             onPress={choose}
           />

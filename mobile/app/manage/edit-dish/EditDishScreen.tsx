@@ -81,7 +81,13 @@ export function EditDishScreen({ route, navigation }: ScreenProps<'EditDish'>): 
           maxLength={dishLengths.name}
         />
         <Row align="flex-start">
-          <MoneyField grow control={control} name="price" label={t('menu.dish.price')} />
+          <MoneyField
+            grow
+            control={control}
+            name="price"
+            label={t('menu.dish.price')}
+            invalid={t('menu.dish.invalidPrice')}
+          />
           <Field
             grow
             control={control}

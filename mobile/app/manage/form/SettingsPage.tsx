@@ -1,6 +1,8 @@
 import type { ManagedVenue } from '@samobranka/core/contract/management';
-import type { ComponentType, ReactElement } from 'react';
-import { CardBones, Loaded, Page } from '../../../src/components';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { Bone, Loaded, Page } from '../../../src/components';
+import { useMe } from '../../../src/hooks/useMe';
+import { useTheme } from '../../../src/theme';
 import { useManagedVenue } from '../useManagedVenue';
 
 export interface VenueProps {
@@ -9,16 +11,30 @@ export interface VenueProps {
 
 interface SettingsPageProps {
   title: string;
-  /** Drawn once the venue has loaded, so that a form can start from its values. */
+  /** Rendered once the venue has loaded, so that a form can start from its values. */
   body: ComponentType<VenueProps>;
+  skeleton?: ReactNode;
 }
 
-export function SettingsPage({ title, body: Body }: SettingsPageProps): ReactElement {
-  const venue = useManagedVenue();
+function FormBones(): ReactElement {
+  const { size } = useTheme();
   return (
-    <Page title={title} subtitle={venue.data?.name}>
-      <Loaded query={venue} skeleton={<CardBones count={3} lines={2} />}>
-        {(loaded) => <Body venue={loaded} />}
+    <>
+      <Bone height={size.input} />
+      <Bone height={size.input} />
+      <Bone height={size.input} />
+    </>
+  );
+}
+
+export function SettingsPage(props: SettingsPageProps): ReactElement {
+  const { title, body: Body, skeleton = <FormBones /> } = props;
+  const query = useManagedVenue();
+  const venueName = useMe().data?.venue?.name;
+  return (
+    <Page title={title} subtitle={query.data?.name ?? venueName}>
+      <Loaded query={query} skeleton={skeleton}>
+        {(venue) => <Body venue={venue} />}
       </Loaded>
     </Page>
   );

@@ -19,7 +19,7 @@ export function TimeInputs({ times, showErrors, onChange }: TimeInputsProps): Re
   const [opens, closes] = [readTime(times[0] ?? ''), readTime(times[last] ?? '')];
   const closesAtNight = opens && closes && closes <= opens && closes !== '00:00';
 
-  const input = (index: number, label: string, hint?: string | null): ReactElement => (
+  const renderInput = (index: number, label: string, hint?: string | null): ReactElement => (
     <Input
       grow
       label={label}
@@ -30,7 +30,7 @@ export function TimeInputs({ times, showErrors, onChange }: TimeInputsProps): Re
       value={times[index] ?? ''}
       error={showErrors && !readTime(times[index] ?? '') ? t('manage.hours.badTime') : null}
       onChangeText={(text) =>
-        onChange(times.map((time, place) => (place === index ? maskTime(text) : time)))
+        onChange(times.map((time, timeIndex) => (timeIndex === index ? maskTime(text) : time)))
       }
     />
   );
@@ -38,13 +38,17 @@ export function TimeInputs({ times, showErrors, onChange }: TimeInputsProps): Re
   return (
     <Stack>
       <Row align="flex-start">
-        {input(0, t('manage.hours.opens'))}
-        {input(last, t('manage.hours.closes'), closesAtNight ? t('manage.hours.nextDay') : null)}
+        {renderInput(0, t('manage.hours.opens'))}
+        {renderInput(
+          last,
+          t('manage.hours.closes'),
+          closesAtNight ? t('manage.hours.nextDay') : null,
+        )}
       </Row>
       {breakStarts.map((start) => (
         <Row key={start}>
-          {input(start, t('manage.hours.breakFrom'))}
-          {input(start + 1, t('manage.hours.breakUntil'))}
+          {renderInput(start, t('manage.hours.breakFrom'))}
+          {renderInput(start + 1, t('manage.hours.breakUntil'))}
           <IconButton
             icon="trash-2"
             tone="quiet"

@@ -2,7 +2,6 @@ import { venueFields } from '@samobranka/core/contract/management';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { SettingsForm } from '../form/SettingsForm';
@@ -12,13 +11,11 @@ import { WeekEditor } from './WeekEditor';
 const week = venueFields.pick({ hours: true });
 
 function HoursForm({ venue }: VenueProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   const form = useSchemaForm(week, { defaultValues: { hours: venue.hours } });
   const hours = useController({ control: form.control, name: 'hours' }).field;
   return (
     <SettingsForm form={form} note={format.zoneNote(venue.utcOffsetMinutes)}>
-      <Text tone="quiet">{t('manage.hours.text')}</Text>
       <WeekEditor value={hours.value} onChange={hours.onChange} />
     </SettingsForm>
   );

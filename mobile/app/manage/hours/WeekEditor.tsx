@@ -1,7 +1,7 @@
 import type { OpeningHours, OpeningInterval } from '@samobranka/core/contract/hours';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, Sheet } from '../../../src/components';
+import { ListRow, RowGroup, Sheet, Text } from '../../../src/components';
 import {
   intervalsOf,
   isAllDay,
@@ -34,7 +34,8 @@ export function WeekEditor({ value, onChange }: WeekEditorProps): ReactElement {
 
   return (
     <>
-      <RowGroup>
+      <Text tone="quiet">{t('manage.hours.text')}</Text>
+      <RowGroup gap="xs">
         {WEEKDAYS.map((day) => (
           <ListRow
             key={day}

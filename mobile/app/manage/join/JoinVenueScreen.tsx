@@ -1,3 +1,4 @@
+import { streetAddress } from '@samobranka/core/catalogue/cities';
 import { venueRoutes, type VenueCard } from '@samobranka/core/contract/venues';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,12 +56,12 @@ export function JoinVenueScreen({ navigation }: ScreenProps<'JoinVenue'>): React
             <ListRow
               leading={<VenuePicture venue={venue} />}
               title={venue.name}
-              subtitle={venue.address}
+              subtitle={streetAddress(venue)}
               onPress={() => setClaimed(venue)}
             />
           </Card>
         )}
-        skeleton={<CardBones picture={52} lines={2} />}
+        skeleton={<CardBones count={6} picture={52} />}
         empty={{
           illustration: 'magnifier',
           title: t('team.join.notListed'),
@@ -78,7 +79,7 @@ export function JoinVenueScreen({ navigation }: ScreenProps<'JoinVenue'>): React
         <Sheet
           open
           title={claimed.name}
-          subtitle={claimed.address}
+          subtitle={streetAddress(claimed)}
           onClose={() => setClaimed(null)}
         >
           <ClaimForm venueId={claimed.id} />

@@ -2,35 +2,49 @@ import { venueFields } from '@samobranka/core/contract/management';
 import { formatRoubles, ROUBLE } from '@samobranka/core/rules/money';
 import { POINT, pointsCap, pointsEarned } from '@samobranka/core/rules/points';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Illustration,
-  Notice,
-  NumberField,
-  Row,
-  Stack,
-  SwitchField,
-  Text,
-} from '../../../src/components';
+import type { z } from 'zod';
+import { Notice, SwitchField } from '../../../src/components';
+import { useFormat } from '../../../src/hooks/useFormat';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
+import { PresetNumberField } from '../form/PresetNumberField';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
+import { HintCard } from '../HintCard';
 
 const EXAMPLE_BILL = 2000 * ROUBLE;
+const RATE_PRESETS = [3, 5, 7, 10];
+const CAP_PRESETS = [20, 30, 50, 100];
 
-const loyalty = venueFields.pick({ loyaltyPartner: true, bonusRatePct: true, maxPointsPct: true });
+const schema = venueFields.pick({ loyaltyPartner: true, bonusRatePct: true, maxPointsPct: true });
 
-function LoyaltyForm({ venue }: VenueProps): ReactElement {
+function PointsExample({
+  control,
+}: {
+  control: Control<z.output<typeof schema>>;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const { loyaltyPartner, bonusRatePct, maxPointsPct } = venue;
-  const form = useSchemaForm(loyalty, {
-    defaultValues: { loyaltyPartner, bonusRatePct, maxPointsPct },
-  });
+  const terms = schema.safeParse(useWatch({ control })).data;
+  if (!terms?.loyaltyPartner) return null;
+  return (
+    <HintCard
+      illustration="gift"
+      title={t('manage.loyalty.example', { bill: formatRoubles(EXAMPLE_BILL) })}
+      text={t('manage.loyalty.outcome', {
+        count: pointsEarned(EXAMPLE_BILL, terms.bonusRatePct),
+        cap: formatRoubles(pointsCap(EXAMPLE_BILL, terms.maxPointsPct) * POINT),
+      })}
+    />
+  );
+}
+
+function LoyaltySettingsForm({ venue }: VenueProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useSchemaForm(schema, { defaultValues: venue });
   const { control } = form;
-  const partner = useWatch({ control, name: 'loyaltyPartner' });
-  const terms = loyalty.safeParse(useWatch({ control })).data;
+  const isPartner = useWatch({ control, name: 'loyaltyPartner' });
 
   return (
     <SettingsForm form={form}>
@@ -40,44 +54,31 @@ function LoyaltyForm({ venue }: VenueProps): ReactElement {
         label={t('manage.loyalty.partner')}
         hint={t('manage.loyalty.partnerHint')}
       />
-      {loyaltyPartner && !partner && <Notice tone="waiting" text={t('manage.loyalty.leaving')} />}
-      <NumberField
+      {venue.loyaltyPartner && !isPartner && <Notice text={t('manage.loyalty.leaving')} />}
+      <PresetNumberField
         control={control}
         name="bonusRatePct"
         kind="decimal"
         label={t('manage.loyalty.rate')}
         hint={t('manage.loyalty.rateHint')}
+        presets={RATE_PRESETS}
+        formatPreset={format.percent}
       />
-      <NumberField
+      <PresetNumberField
         control={control}
         name="maxPointsPct"
         kind="decimal"
         label={t('manage.loyalty.cap')}
         hint={t('manage.loyalty.capHint')}
+        presets={CAP_PRESETS}
+        formatPreset={format.percent}
       />
-      {terms?.loyaltyPartner && (
-        <Card variant="offer">
-          <Row gap="m">
-            <Illustration name="gift" size={48} />
-            <Stack gap="xxs" grow>
-              <Text variant="strong">
-                {t('manage.loyalty.example', { bill: formatRoubles(EXAMPLE_BILL) })}
-              </Text>
-              <Text variant="caption" tone="waiting">
-                {t('manage.loyalty.outcome', {
-                  count: pointsEarned(EXAMPLE_BILL, terms.bonusRatePct),
-                  cap: formatRoubles(pointsCap(EXAMPLE_BILL, terms.maxPointsPct) * POINT),
-                })}
-              </Text>
-            </Stack>
-          </Row>
-        </Card>
-      )}
+      <PointsExample control={control} />
     </SettingsForm>
   );
 }
 
 export function LoyaltySettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <SettingsPage title={t('manage.loyalty.title')} body={LoyaltyForm} />;
+  return <SettingsPage title={t('manage.loyalty.title')} body={LoyaltySettingsForm} />;
 }

@@ -2,25 +2,23 @@ import { menuRoutes } from '@samobranka/core/contract/menus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  IconButton,
-  ListRow,
+  EmptyState,
   Loaded,
   Page,
-  Row,
   RowGroup,
+  RowGroupBones,
   Scroll,
   Sheet,
-  Stack,
   Text,
 } from '../../../src/components';
 import { showFailure, useWrite } from '../../../src/hooks/requests';
-import { useOnline } from '../../../src/hooks/useOnline';
+import type { ScreenProps } from '../../navigation/params';
 import { useOwnCategories } from '../menu-editor/useOwnMenu';
+import { CategoryRow } from './CategoryRow';
 import { RenameForm } from './RenameForm';
 
-export function MenuCategoriesScreen(): ReactElement {
+export function MenuCategoriesScreen({ navigation }: ScreenProps<'MenuCategories'>): ReactElement {
   const { t } = useTranslation();
-  const online = useOnline();
   const stored = useOwnCategories();
   // Rows move at once, and the scope sends quick moves to the server in their order.
   const [moved, setMoved] = useState<string[] | null>(null);
@@ -34,9 +32,9 @@ export function MenuCategoriesScreen(): ReactElement {
   const [renamed, setRenamed] = useState<string | null>(null);
   const names = moved ?? stored.data ?? [];
 
-  function move(name: string, to: number): void {
+  function moveCategory(name: string, newIndex: number): void {
     const others = names.filter((other) => other !== name);
-    const reordered = [...others.slice(0, to), name, ...others.slice(to)];
+    const reordered = [...others.slice(0, newIndex), name, ...others.slice(newIndex)];
     setMoved(reordered);
     order.mutate({ body: { names: reordered } });
   }
@@ -48,38 +46,37 @@ export function MenuCategoriesScreen(): ReactElement {
 
   return (
     <Page title={t('menu.categories.title')}>
-      <Loaded query={stored}>
+      <Loaded query={stored} skeleton={<RowGroupBones leading={20} />}>
         {() => (
           <Scroll>
-            <Text tone="quiet">{t('menu.categories.text')}</Text>
-            <RowGroup>
-              {names.map((name, place) => (
-                <Row key={name} gap="none">
-                  <Stack grow>
-                    <ListRow
-                      icon="edit-2"
-                      title={name}
-                      trailing={false}
-                      onPress={() => setRenamed(name)}
+            {names.length === 0 ? (
+              <EmptyState
+                illustration="pan"
+                title={t('menu.categories.empty')}
+                text={t('menu.categories.howToAdd')}
+                action={{
+                  label: t('menu.dish.add'),
+                  onPress: () => navigation.navigate('EditDish', {}),
+                }}
+              />
+            ) : (
+              <>
+                <Text tone="quiet">{t('menu.categories.text')}</Text>
+                <RowGroup>
+                  {names.map((name, index) => (
+                    <CategoryRow
+                      key={name}
+                      name={name}
+                      index={index}
+                      isLast={index === names.length - 1}
+                      onMove={(newIndex) => moveCategory(name, newIndex)}
+                      onRename={() => setRenamed(name)}
                     />
-                  </Stack>
-                  <IconButton
-                    haptic
-                    icon="arrow-up"
-                    label={t('menu.categories.up', { name })}
-                    disabled={!online || place === 0}
-                    onPress={() => move(name, place - 1)}
-                  />
-                  <IconButton
-                    haptic
-                    icon="arrow-down"
-                    label={t('menu.categories.down', { name })}
-                    disabled={!online || place === names.length - 1}
-                    onPress={() => move(name, place + 1)}
-                  />
-                </Row>
-              ))}
-            </RowGroup>
+                  ))}
+                </RowGroup>
+                <Text variant="caption">{t('menu.categories.howToAdd')}</Text>
+              </>
+            )}
           </Scroll>
         )}
       </Loaded>

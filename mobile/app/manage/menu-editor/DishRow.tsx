@@ -1,15 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { menuRoutes, type MenuItem, type WholeMenu } from '@samobranka/core/contract/menus';
 import { formatRoubles } from '@samobranka/core/rules/money';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, DishPicture, ListRow, Row, Stack, Switch } from '../../../src/components';
+import { Bone, Card, DishPicture, ListRow, Row, Stack, Switch } from '../../../src/components';
 import { keyOf, useWrite } from '../../../src/hooks/requests';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { dotted } from '../../../src/i18n/dotted';
+import { scaled } from '../../../src/theme';
 
-export function DishRow({ dish, onEdit }: { dish: MenuItem; onEdit?: () => void }): ReactElement {
+const PICTURE_SIZE = 52;
+
+interface DishRowProps {
+  dish: MenuItem;
+  editable: boolean;
+}
+
+export const DishRow = memo(function DishRow({ dish, editable }: DishRowProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const online = useOnline();
   const queryClient = useQueryClient();
   const change = useWrite(menuRoutes.changeDish, {
@@ -32,12 +42,19 @@ export function DishRow({ dish, onEdit }: { dish: MenuItem; onEdit?: () => void 
       <Row>
         <Stack grow>
           <ListRow
-            leading={<DishPicture name={dish.name} photo={dish.photo} size={52} />}
+            leading={
+              <DishPicture
+                name={dish.name}
+                category={dish.category}
+                photo={dish.photo}
+                size={PICTURE_SIZE}
+              />
+            }
             title={dish.name}
             subtitle={dotted(facts)}
             tone={available ? undefined : 'quiet'}
             trailing={false}
-            onPress={onEdit}
+            onPress={editable ? () => navigation.navigate('EditDish', { dish }) : undefined}
           />
         </Stack>
         <Switch
@@ -51,5 +68,26 @@ export function DishRow({ dish, onEdit }: { dish: MenuItem; onEdit?: () => void 
         />
       </Row>
     </Card>
+  );
+});
+
+export function DishListBones(): ReactElement {
+  return (
+    <>
+      <Bone round width="30%" height={36} />
+      <Bone width="25%" height={20} />
+      {Array.from({ length: 5 }, (_, index) => (
+        <Card key={index} padding="m">
+          <Row gap="m">
+            <Bone width={scaled(PICTURE_SIZE)} height={scaled(PICTURE_SIZE)} />
+            <Stack gap="s" grow>
+              <Bone width="80%" />
+              <Bone width="45%" />
+            </Stack>
+            <Bone round width={50} height={30} />
+          </Row>
+        </Card>
+      ))}
+    </>
   );
 }

@@ -1,18 +1,10 @@
 import { foldText } from '@samobranka/core/rules/folding';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BottomAction,
-  CardBones,
-  Chip,
-  Page,
-  PagedList,
-  Row,
-  SearchInput,
-} from '../../../src/components';
+import { BottomAction, Chip, Page, PagedList, Row, SearchInput } from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
-import { DishRow } from './DishRow';
+import { DishListBones, DishRow } from './DishRow';
 import { useOwnDishes } from './useOwnMenu';
 
 export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): ReactElement {
@@ -21,14 +13,16 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
   const menu = useOwnDishes();
   const [typed, setTyped] = useState('');
   const [soldOutOnly, setSoldOutOnly] = useState(false);
-  const wanted = foldText(useDeferredValue(typed));
+  const searchText = foldText(useDeferredValue(typed));
   const dishes = menu.data;
   const shown = useMemo(
     () =>
       dishes
         ?.filter((dish) => !soldOutOnly || !dish.available)
-        .filter((dish) => !wanted || foldText(`${dish.name} ${dish.category}`).includes(wanted)),
-    [dishes, soldOutOnly, wanted],
+        .filter(
+          (dish) => !searchText || foldText(`${dish.name} ${dish.category}`).includes(searchText),
+        ),
+    [dishes, soldOutOnly, searchText],
   );
   const hasDishes = Boolean(dishes?.length);
   const importing = {
@@ -41,7 +35,9 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
       title={t('menu.title')}
       subtitle={venue?.name}
       header={
-        hasDishes && <SearchInput label={t('menu.search')} value={typed} onChangeText={setTyped} />
+        (hasDishes || menu.isLoading) && (
+          <SearchInput label={t('menu.search')} value={typed} onChangeText={setTyped} />
+        )
       }
     >
       <PagedList
@@ -69,24 +65,22 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
           )
         }
         sectionOf={(dish) => dish.category}
-        row={(dish) => (
-          <DishRow
-            dish={dish}
-            onEdit={isManager ? () => navigation.navigate('EditDish', { dish }) : undefined}
-          />
-        )}
-        skeleton={<CardBones count={5} picture={52} lines={2} />}
+        row={(dish) => <DishRow dish={dish} editable={isManager} />}
+        skeleton={<DishListBones />}
         empty={
           hasDishes
             ? {
-                illustration: 'magnifier',
-                title: t(wanted ? 'menu.notFound' : 'menu.allAvailable'),
+                illustration: searchText ? 'magnifier' : 'party',
+                title: t(searchText ? 'menu.notFound' : 'menu.allAvailable'),
+                text: t(searchText ? 'menu.notFoundText' : 'menu.allAvailableText'),
               }
             : {
                 illustration: 'pan',
                 title: t('menu.empty'),
                 text: t(isManager ? 'menu.emptyForManager' : 'menu.emptyForStaff'),
-                action: isManager ? importing : undefined,
+                action: isManager
+                  ? { ...importing, icon: 'upload', variant: 'secondary' }
+                  : undefined,
               }
         }
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Row, RowGroup, Text } from '../../../src/components';
+import { HintCard } from '../HintCard';
 
 const EXAMPLE_ROWS = ['header', 'first', 'second'] as const;
 
@@ -8,7 +9,11 @@ export function FileGuide(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Text>{t('menu.import.guide')}</Text>
+      <HintCard
+        illustration="receipt"
+        title={t('menu.import.guide')}
+        text={t('menu.import.guideText')}
+      />
       <RowGroup>
         {EXAMPLE_ROWS.map((row) => (
           <Row key={row} padding="xxs">

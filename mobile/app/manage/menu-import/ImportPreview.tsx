@@ -2,25 +2,28 @@ import type { MenuImport } from '@samobranka/core/contract/menus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Badge,
   Button,
+  Card,
+  DishPicture,
+  Icon,
   ListRow,
   Money,
   Row,
   RowGroup,
   SectionTitle,
   Stack,
+  Text,
 } from '../../../src/components';
 import { dotted } from '../../../src/i18n/dotted';
 
-const TONES = {
-  added: 'good',
-  updated: 'waiting',
-  unchanged: 'neutral',
-  repeated: 'neutral',
-  skipped: 'bad',
+const OUTCOME_ICONS = {
+  added: { name: 'plus-circle', tone: 'good' },
+  updated: { name: 'refresh-cw', tone: 'waiting' },
+  unchanged: { name: 'check-circle', tone: 'quiet' },
+  repeated: { name: 'copy', tone: 'quiet' },
+  skipped: { name: 'x-circle', tone: 'bad' },
 } as const;
-const OUTCOMES = Object.keys(TONES) as (keyof typeof TONES)[];
+const OUTCOMES = Object.keys(OUTCOME_ICONS) as (keyof typeof OUTCOME_ICONS)[];
 const MORE_AT_ONCE = 100;
 
 function Section({
@@ -53,7 +56,7 @@ function Section({
   );
 }
 
-function dishRow({
+function renderDishRow({
   id,
   name,
   category,
@@ -64,6 +67,7 @@ function dishRow({
   return (
     <ListRow
       key={id}
+      leading={<DishPicture name={name} category={category} size={40} />}
       title={name}
       subtitle={dotted([category, weight])}
       trailing={
@@ -96,24 +100,26 @@ export function ImportPreview({
 
   return (
     <>
-      <Row wrap>
+      <Card variant="deep" gap="xs">
         {OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) => (
-          <Badge
-            key={outcome}
-            tone={TONES[outcome]}
-            label={`${t(`menu.import.${outcome}`)}: ${counts[outcome]}`}
-          />
+          <Row key={outcome} accessible>
+            <Icon {...OUTCOME_ICONS[outcome]} size={16} />
+            <Text grow>{t(`menu.import.${outcome}`)}</Text>
+            <Text variant="strong" tabular>
+              {counts[outcome]}
+            </Text>
+          </Row>
         ))}
-      </Row>
+      </Card>
       <Section title={t('menu.import.remarks')} rows={remarkRows} first={5} />
       <Section
         title={t('menu.import.updated')}
-        rows={dishes.filter((dish) => dish.formerPrice !== null).map(dishRow)}
+        rows={dishes.filter((dish) => dish.formerPrice !== null).map(renderDishRow)}
         first={20}
       />
       <Section
         title={t('menu.import.added')}
-        rows={dishes.filter((dish) => dish.formerPrice === null).map(dishRow)}
+        rows={dishes.filter((dish) => dish.formerPrice === null).map(renderDishRow)}
         first={20}
       />
     </>

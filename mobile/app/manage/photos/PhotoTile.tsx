@@ -8,14 +8,15 @@ import { useOnline } from '../../../src/hooks/useOnline';
 import { makeStyles } from '../../../src/theme';
 import { useVenueWrite } from '../useManagedVenue';
 
-/** The photo in the first place is the cover. */
-export function PhotoTile({ photo, place }: { photo: Photo; place: number }): ReactElement {
+/** The photo at index 0 is the cover. */
+export function PhotoTile({ photo, index }: { photo: Photo; index: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const confirm = useConfirm();
   const makeCover = useVenueWrite(managementRoutes.makeCover);
   const remove = useVenueWrite(managementRoutes.removePhoto);
   const disabled = !useOnline() || makeCover.isPending || remove.isPending;
+  const isCover = index === 0;
   const params = { id: photo.id };
 
   async function askToRemove(): Promise<void> {
@@ -24,16 +25,16 @@ export function PhotoTile({ photo, place }: { photo: Photo; place: number }): Re
   }
 
   return (
-    <View style={[styles.tile, place === 1 && styles.cover]}>
-      <ServerPhoto photo={photo} size={place === 1 ? 'large' : 'small'} />
+    <View style={[styles.tile, isCover && styles.cover]}>
+      <ServerPhoto photo={photo} size={isCover ? 'large' : 'small'} />
       <Row justify="space-between" align="flex-end" padding="s">
-        {place === 1 ? (
+        {isCover ? (
           <Badge tone="waiting" label={t('manage.photos.cover')} />
         ) : (
           <IconButton
             variant="floating"
             icon="star"
-            label={t('manage.photos.makeCover', { place })}
+            label={t('manage.photos.makeCover', { number: index + 1 })}
             disabled={disabled}
             onPress={() => makeCover.mutate({ params })}
           />
@@ -41,7 +42,7 @@ export function PhotoTile({ photo, place }: { photo: Photo; place: number }): Re
         <IconButton
           variant="floating"
           icon="trash-2"
-          label={t('manage.photos.remove', { place })}
+          label={t('manage.photos.remove', { number: index + 1 })}
           disabled={disabled}
           onPress={askToRemove}
         />
@@ -52,7 +53,7 @@ export function PhotoTile({ photo, place }: { photo: Photo; place: number }): Re
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   tile: {
-    width: '47.5%',
+    width: '48%',
     aspectRatio: 1,
     justifyContent: 'flex-end',
     overflow: 'hidden',

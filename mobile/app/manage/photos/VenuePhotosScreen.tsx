@@ -2,6 +2,7 @@ import { managementRoutes, venueLimits } from '@samobranka/core/contract/managem
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomAction, EmptyState, Row, Scroll } from '../../../src/components';
+import { useTheme } from '../../../src/theme';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
 import { useFilePicker } from '../useFilePicker';
 import { useVenueWrite } from '../useManagedVenue';
@@ -9,6 +10,7 @@ import { PhotoTile } from './PhotoTile';
 
 function Photos({ venue: { photos } }: VenueProps): ReactElement {
   const { t } = useTranslation();
+  const { space } = useTheme();
   const add = useVenueWrite(managementRoutes.addPhoto);
   const choosePhoto = useFilePicker('pickPhoto', ({ form }) => add.mutate({ body: form }));
   const max = venueLimits.photos;
@@ -23,9 +25,9 @@ function Photos({ venue: { photos } }: VenueProps): ReactElement {
             text={t('manage.photos.noneText')}
           />
         ) : (
-          <Row wrap gap="m" justify="space-between">
+          <Row wrap gap="none" justify="space-between" style={{ rowGap: space.m }}>
             {photos.map((photo, index) => (
-              <PhotoTile key={photo.id} photo={photo} place={index + 1} />
+              <PhotoTile key={photo.id} photo={photo} index={index} />
             ))}
           </Row>
         )}

@@ -4,7 +4,7 @@ import { viewportAround } from '@samobranka/core/rules/viewport';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { toast } from 'sonner-native';
 import { Icon, IconButton } from '../../../src/components';
 import type { MapHandle } from '../../../src/device/ports/map-view';
@@ -13,6 +13,7 @@ import { makeStyles } from '../../../src/theme';
 
 const CITY_METRES = 6000;
 const BLOCK_METRES = 400;
+const PIN_SIZE = 40;
 
 interface PinMapProps {
   /** Where the map opens while there is no pin. */
@@ -32,7 +33,9 @@ export function PinMap({ around, pin, onChange }: PinMapProps): ReactElement {
   );
   const [inSight, setInSight] = useState<Viewport>(initialViewport);
 
-  function place(position: Position): void {
+  function movePin(position: Position): void {
+    // The map is not in a scroll view, so nothing else dismisses the keyboard that covers it.
+    Keyboard.dismiss();
     onChange(position);
     const block = viewportAround(position, BLOCK_METRES);
     if (inSight.east - inSight.west > 3 * (block.east - block.west)) map.current?.show(block);
@@ -66,13 +69,13 @@ export function PinMap({ around, pin, onChange }: PinMapProps): ReactElement {
                   position: pin,
                   label: t('manage.place.pin'),
                   look,
-                  onPress: () => place(pin),
+                  onPress: () => movePin(pin),
                 },
               ]
             : []
         }
         onSettle={setInSight}
-        onPress={place}
+        onPress={movePin}
       />
       <IconButton
         variant="floating"
@@ -96,7 +99,10 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.muted,
   },
   pin: {
-    padding: space.s,
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: 2,
     borderRadius: radius.pill,
     borderColor: colors.onAccent,

@@ -1,4 +1,4 @@
-import { venueFields, venueLimits } from '@samobranka/core/contract/management';
+import { venueFields } from '@samobranka/core/contract/management';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +6,14 @@ import { Field, Stack } from '../../../src/components';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
+import { useVenueInputs } from '../form/useVenueInputs';
 import { PinMap } from './PinMap';
 
 const place = venueFields.pick({ address: true, lat: true, lng: true });
 
 function PlaceForm({ venue }: VenueProps): ReactElement {
   const { t } = useTranslation();
+  const inputs = useVenueInputs();
   const form = useSchemaForm(place, {
     defaultValues: { address: venue.address, lat: venue.lat, lng: venue.lng },
   });
@@ -22,12 +24,7 @@ function PlaceForm({ venue }: VenueProps): ReactElement {
   return (
     <SettingsForm form={form} fixed note={t('manage.place.movePin')}>
       <Stack grow padding="side">
-        <Field
-          control={control}
-          name="address"
-          label={t('manage.place.address')}
-          maxLength={venueLimits.addressLength}
-        />
+        <Field control={control} name="address" {...inputs.address} />
         <PinMap
           around={venue}
           pin={{ lat: lat.value, lng: lng.value }}

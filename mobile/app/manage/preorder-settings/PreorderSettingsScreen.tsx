@@ -3,18 +3,18 @@ import { venueFields } from '@samobranka/core/contract/management';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Notice, NumberField, SwitchField } from '../../../src/components';
+import { Notice, SwitchField } from '../../../src/components';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
+import { DurationField } from '../form/DurationField';
 import { SettingsForm } from '../form/SettingsForm';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
 
-const kitchen = venueFields.pick({ acceptsPreorder: true, prepMinutes: true });
+const schema = venueFields.pick({ acceptsPreorder: true, prepMinutes: true });
 
-function KitchenForm({ venue }: VenueProps): ReactElement {
+function PreorderSettingsForm({ venue }: VenueProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { acceptsPreorder, prepMinutes } = venue;
-  const form = useSchemaForm(kitchen, { defaultValues: { acceptsPreorder, prepMinutes } });
+  const form = useSchemaForm(schema, { defaultValues: venue });
   const { control } = form;
   const accepts = useWatch({ control, name: 'acceptsPreorder' });
 
@@ -26,12 +26,6 @@ function KitchenForm({ venue }: VenueProps): ReactElement {
         label={t('manage.preorders.accept')}
         hint={t('manage.preorders.acceptHint')}
       />
-      <NumberField
-        control={control}
-        name="prepMinutes"
-        label={t('manage.preorders.prep')}
-        hint={t('manage.preorders.prepHint')}
-      />
       {accepts && !venue.hasMenu && (
         <Notice
           tone="waiting"
@@ -42,11 +36,12 @@ function KitchenForm({ venue }: VenueProps): ReactElement {
           }}
         />
       )}
+      <DurationField control={control} name="prepMinutes" />
     </SettingsForm>
   );
 }
 
 export function PreorderSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  return <SettingsPage title={t('manage.preorders.title')} body={KitchenForm} />;
+  return <SettingsPage title={t('manage.preorders.title')} body={PreorderSettingsForm} />;
 }

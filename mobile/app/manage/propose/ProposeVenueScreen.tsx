@@ -11,10 +11,10 @@ import { ContactStep, HoursStep, NameStep, PlaceStep } from './steps';
 import { usePin } from './usePin';
 
 const STEPS = [
-  { name: 'name', Body: NameStep, fields: ['name', 'cuisines'] },
-  { name: 'place', Body: PlaceStep, fields: ['address', 'pin'] },
-  { name: 'hours', Body: HoursStep, fields: ['hours'] },
-  { name: 'contact', Body: ContactStep, fields: ['phone', 'comment'] },
+  { name: 'name', Body: NameStep, fields: ['name', 'cuisines'], note: null },
+  { name: 'place', Body: PlaceStep, fields: ['address', 'pin'], note: 'manage.place.movePin' },
+  { name: 'hours', Body: HoursStep, fields: ['hours'], note: 'team.proposal.hoursLater' },
+  { name: 'contact', Body: ContactStep, fields: ['phone', 'comment'], note: null },
 ] as const;
 
 export function ProposeVenueScreen({ route }: ScreenProps<'ProposeVenue'>): ReactElement {
@@ -34,11 +34,11 @@ export function ProposeVenueScreen({ route }: ScreenProps<'ProposeVenue'>): Reac
   });
   const pin = usePin(control);
   const { send, sending } = useApply(useLeaveGuard(formState.isDirty));
-  const { name, Body, fields } = STEPS[current] ?? STEPS[0];
+  const { name, Body, fields, note } = STEPS[current] ?? STEPS[0];
 
   useBackButton(() => setCurrent(current - 1), current > 0);
 
-  async function goOn(): Promise<void> {
+  async function goToNextStep(): Promise<void> {
     if (await trigger(fields, { shouldFocus: true })) setCurrent(current + 1);
   }
 
@@ -64,8 +64,8 @@ export function ProposeVenueScreen({ route }: ScreenProps<'ProposeVenue'>): Reac
           label={t('team.proposal.next')}
           needsNetwork={false}
           blockedBy={name === 'place' && !pin && t('manage.place.putPin')}
-          note={name === 'place' ? t('manage.place.movePin') : null}
-          onPress={goOn}
+          note={note && t(note)}
+          onPress={goToNextStep}
         />
       ) : (
         <BottomAction label={t('team.application.send')} loading={sending} onPress={submit} />

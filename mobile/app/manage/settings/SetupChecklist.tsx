@@ -28,23 +28,15 @@ export function SetupChecklist({ venue }: VenueProps): ReactElement | null {
       </Row>
       <ProgressBar label={t('manage.setup.title')} value={done / steps.length} />
       <Stack gap="none">
-        {steps.map((step) =>
-          step.done ? (
-            <ListRow
-              key={step.screen}
-              icon="check-circle"
-              tone="quiet"
-              title={t(`manage.setup.${step.screen}`)}
-            />
-          ) : (
-            <ListRow
-              key={step.screen}
-              icon="circle"
-              title={t(`manage.setup.${step.screen}`)}
-              onPress={() => navigation.navigate(step.screen)}
-            />
-          ),
-        )}
+        {steps.map((step) => (
+          <ListRow
+            key={step.screen}
+            icon={step.done ? 'check-circle' : 'circle'}
+            tone={step.done ? 'quiet' : undefined}
+            title={t(`manage.setup.${step.screen}`)}
+            onPress={step.done ? undefined : () => navigation.navigate(step.screen)}
+          />
+        ))}
       </Stack>
     </Card>
   );

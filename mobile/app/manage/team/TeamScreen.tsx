@@ -1,4 +1,4 @@
-import { teamRoutes } from '@samobranka/core/contract/team';
+import { teamRoutes, type Member, type SentInvitation } from '@samobranka/core/contract/team';
 import { formatPhone } from '@samobranka/core/rules/phone';
 import { isLastManager } from '@samobranka/core/rules/team';
 import { useState, type ReactElement } from 'react';
@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   BottomAction,
-  CardBones,
+  EmptyState,
   ListRow,
   Loaded,
-  Notice,
   Page,
   RowGroup,
+  RowGroupBones,
   Scroll,
   SectionTitle,
   Sheet,
@@ -19,14 +19,66 @@ import {
 import { useRead } from '../../../src/hooks/requests';
 import { useSession } from '../../../src/hooks/services';
 import { useMe } from '../../../src/hooks/useMe';
+import { dotted } from '../../../src/i18n/dotted';
 import { InvitationRow } from './InvitationRow';
 import { InviteForm } from './InviteForm';
 import { MemberSheet } from './MemberSheet';
 
+const AVATAR_SIZE = 40;
+
+interface MemberRowProps {
+  member: Member;
+  index: number;
+  onPress: () => void;
+}
+
+function MemberRow({ member, index, onPress }: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, contact, isManager } = member;
+  const isMe = useMe().data?.id === member.id;
+  const name = displayName || formatPhone(contact);
+  return (
+    <ListRow
+      leading={<Avatar name={displayName || '?'} seat={index} size={AVATAR_SIZE} />}
+      title={isMe ? t('team.you', { name }) : name}
+      subtitle={dotted([
+        t(isManager ? 'team.manager' : 'team.staff'),
+        !displayName && t('team.notSignedIn'),
+      ])}
+      onPress={onPress}
+    />
+  );
+}
+
+function Invitations({
+  invitations,
+  hasColleagues,
+}: {
+  invitations: SentInvitation[];
+  hasColleagues: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (invitations.length === 0) {
+    return hasColleagues ? null : (
+      <EmptyState illustration="envelope" title={t('team.alone')} text={t('team.aloneText')} />
+    );
+  }
+  return (
+    <>
+      <SectionTitle title={t('team.invited')} />
+      <RowGroup>
+        {invitations.map((invitation) => (
+          <InvitationRow key={invitation.id} invitation={invitation} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const me = useMe().data;
+  const venue = useMe().data?.venue;
   const members = useRead(teamRoutes.members, {});
   const invitations = useRead(teamRoutes.invitations, {});
   const [inviting, setInviting] = useState(false);
@@ -35,44 +87,24 @@ export function TeamScreen(): ReactElement {
   const opened = team.find((member) => member.id === openedId);
 
   return (
-    <Page title={t('team.title')} subtitle={me?.venue?.name}>
-      <Loaded query={members} skeleton={<CardBones picture={40} lines={2} />}>
-        {({ items }) => (
+    <Page title={t('team.title')} subtitle={venue?.name}>
+      <Loaded query={members} skeleton={<RowGroupBones leading={AVATAR_SIZE} />}>
+        {() => (
           <Scroll onRefresh={() => session.refresh('team')}>
-            <RowGroup>
-              {items.map(({ id, displayName, contact, isManager }, seat) => (
-                <ListRow
-                  key={id}
-                  leading={<Avatar name={displayName || '?'} seat={seat} size={40} />}
-                  title={
-                    id === me?.id
-                      ? t('team.you', { name: displayName })
-                      : displayName || t('team.notSignedIn')
-                  }
-                  subtitle={
-                    displayName
-                      ? t(isManager ? 'team.manager' : 'team.staff')
-                      : formatPhone(contact)
-                  }
-                  onPress={() => setOpenedId(id)}
-                />
-              ))}
-            </RowGroup>
-            <Loaded inline query={invitations} skeleton={<CardBones count={1} lines={2} />}>
-              {({ items: invited }) =>
-                invited.length > 0 ? (
-                  <>
-                    <SectionTitle title={t('team.invited')} />
-                    <RowGroup>
-                      {invited.map((invitation) => (
-                        <InvitationRow key={invitation.id} invitation={invitation} />
-                      ))}
-                    </RowGroup>
-                  </>
-                ) : (
-                  items.length === 1 && <Notice icon="users" text={t('team.alone')} />
-                )
-              }
+            {team.length > 0 && (
+              <RowGroup>
+                {team.map((member, index) => (
+                  <MemberRow
+                    key={member.id}
+                    member={member}
+                    index={index}
+                    onPress={() => setOpenedId(member.id)}
+                  />
+                ))}
+              </RowGroup>
+            )}
+            <Loaded inline query={invitations} skeleton={<RowGroupBones count={1} />}>
+              {({ items }) => <Invitations invitations={items} hasColleagues={team.length > 1} />}
             </Loaded>
           </Scroll>
         )}

@@ -3,10 +3,10 @@ import { formatRoubles } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, IconButton, Money, Row, Stack, Text } from '../../../src/components';
-import { useFormat } from '../../../src/hooks/useFormat';
+import { useOnline } from '../../../src/hooks/useOnline';
 import { dotted } from '../../../src/i18n/dotted';
-import { tableTitle } from '../../bills/wording';
 import { REFUND_TONES } from '../../checkout/receipt/Receipt';
+import { usePaymentLabels } from './usePaymentLabels';
 
 interface PaymentCardProps {
   payment: VenuePayment;
@@ -15,37 +15,30 @@ interface PaymentCardProps {
 
 export function PaymentCard({ payment, onRefund }: PaymentCardProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { table, tip, refund } = payment;
-  const title = dotted([
-    table === null ? t('checkout.preorder') : tableTitle(t, table),
-    payment.payerName,
-  ]);
-  const paidAt = format.dayTime(
-    payment.capturedAt ?? payment.createdAt,
-    payment.venue.utcOffsetMinutes,
-  );
+  const online = useOnline();
+  const { title, paidAt } = usePaymentLabels(payment);
+  const { tip, refund } = payment;
 
   return (
     <Card aria-label={title}>
-      <Row>
-        <Stack gap="none" grow>
-          <Text variant="strong" lines={1}>
-            {title}
+      <Row gap="m">
+        <Stack gap="xxs" grow>
+          <Row gap="xs" justify="space-between" wrap>
+            <Text variant="strong" lines={1}>
+              {title}
+            </Text>
+            <Money amount={payment.total} decoration={refund ? 'line-through' : undefined} />
+          </Row>
+          <Text variant="caption">
+            {dotted([paidAt, tip > 0 && t('reports.withTip', { tip: formatRoubles(tip) })])}
           </Text>
-          <Text variant="caption">{paidAt}</Text>
-        </Stack>
-        <Stack gap="none" align="flex-end">
-          <Money amount={payment.total} decoration={refund ? 'line-through' : undefined} />
-          {tip > 0 && (
-            <Text variant="caption">{t('reports.withTip', { tip: formatRoubles(tip) })}</Text>
-          )}
         </Stack>
         {!refund && (
           <IconButton
             icon="corner-up-left"
             variant="muted"
             label={t('reports.refund.title')}
+            disabled={!online}
             onPress={onRefund}
           />
         )}

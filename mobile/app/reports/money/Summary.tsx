@@ -1,27 +1,23 @@
-import {
-  canChart,
-  reportRoutes,
-  type Period,
-  type Takings,
-} from '@samobranka/core/contract/reports';
+import { canChart, type Period, type Takings } from '@samobranka/core/contract/reports';
 import { formatRoubles, groupDigits } from '@samobranka/core/rules/money';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Bone,
   Card,
-  CardBones,
   Divider,
   Loaded,
   Money,
   MoneyRow,
+  Notice,
   Row,
   SectionTitle,
   Stack,
   Text,
 } from '../../../src/components';
-import { useRead } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
-import { TakingsChart } from './TakingsChart';
+import { TakingsChart, TakingsChartBones } from './TakingsChart';
 
 function Sources({ takings }: { takings: Takings }): ReactElement {
   const { t } = useTranslation();
@@ -73,15 +69,44 @@ function Points({ takings }: { takings: Takings }): ReactElement {
   );
 }
 
-export function Summary({ period }: { period: Period }): ReactElement {
+function SummaryBones(): ReactElement {
+  return (
+    <>
+      <Card gap="m">
+        <Bone width="45%" />
+        <Bone width="55%" height={28} />
+        <TakingsChartBones />
+        <Bone height={40} />
+      </Card>
+      <Card gap="l">
+        {Array.from({ length: 4 }, (_, index) => (
+          <Row key={index} justify="space-between">
+            <Bone width="40%" />
+            <Bone width="20%" />
+          </Row>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+function hasActivity({ takings, tips, refunded, pointsSpent }: Takings): boolean {
+  return [takings, tips, refunded, pointsSpent].some((amount) => amount !== 0);
+}
+
+interface SummaryProps {
+  period: Period;
+  query: UseQueryResult<Takings>;
+}
+
+export function Summary({ period, query }: SummaryProps): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const enabled = canChart(period);
-  const query = useRead(reportRoutes.takings, { query: period }, { enabled });
-  if (!enabled) return <Text tone="quiet">{t('reports.tooLong')}</Text>;
+  if (!canChart(period)) return <Notice tone="neutral" text={t('reports.tooLong')} />;
+  if (query.data && !hasActivity(query.data)) return null;
 
   return (
-    <Loaded query={query} skeleton={<CardBones count={2} lines={5} />} inline>
+    <Loaded query={query} skeleton={<SummaryBones />} inline>
       {(takings) => (
         <>
           <Card gap="xs">

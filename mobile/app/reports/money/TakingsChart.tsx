@@ -3,12 +3,31 @@ import { formatRoubles } from '@samobranka/core/rules/money';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
-import { IconButton, Money, Row, Stack, Text } from '../../../src/components';
+import { Bone, IconButton, Money, Row, Stack, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { makeStyles } from '../../../src/theme';
 
 const CHART_HEIGHT = 112;
 const EMPTY_BAR_HEIGHT = 3;
+const MAX_BAR_WIDTH = 48;
+const MAX_LABELLED_BARS = 7;
+const SKELETON_BAR_RATIOS = [0.4, 0.55, 0.35, 0.6, 0.5, 0.8, 1];
+
+/** Labels each bar with its weekday; for a longer period, only the first and last dates. */
+function DateAxis({ dates }: { dates: string[] }): ReactElement {
+  const format = useFormat();
+  const labelsEveryBar = dates.length <= MAX_LABELLED_BARS;
+  const labelled = labelsEveryBar ? dates : [...dates.slice(0, 1), ...dates.slice(-1)];
+  return (
+    <Row aria-hidden gap="none" justify="space-between">
+      {labelled.map((date) => (
+        <Text key={date} variant="tab" tone="quiet" align="center" grow={labelsEveryBar}>
+          {labelsEveryBar ? format.weekday(date) : format.date(date)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
 
 /** A bar for each day. A finger on the chart, or the arrows under it, picks the day to read. */
 export function TakingsChart({ days }: Pick<Takings, 'days'>): ReactElement {
@@ -39,6 +58,7 @@ export function TakingsChart({ days }: Pick<Takings, 'days'>): ReactElement {
             <View
               style={[
                 styles.bar,
+                takings <= 0 && styles.emptyBar,
                 index === picked && styles.pickedBar,
                 { height: Math.max(EMPTY_BAR_HEIGHT, (CHART_HEIGHT * takings) / highest) },
               ]}
@@ -46,6 +66,7 @@ export function TakingsChart({ days }: Pick<Takings, 'days'>): ReactElement {
           </View>
         ))}
       </View>
+      <DateAxis dates={days.map(({ date }) => date)} />
       {day && (
         <Row>
           <IconButton
@@ -72,10 +93,28 @@ export function TakingsChart({ days }: Pick<Takings, 'days'>): ReactElement {
   );
 }
 
+export function TakingsChartBones(): ReactElement {
+  return (
+    <Row gap="m" align="flex-end">
+      {SKELETON_BAR_RATIOS.map((ratio) => (
+        <Stack key={ratio} grow>
+          <Bone height={CHART_HEIGHT * ratio} />
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
 const useStyles = makeStyles(({ colors, space }) => ({
   chart: { height: CHART_HEIGHT, marginTop: space.s, flexDirection: 'row', alignItems: 'flex-end' },
-  // Touches fall through, so that their place is measured on the chart and not on a bar.
+  // Touches fall through, so that their position is measured on the chart and not on a bar.
   column: { flex: 1, alignItems: 'center', pointerEvents: 'none' },
-  bar: { width: '72%', borderRadius: space.xs, backgroundColor: colors.primary },
+  bar: {
+    width: '72%',
+    maxWidth: MAX_BAR_WIDTH,
+    borderRadius: space.xs,
+    backgroundColor: colors.primary,
+  },
+  emptyBar: { backgroundColor: colors.controlBorder },
   pickedBar: { backgroundColor: colors.accentFill },
 }));

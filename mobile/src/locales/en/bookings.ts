@@ -76,7 +76,6 @@ export const bookings = {
     lateBy: '{{minutes}} min',
     lateKnown: 'The venue knows that you will be {{minutes}} min late',
     share: 'Share booking',
-    quotedWishes: '“{{wishes}}”',
     chooseAnotherTime: 'Choose another time',
     reason: 'The venue says: {{reason}}',
     noAnswer: 'No answer from the venue',

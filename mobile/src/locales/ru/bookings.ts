@@ -78,7 +78,6 @@ export const bookings = {
     lateBy: 'На {{minutes}} мин',
     lateKnown: 'В заведении знают, что вы задержитесь на {{minutes}} мин',
     share: 'Поделиться бронью',
-    quotedWishes: '«{{wishes}}»',
     chooseAnotherTime: 'Выбрать другое время',
     reason: 'Ответ заведения: {{reason}}',
     noAnswer: 'Заведение не успело ответить',
