@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Loaded, Row, Scroll, SectionTitle, Stack, Text } from '../../../src/components';
 import { DayAndParty } from '../seating/DayAndParty';
-import { TimeGrid, TimeGridBones } from '../seating/TimeGrid';
+import { DayPartGridBones } from '../seating/DayPartGrid';
+import { TimeGrid } from '../seating/TimeGrid';
 import { FullSlotSheet } from './FullSlotSheet';
 import type { BookingDraft } from './useBookingDraft';
 import { WishesField } from './WishesField';
@@ -37,7 +38,7 @@ export function BookingFields({ draft }: { draft: BookingDraft }): ReactElement 
   return (
     <Scroll onRefresh={draft.slots.refetch}>
       <DayAndParty choice={choice} />
-      <Loaded query={draft.slots} skeleton={<TimeGridBones />} inline>
+      <Loaded query={draft.slots} skeleton={<DayPartGridBones />} inline>
         {(slots) => (
           <>
             <TimeGrid choice={choice} offered={slots.filter(fits).map(({ startAt }) => startAt)} />

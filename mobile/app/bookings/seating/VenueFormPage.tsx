@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Loaded, Page } from '../../../src/components';
 import { useVenue } from '../../../src/hooks/useVenue';
 import { DayAndPartyBones } from './DayAndParty';
-import { TimeGridBones } from './TimeGrid';
+import { DayPartGridBones } from './DayPartGrid';
 
 interface VenueFormPageProps {
   title: string;
@@ -17,7 +17,7 @@ export function VenueFormPage({ title, venueId, children }: VenueFormPageProps):
   const bones = (
     <>
       <DayAndPartyBones />
-      <TimeGridBones />
+      <DayPartGridBones />
     </>
   );
   return (

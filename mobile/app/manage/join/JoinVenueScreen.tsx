@@ -37,7 +37,10 @@ export function JoinVenueScreen({ navigation }: ScreenProps<'JoinVenue'>): React
   );
 
   return (
-    <Page title={t('team.join.title')} header={<SearchField onSearch={setName} />}>
+    <Page
+      title={t('team.join.title')}
+      header={<SearchField label={t('team.join.search')} onSearch={setName} />}
+    >
       <PagedList
         query={venues}
         header={

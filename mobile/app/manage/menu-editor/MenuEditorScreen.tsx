@@ -1,8 +1,9 @@
 import { foldText } from '@samobranka/core/rules/folding';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, Chip, Page, PagedList, Row, SearchInput } from '../../../src/components';
+import { BottomAction, Chip, Page, PagedList, Row } from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
+import { SearchField } from '../../discovery/discover/SearchField';
 import type { ScreenProps } from '../../navigation/params';
 import { DishListBones, DishRow } from './DishRow';
 import { useOwnDishes } from './useOwnMenu';
@@ -11,9 +12,9 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
   const { t } = useTranslation();
   const { isManager = false, venue } = useMe().data ?? {};
   const menu = useOwnDishes();
-  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
   const [soldOutOnly, setSoldOutOnly] = useState(false);
-  const searchText = foldText(useDeferredValue(typed));
+  const searchText = foldText(search);
   const dishes = menu.data;
   const shown = useMemo(
     () =>
@@ -36,7 +37,7 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
       subtitle={venue?.name}
       header={
         (hasDishes || menu.isLoading) && (
-          <SearchInput label={t('menu.search')} value={typed} onChangeText={setTyped} />
+          <SearchField label={t('menu.search')} onSearch={setSearch} />
         )
       }
     >

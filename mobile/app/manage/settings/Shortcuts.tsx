@@ -42,7 +42,7 @@ export function Shortcuts({ isManager }: { isManager: boolean }): ReactElement {
       <Row gap="m" align="stretch">
         <Shortcut
           screen="MenuEditor"
-          illustration="soup"
+          illustration="pancakes"
           title={t('menu.title')}
           hint={t(isManager ? 'manage.hub.menuHint' : 'manage.hub.stopListHint')}
         />

@@ -60,7 +60,7 @@ function Invitations({
   const { t } = useTranslation();
   if (invitations.length === 0) {
     return hasColleagues ? null : (
-      <EmptyState illustration="envelope" title={t('team.alone')} text={t('team.aloneText')} />
+      <EmptyState illustration="serviceBell" title={t('team.alone')} text={t('team.aloneText')} />
     );
   }
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice, ReasonSheet } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { dotted } from '../../../src/i18n/dotted';
+import { haptics } from '../../../src/services/haptics';
 import { usePaymentLabels } from './usePaymentLabels';
 
 const USUAL_REASONS = ['wrongBill', 'complaint', 'paidTwice'] as const;
@@ -17,7 +18,13 @@ interface RefundSheetProps {
 export function RefundSheet({ payment, onClose }: RefundSheetProps): ReactElement {
   const { t } = useTranslation();
   const { title, paidAt } = usePaymentLabels(payment);
-  const refund = useWrite(paymentRoutes.refund, { refreshes: ['preorders'], onSuccess: onClose });
+  const refund = useWrite(paymentRoutes.refund, {
+    refreshes: ['preorders'],
+    onSuccess() {
+      haptics.success();
+      onClose();
+    },
+  });
   return (
     <ReasonSheet
       open

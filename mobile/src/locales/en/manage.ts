@@ -139,8 +139,7 @@ export const manage = {
   loyalty: {
     title: 'Loyalty',
     partner: 'Loyalty programme',
-    partnerHint:
-      'A point is worth one rouble, at your venue only. Members can also post promotions',
+    partnerHint: 'A point is worth one rouble, at your venue only. Also lets you post promotions',
     leaving: 'Guests keep the points that they have, but cannot spend them',
     rate: 'Earned as points, %',
     rateHint: 'Of in-app payments, excluding tips',

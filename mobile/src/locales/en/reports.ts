@@ -12,7 +12,7 @@ export const reports = {
   takingsFor: 'Takings · {{period}}',
   earlierDay: 'Previous day',
   laterDay: 'Next day',
-  dayTips: '{{date}} · tips {{tips}}',
+  dayTips: '{{date}}\u00a0· tips\u00a0{{tips}}',
   card: 'In the app',
   tips: 'Tips',
   payout: 'Payout',
@@ -25,7 +25,7 @@ export const reports = {
   pointsSpent: 'Paid with points',
 
   payments: 'In-app payments',
-  noPayments: 'No in-app payments for {{period}}',
+  noPayments: 'No in-app payments\nfor {{period}}',
   noPaymentsHint: 'Choose another period, or open a bill in the Staff tab',
   withTip: 'tip\u00a0{{tip}}',
   statement: 'Download statement',

@@ -53,6 +53,7 @@ export const team = {
   join: {
     title: 'Connect your venue',
     offer: 'Take bookings, pre-orders and payments',
+    search: 'Venue name',
     lookFirst: 'Are you listed already?',
     notListed: 'We do not list that venue yet',
     notListedText: 'Adding it takes a couple of minutes',

@@ -14,7 +14,7 @@ export const reports = {
   takingsFor: 'Выручка · {{period}}',
   earlierDay: 'Предыдущий день',
   laterDay: 'Следующий день',
-  dayTips: '{{date}} · чаевые {{tips}}',
+  dayTips: '{{date}}\u00a0· чаевые\u00a0{{tips}}',
   card: 'В приложении',
   tips: 'Чаевые',
   payout: 'К выплате',
@@ -30,7 +30,7 @@ export const reports = {
   noPayments: 'За {{period}} оплат в\u00a0приложении нет',
   noPaymentsHint: 'Выберите другой период или откройте счёт на вкладке «Зал»',
   withTip: 'чаевые\u00a0{{tip}}',
-  statement: 'Скачать выписку для Excel',
+  statement: 'Скачать выписку',
   notSaved: 'Не получилось сохранить файл',
 
   refund: {
