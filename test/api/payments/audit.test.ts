@@ -1,5 +1,5 @@
 import { paymentRoutes } from '@samobranka/core/contract/payments';
-import { invariants } from '@samobranka/server/modules/checkout/invariants';
+import { checkInvariants } from '@samobranka/server/modules/checkout/audit';
 import { sql, TransactionRollbackError } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { runOps } from '../../support/ops';
@@ -35,10 +35,13 @@ const damage: Record<string, string> = {
   'Held and pending points equal the payments behind them': 'update loyalty_balances set held = 0',
 };
 
-test.each(Object.keys(invariants))('the audit notices a breach of: %s', async (rule) => {
+const rules = (await checkInvariants(world.db)).map(({ rule }) => rule);
+
+test.each(rules)('the audit notices a breach of: %s', async (rule) => {
   const undone = world.db.transaction(async (tx) => {
     await tx.execute(sql.raw(damage[rule]));
-    expect((await tx.execute(invariants[rule])).rows).not.toEqual([]);
+    const findings = await checkInvariants(tx);
+    expect(findings.find((finding) => finding.rule === rule).breaches).toBeGreaterThan(0);
     tx.rollback();
   });
   await expect(undone).rejects.toThrow(TransactionRollbackError);
