@@ -3,7 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { paymentRoutes } from '@samobranka/core/contract/payments';
 import { reportRoutes } from '@samobranka/core/contract/reports';
-import { expect, test } from 'vitest';
+import pg from 'pg';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { joinBill, openBill, takeCash, wholeBill } from '../support/bills';
 import { runOps } from '../support/ops';
 import { pay, startPayment } from '../support/payments';
@@ -107,4 +108,19 @@ test.each([
 ])('refuses to chart $from to $to', async (query) => {
   const manager = await addManager(world, await addVenue(world));
   expect(await manager.refusal(reportRoutes.takings, { query })).toMatchObject({ status: 400 });
+});
+
+test('a statement of two weeks makes as many queries as a statement of one day', async () => {
+  const { manager } = await busyVenue();
+  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
+  onTestFinished(() => querySpy.mockRestore());
+  async function countQueries(query) {
+    querySpy.mockClear();
+    await manager.call(reportRoutes.statement, { query });
+    return querySpy.mock.calls.length;
+  }
+
+  const expected = await countQueries({ from: '2027-03-12', to: '2027-03-12' });
+
+  expect(await countQueries(MARCH)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { reportRoutes, statementFileName } from '@samobranka/core/contract/reports';
+import { bufferOnDisk } from '../../http/buffer-on-disk';
 import { endpoint, type Endpoint } from '../../http/endpoint';
 import { sumTakings, sumToday } from './sum-takings';
 import { writeStatement } from './write-statement';
@@ -9,7 +10,8 @@ export const reportEndpoints: Endpoint[] = [
     sumTakings(context, caller.venueId, query),
   ),
   endpoint(reportRoutes.statement, async (context, { caller, query, language, reply }) => {
-    const statement = await writeStatement(context, caller.venueId, query, language);
+    const chunks = await writeStatement(context, caller.venueId, query, language);
+    const statement = await bufferOnDisk(chunks);
     reply.type('text/csv; charset=utf-8');
     reply.header('content-disposition', `attachment; filename="${statementFileName(query)}"`);
     return statement;

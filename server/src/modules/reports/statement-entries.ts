@@ -1,6 +1,7 @@
 import type { Period } from '@samobranka/core/contract/reports';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { streamRows } from '../../db/stream-rows';
 import { users } from '../../db/tables/accounts';
 import { bills } from '../../db/tables/bills';
 import { preorders } from '../../db/tables/preorders';
@@ -18,29 +19,23 @@ export interface StatementEntry extends Movement {
   reason: string | null;
 }
 
-/** In order of time, a week at once, so that memory does not grow with the period. */
-export async function* statementEntries(
+/** In order of time, from one query and so from one snapshot. */
+export async function* readStatementEntries(
   db: Database,
   venue: ReportedVenue,
   period: Period,
-): AsyncGenerator<StatementEntry[]> {
-  const weeks = await db.execute<Period>(sql`
-    select min("venueTime")::date::text as from, max("venueTime")::date::text as to
-    from ${movements(venue, period)}
-    group by date_trunc('week', "venueTime")
-    order by 1`);
-
-  for (const week of weeks.rows) {
-    const { rows } = await db.execute<{ entry: StatementEntry }>(sql`
-      select to_json(described) as entry from (
-        select movements.*, to_char("venueTime", 'DD.MM.YYYY HH24:MI') as time,
-          (select ${bills.table} from ${bills} where ${bills.id} = "targetId") as table,
-          (select ${preorders.number} from ${preorders} where ${preorders.id} = "targetId") as "orderNumber",
-          (select ${users.displayName} from ${users} where ${users.id} = "tipStaffId") as "tipStaffName",
-          (select ${users.displayName} from ${users} where ${users.id} = "madeBy") as "madeByName"
-        from ${movements(venue, week)}
-      ) described
-      order by at, kind, id`);
-    yield rows.map((row) => row.entry);
-  }
+): AsyncGenerator<StatementEntry> {
+  // As JSON, because the driver would return the bigint amounts as strings.
+  const query = sql`
+    select to_json(described) as entry from (
+      select id, kind, amount, tip, "pointsSpent", "pointsGiven", reason,
+        to_char("venueTime", 'DD.MM.YYYY HH24:MI') as time,
+        (select ${bills.table} from ${bills} where ${bills.id} = "targetId") as table,
+        (select ${preorders.number} from ${preorders} where ${preorders.id} = "targetId") as "orderNumber",
+        (select ${users.displayName} from ${users} where ${users.id} = "tipStaffId") as "tipStaffName",
+        (select ${users.displayName} from ${users} where ${users.id} = "madeBy") as "madeByName"
+      from ${movements(venue, period)}
+      order by at, kind, id
+    ) described`;
+  for await (const { entry } of streamRows<{ entry: StatementEntry }>(db, query)) yield entry;
 }

@@ -1,13 +1,14 @@
-import { Readable } from 'node:stream';
 import type { Language } from '@samobranka/core/contract/common';
 import { BYTE_ORDER_MARK, type Period } from '@samobranka/core/contract/reports';
-import { formatAmount, ROUBLE, sum, type Kopecks } from '@samobranka/core/rules/money';
+import { formatAmount, ROUBLE, type Kopecks } from '@samobranka/core/rules/money';
 import Papa from 'papaparse';
 import type { DataContext } from '../../context';
 import { findVenue } from '../venues/find-venue';
 import type { Movement } from './movements';
-import { statementEntries, type StatementEntry } from './statement-entries';
+import { readStatementEntries, type StatementEntry } from './statement-entries';
 import { statementWords, type StatementWords } from './statement-words';
+
+const ROWS_PER_CHUNK = 500;
 
 const inRoubles = (amount: Kopecks): string =>
   formatAmount(amount).replace('−', '-').replace(/\s/g, '');
@@ -57,40 +58,40 @@ function describe(entry: StatementEntry, words: StatementWords): { subject: stri
   };
 }
 
-function csvLine(cells: string[]): string {
-  return `${Papa.unparse([cells], { delimiter: ';' })}\r\n`;
+function formatCsvRows(rows: string[][]): string {
+  return `${Papa.unparse(rows, { delimiter: ';' })}\r\n`;
 }
 
-async function* csvOf(
-  weeks: AsyncIterable<StatementEntry[]>,
+async function* formatStatement(
+  entries: AsyncIterable<StatementEntry>,
   words: StatementWords,
 ): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK;
   const titles = figures.map(({ title }) => words[title]);
-  yield (
-    BYTE_ORDER_MARK +
-    csvLine([words.time, words.kind, words.subject, ...titles, words.note, words.id])
-  );
+  const rows = [[words.time, words.kind, words.subject, ...titles, words.note, words.id]];
 
   const totals = figures.map((figure) => ({ ...figure, value: 0 }));
-  for await (const entries of weeks) {
-    for (const total of totals) total.value += sum(entries.map(total.of));
-    const lines = entries.map((entry) => {
-      const { subject, note } = describe(entry, words);
-      const values = figures.map(({ of, write }) => write(of(entry)));
-      return csvLine([entry.time, words[entry.kind], subject, ...values, note, entry.id]);
-    });
-    yield lines.join('');
+  for await (const entry of entries) {
+    for (const total of totals) total.value += total.of(entry);
+    const { subject, note } = describe(entry, words);
+    const values = figures.map(({ of, write }) => write(of(entry)));
+    rows.push([entry.time, words[entry.kind], subject, ...values, note, entry.id]);
+    if (rows.length === ROWS_PER_CHUNK) yield formatCsvRows(rows.splice(0));
   }
-  yield csvLine([words.total, '', '', ...totals.map(({ value, write }) => write(value)), '', '']);
+  rows.push([words.total, '', '', ...totals.map(({ value, write }) => write(value)), '', '']);
+  yield formatCsvRows(rows);
 }
 
-/** CSV as Russian Excel expects it: semicolons between cells, and commas before kopecks. */
+/**
+ * CSV as Russian Excel expects it: semicolons between cells, and commas before kopecks. Iterating
+ * over the chunks holds a database connection.
+ */
 export async function writeStatement(
   { db }: DataContext,
   venueId: string,
   period: Period,
   language: Language,
-): Promise<Readable> {
+): Promise<AsyncIterable<string>> {
   const venue = await findVenue(db, venueId);
-  return Readable.from(csvOf(statementEntries(db, venue, period), statementWords[language]));
+  return formatStatement(readStatementEntries(db, venue, period), statementWords[language]);
 }
