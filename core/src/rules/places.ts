@@ -2,15 +2,25 @@ import type { City } from '../catalogue/cities';
 import { distanceMetres, type Position } from './distance';
 import { foldedWords } from './folding';
 
-/** Two venues with one `nameKey` this close together are the same venue. */
-export const SAME_VENUE_METRES = 30;
+export interface Place extends Position {
+  name: string;
+}
+
+const SAME_VENUE_METRES = 30;
 
 /** Wide enough for the small towns of a region, which are listed under its capital. */
 export const REGION_KILOMETRES = 300;
 
 /** «#Стейк давай» and «стейкдавай» share a key. A name without letters is its own. */
-export function nameKey(name: string): string {
+function nameKey(name: string): string {
   return foldedWords(name).join('') || name;
+}
+
+export function isSameVenue(first: Place, second: Place): boolean {
+  return (
+    distanceMetres(first, second) <= SAME_VENUE_METRES &&
+    nameKey(first.name) === nameKey(second.name)
+  );
 }
 
 /** False for swapped coordinates, or for the wrong city. */

@@ -95,7 +95,7 @@ export async function importVenues(
       });
     }
     // Search is planned from statistics, which would stay behind until the next autovacuum.
-    if (!dryRun) await db.execute(sql`analyze ${venues}`);
+    if (!dryRun && report.counts.added > 0) await db.execute(sql`analyze ${venues}`);
   } finally {
     lockHolder.release(true);
   }

@@ -3,13 +3,12 @@ import { cuisineByName } from '@samobranka/core/catalogue/cuisines';
 import type { Localized } from '@samobranka/core/contract/common';
 import { venueFields, venueLimits } from '@samobranka/core/contract/management';
 import { readPhone } from '@samobranka/core/rules/phone';
-import { isInRegionOf, REGION_KILOMETRES } from '@samobranka/core/rules/places';
+import { type Place, isInRegionOf, REGION_KILOMETRES } from '@samobranka/core/rules/places';
 import type { NewVenue } from '../../modules/venues/save-venues';
 import { cellReader, oneLine, parseDecimal, parseYesNo } from '../cells';
 import type { ImportReport, TableRow } from '../report';
 import type { VenueField } from './layout';
 import { parseHours } from './parse-hours';
-import type { Place } from './place-index';
 
 /** What a row says of a venue. A fact that is absent or unreadable is undefined. */
 export interface ListedVenue {

@@ -1,7 +1,6 @@
 import { cityById } from '@samobranka/core/catalogue/cities';
 import type { VenueProposal } from '@samobranka/core/contract/team';
-import { distanceMetres } from '@samobranka/core/rules/distance';
-import { nameKey, SAME_VENUE_METRES } from '@samobranka/core/rules/places';
+import { isSameVenue } from '@samobranka/core/rules/places';
 import { and, eq } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import { only, type Transaction } from '../../db/connection';
@@ -35,11 +34,7 @@ async function addProposedVenue(tx: Transaction, proposal: VenueProposal): Promi
     .select({ id: venues.id, name: venues.name, lat: venues.lat, lng: venues.lng })
     .from(venues)
     .where(eq(venues.city, proposal.city));
-  const listed = neighbours.find(
-    (venue) =>
-      distanceMetres(venue, proposal) <= SAME_VENUE_METRES &&
-      nameKey(venue.name) === nameKey(proposal.name),
-  );
+  const listed = neighbours.find((venue) => isSameVenue(venue, proposal));
   if (listed) throw new Error(`This venue is already listed. Approve with --venue ${listed.id}`);
 
   const { timeZone } = found(cityById(proposal.city));
