@@ -15,17 +15,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, kopecks } from '../columns';
-import { users } from './accounts';
+import { referenceOwner, referenceUser, referenceVenue } from '../foreign-keys';
 import { payments } from './payments';
-import { venues } from './venues';
 
 export const bills = pgTable(
   'bills',
   {
     id: uuid().primaryKey(),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     table: text().notNull(),
     state: text().$type<BillState>().notNull().default('open'),
     /** Both are given up when the bill is closed or a day old. */
@@ -35,7 +32,7 @@ export const bills = pgTable(
     writtenOff: kopecks().notNull().default(0),
     /** Tells a repeat of the request from another request with the same id. */
     requestHash: text(),
-    createdBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    createdBy: referenceUser(),
     createdAt: instant().notNull(),
     /** Kept after closing, so a closed bill without it was voided. */
     paidAt: instant(),
@@ -78,9 +75,7 @@ export const billMembers = pgTable(
     billId: uuid()
       .notNull()
       .references(() => bills.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceOwner(),
     position: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     joinedAt: instant().notNull(),
   },
@@ -98,17 +93,15 @@ export const settlements = pgTable(
     billId: uuid()
       .notNull()
       .references(() => bills.id),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     method: text().$type<NewSettlement['method']>().notNull(),
     amount: kopecks().notNull(),
     /** The member whose share it pays for. */
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    userId: referenceUser(),
     /** The payments that would have been larger without it. */
     reducedPaymentIds: uuid().array().notNull().default([]),
     requestHash: text(),
-    madeBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    madeBy: referenceUser(),
     createdAt: instant().notNull(),
     undoneAt: instant(),
   },
@@ -134,7 +127,7 @@ export const claims = pgTable(
       .references(() => bills.id),
     /** Null for parts of the even split. */
     lineId: uuid(),
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    userId: referenceUser(),
     /** `1` or `2/5`. Text, since "the rest" of a line may have a denominator of any size. */
     shareFraction: text().notNull(),
     paymentId: uuid().references(() => payments.id),
@@ -169,7 +162,7 @@ export const billChanges = pgTable(
     line: jsonb().$type<LineFields>(),
     was: jsonb().$type<LineFields>(),
     amount: kopecks(),
-    madeBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    madeBy: referenceUser(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.billId, table.id), index().on(table.madeBy)],

@@ -11,8 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { users } from './accounts';
-import { venues } from './venues';
+import { referenceOwner, referenceUser, referenceVenue } from '../foreign-keys';
 
 export const awaitsStaff = sql`(state = 'requested' or change is not null)`;
 
@@ -20,10 +19,8 @@ export const bookings = pgTable(
   'bookings',
   {
     id: uuid().primaryKey(),
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    userId: referenceUser(),
+    venueId: referenceVenue(),
     startAt: instant().notNull(),
     partySize: smallint().notNull(),
     wishes: text().notNull().default(''),
@@ -68,12 +65,8 @@ export const slotWatches = pgTable(
   'slot_watches',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    userId: referenceOwner(),
+    venueId: referenceVenue(),
     startAt: instant().notNull(),
     partySize: smallint().notNull(),
   },

@@ -1,17 +1,12 @@
-import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { users } from './accounts';
-import { venues } from './venues';
+import { referenceOwner, referenceVenue } from '../foreign-keys';
 
 export const favourites = pgTable(
   'favourites',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    userId: referenceOwner(),
+    venueId: referenceVenue(),
     createdAt: instant().notNull(),
   },
   (table) => [

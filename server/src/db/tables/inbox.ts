@@ -12,15 +12,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { users } from './accounts';
+import { referenceOwner } from '../foreign-keys';
 import { venues } from './venues';
 
 export const inbox = pgTable(
   'inbox',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceOwner(),
     /** Orders the events of one instant, such as a payment and the paid bill. */
     position: bigserial({ mode: 'number' }),
     id: uuid().notNull().defaultRandom(),

@@ -11,19 +11,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { users } from './accounts';
+import { referenceOwner, referenceVenue } from '../foreign-keys';
 import { payments } from './payments';
-import { venues } from './venues';
 
 export const loyaltyBalances = pgTable(
   'loyalty_balances',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    userId: referenceOwner(),
+    venueId: referenceVenue(),
     balance: integer().notNull(),
     held: integer().notNull().default(0),
     pending: integer().notNull().default(0),
@@ -41,12 +36,8 @@ export const loyaltyEntries = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     /** The ledger's order, since one payment writes several rows at one instant. */
     position: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    userId: referenceOwner(),
+    venueId: referenceVenue(),
     delta: integer().notNull(),
     reason: text().$type<LoyaltyEntry['reason']>().notNull(),
     paymentId: uuid()

@@ -1,13 +1,11 @@
-import { doublePrecision, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { venues } from './venues';
+import { doublePrecision, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { referenceVenue } from '../foreign-keys';
 
 /** A venue's name and place before staff changed them, so that an import still recognises it. */
 export const formerPlaces = pgTable(
   'former_places',
   {
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     name: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),

@@ -2,16 +2,14 @@ import type { Allergen } from '@samobranka/core/contract/menus';
 import type { Photo } from '@samobranka/core/contract/venue-brief';
 import { bigint, boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { kopecks } from '../columns';
-import { venues } from './venues';
+import { referenceVenue } from '../foreign-keys';
 
 /** A category is only a name and a place that its dishes share, so none is ever left empty. */
 export const menuItems = pgTable(
   'menu_items',
   {
     id: uuid().primaryKey().defaultRandom(),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     category: text().notNull(),
     categoryPosition: integer().notNull().default(0),
     /** Within a category, dishes stand in the order in which they were added. */

@@ -14,17 +14,14 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Charge, ServicePayment } from '../../gateways/payment-service';
 import { instant, kopecks } from '../columns';
-import { users } from './accounts';
-import { venues } from './venues';
+import { referenceOwner, referenceUser, referenceVenue } from '../foreign-keys';
 
 export const payments = pgTable(
   'payments',
   {
     id: uuid().primaryKey(),
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    userId: referenceUser(),
+    venueId: referenceVenue(),
     targetType: text().$type<Payment['targetType']>().notNull(),
     targetId: uuid().notNull(),
     /** Tells a repeat of the request from another request with the same id. */
@@ -38,7 +35,7 @@ export const payments = pgTable(
     subtotal: kopecks().notNull(),
     amount: kopecks().notNull(),
     tip: kopecks().notNull(),
-    tipStaffId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    tipStaffId: referenceUser(),
     pointsUsed: integer().notNull(),
     /** Fixed when the payment is created, and credited at capture. */
     pointsEarned: integer().notNull(),
@@ -91,15 +88,13 @@ export const refunds = pgTable(
       .notNull()
       .unique()
       .references(() => payments.id),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     amount: kopecks().notNull(),
     /** `late_money` returns what the venue never took, so it is in no statement. */
     cause: text().$type<Refund['cause']>().notNull(),
     reason: text(),
     /** The staff member, when one made it. */
-    madeBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    madeBy: referenceUser(),
     state: text().$type<Refund['state']>().notNull(),
 
     /** Part of the idempotence key: it grows only when the service has refused the last try. */
@@ -132,9 +127,7 @@ export const savedCards = pgTable(
   'saved_cards',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceOwner(),
     providerRef: text().notNull(),
     last4: text().notNull(),
     cardType: text().notNull(),

@@ -1,5 +1,5 @@
 import { customType, index, pgTable, uuid } from 'drizzle-orm/pg-core';
-import { venues } from './venues';
+import { referenceVenue } from '../foreign-keys';
 
 const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
@@ -8,9 +8,7 @@ export const photos = pgTable(
   'photos',
   {
     id: uuid().primaryKey().defaultRandom(),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     small: bytes().notNull(),
     large: bytes().notNull(),
   },

@@ -2,15 +2,13 @@ import type { PostKind } from '@samobranka/core/contract/posts';
 import { sql } from 'drizzle-orm';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { venues } from './venues';
+import { referenceVenue } from '../foreign-keys';
 
 export const posts = pgTable(
   'posts',
   {
     id: uuid().primaryKey().defaultRandom(),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     kind: text().$type<PostKind>().notNull(),
     title: text().notNull(),
     body: text().notNull(),

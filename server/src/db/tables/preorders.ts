@@ -12,18 +12,15 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, kopecks } from '../columns';
-import { users } from './accounts';
+import { referenceUser, referenceVenue } from '../foreign-keys';
 import { payments } from './payments';
-import { venues } from './venues';
 
 export const preorders = pgTable(
   'preorders',
   {
     id: uuid().primaryKey(),
-    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    userId: referenceUser(),
+    venueId: referenceVenue(),
     state: text().$type<PreorderState>().notNull(),
     underWay: boolean()
       .notNull()
@@ -63,9 +60,7 @@ export type PreorderRow = typeof preorders.$inferSelect;
 export const preorderNumbers = pgTable(
   'preorder_numbers',
   {
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     day: date().notNull(),
     last: integer().notNull(),
   },

@@ -12,19 +12,14 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { users } from './accounts';
-import { venues } from './venues';
+import { referenceOwner, referenceVenue } from '../foreign-keys';
 
 export const reviews = pgTable(
   'reviews',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    userId: referenceOwner(),
+    venueId: referenceVenue(),
     visitRef: text().notNull(),
     stars: smallint().notNull(),
     text: text().notNull().default(''),
@@ -63,9 +58,7 @@ export function reviewOfVisit(
 export const starCounts = pgTable(
   'star_counts',
   {
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     stars: smallint().notNull(),
     count: integer().notNull(),
   },
@@ -78,9 +71,7 @@ export const reviewReports = pgTable(
     reviewId: uuid()
       .notNull()
       .references(() => reviews.id, { onDelete: 'cascade' }),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceOwner(),
     reason: text().$type<ReportReason>().notNull(),
     createdAt: instant().notNull(),
   },
@@ -90,12 +81,8 @@ export const reviewReports = pgTable(
 export const hiddenAuthors = pgTable(
   'hidden_authors',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceOwner(),
+    authorId: referenceOwner(),
     createdAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.authorId] }), index().on(table.authorId)],

@@ -1,16 +1,14 @@
 import type { Application, VenueProposal } from '@samobranka/core/contract/team';
 import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
-import { users } from './accounts';
+import { referenceOwner, referenceVenue } from '../foreign-keys';
 import { venues } from './venues';
 
 export const applications = pgTable(
   'applications',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: referenceOwner(),
     /** The listed venue asked for. A proposal gets one when it is approved. */
     venueId: uuid().references(() => venues.id),
     proposal: jsonb().$type<VenueProposal>(),
@@ -29,15 +27,11 @@ export const invitations = pgTable(
   'invitations',
   {
     id: uuid().primaryKey().defaultRandom(),
-    venueId: uuid()
-      .notNull()
-      .references(() => venues.id),
+    venueId: referenceVenue(),
     /** A phone or an e-mail, which may have no account yet. */
     contact: text().notNull(),
     isManager: boolean().notNull(),
-    invitedBy: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    invitedBy: referenceOwner(),
     expiresAt: instant().notNull(),
   },
   (table) => [
