@@ -3,31 +3,20 @@ import { eq, sql } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { starCounts, type ReviewRow } from '../../db/tables/reviews';
-import { venues } from '../../db/tables/venues';
-import { found } from '../../refusal';
+import { addToRatings } from '../venues/add-to-ratings';
 import { findVenue } from '../venues/find-venue';
-import { updateVenues } from '../venues/save-venues';
 
 type Rated = Pick<ReviewRow, 'venueId' | 'stars'>;
 
 /** Counts reviews into their venues' ratings, or with -1 out of them. */
 export async function countStars(tx: Transaction, rated: Rated[], sign: 1 | -1): Promise<void> {
+  await addToRatings(
+    tx,
+    rated.map(({ venueId, stars }) => ({ venueId, ratingSum: sign * stars, ratingCount: sign })),
+  );
+
   const venueIds = sql`${sql.param(rated.map(({ venueId }) => venueId))}::uuid[]`;
   const stars = sql`${sql.param(rated.map((review) => review.stars))}::int[]`;
-  const ratings = await tx
-    .select({ id: venues.id, ratingSum: venues.ratingSum, ratingCount: venues.ratingCount })
-    .from(venues)
-    .where(sql`${venues.id} = any(${venueIds})`)
-    .orderBy(venues.id)
-    .for('no key update');
-
-  const byVenue = new Map(ratings.map((rating) => [rating.id, rating]));
-  for (const review of rated) {
-    const rating = found(byVenue.get(review.venueId));
-    rating.ratingSum += sign * review.stars;
-    rating.ratingCount += sign;
-  }
-  await updateVenues(tx, ratings);
   await tx.execute(sql`
     insert into ${starCounts} (venue_id, stars, count)
     select venue_id, stars, count(*) * ${sign}

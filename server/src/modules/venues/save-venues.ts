@@ -10,7 +10,7 @@ import { findVenue } from './find-venue';
 import { addToLookups, updateLookups } from './lookups';
 import { searchTermsOf } from './search/terms';
 
-// Every write to `venues` goes through this file, which keeps all that is derived from it right.
+// Every write to `venues` except a rating's goes through this file, which updates the derived data.
 
 type Derived = Pick<VenueRow, 'point' | 'openMinutes' | 'searchTerms'>;
 export type NewVenue = Omit<typeof venues.$inferInsert, keyof Derived>;
