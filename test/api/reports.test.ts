@@ -6,6 +6,7 @@ import { reportRoutes } from '@samobranka/core/contract/reports';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { joinBill, openBill, takeCash, wholeBill } from '../support/bills';
+import { atCounter } from '../support/counter';
 import { runOps } from '../support/ops';
 import { pay, startPayment } from '../support/payments';
 import { addGuest, addManager, addStaff } from '../support/people';
@@ -123,4 +124,14 @@ test('a statement of two weeks makes as many queries as a statement of one day',
   const expected = await countQueries({ from: '2027-03-12', to: '2027-03-12' });
 
   expect(await countQueries(MARCH)).toBe(expected);
+});
+
+test("an order that reuses a bill's id is listed as an order", async () => {
+  const { guest, manager, order, newBill } = await atCounter(world);
+  const bill = await newBill(500);
+  await pay(world, guest, { ...order, id: bill.id });
+
+  const [, line] = withoutIds(await manager.call(reportRoutes.statement, { query: MARCH }));
+
+  expect(line).toContain(';Заказ № 1;');
 });

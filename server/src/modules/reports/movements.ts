@@ -28,18 +28,19 @@ export function movements(venue: ReportedVenue, { from, to }: Period): SQL {
 
   return sql`(
     select *, at at time zone ${venue.timeZone} as "venueTime" from (
-      select 'payment' as kind, id, captured_at as at, target_id as "targetId",
+      select 'payment' as kind, id, captured_at as at,
+        target_type as "targetType", target_id as "targetId",
         amount, tip, points_used as "pointsSpent", points_earned as "pointsGiven",
         tip_staff_id as "tipStaffId", null::uuid as "madeBy", null as reason
       from ${payments}
       where ${within(payments.venueId, payments.capturedAt)}
       union all
-      select 'refund', ${payments.id}, ${refunds.createdAt}, target_id,
+      select 'refund', ${payments.id}, ${refunds.createdAt}, target_type, target_id,
         -${payments.amount}, -tip, -points_used, -points_earned, tip_staff_id, made_by, reason
       from ${refunds} join ${payments} on ${payments.id} = ${refunds.paymentId}
       where ${within(refunds.venueId, refunds.createdAt)} and captured_at is not null
       union all
-      select method, id, created_at, bill_id, amount, 0, 0, 0, null, made_by, null
+      select method, id, created_at, 'bill', bill_id, amount, 0, 0, 0, null, made_by, null
       from ${settlements}
       where ${within(settlements.venueId, settlements.createdAt)} and undone_at is null
     ) each_kind

@@ -30,8 +30,10 @@ export async function* readStatementEntries(
     select to_json(described) as entry from (
       select id, kind, amount, tip, "pointsSpent", "pointsGiven", reason,
         to_char("venueTime", 'DD.MM.YYYY HH24:MI') as time,
-        (select ${bills.table} from ${bills} where ${bills.id} = "targetId") as table,
-        (select ${preorders.number} from ${preorders} where ${preorders.id} = "targetId") as "orderNumber",
+        (select ${bills.table} from ${bills}
+          where "targetType" = 'bill' and ${bills.id} = "targetId") as table,
+        (select ${preorders.number} from ${preorders}
+          where "targetType" = 'preorder' and ${preorders.id} = "targetId") as "orderNumber",
         (select ${users.displayName} from ${users} where ${users.id} = "tipStaffId") as "tipStaffName",
         (select ${users.displayName} from ${users} where ${users.id} = "madeBy") as "madeByName"
       from ${movements(venue, period)}
