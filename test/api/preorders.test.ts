@@ -6,7 +6,7 @@ import { preorderRoutes } from '@samobranka/core/contract/preorders';
 import { MINUTE } from '@samobranka/core/rules/time';
 import { menuItems, type MenuItemRow } from '@samobranka/server/db/tables/menus';
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { openBill } from '../support/bills';
 import { at, toldTo } from '../support/bookings';
 import { atCounter, payingWorld, spoil, storedState, wait } from '../support/counter';
@@ -202,6 +202,19 @@ test('an order still unaccepted 15 minutes after its pickup time is refunded', a
 
   expect(await orderStates()).toEqual(['refunded']);
   expect(ledger.charged(payment.id)).toBe(0);
+});
+
+test('an overdue order that cannot be cancelled does not delay the refund of another', async () => {
+  const { guest, order } = await atCounter(world);
+  await pay(world, guest, order);
+  const otherPayment = await pay(world, guest, another(order));
+  await world.db.execute(`
+    alter table preorders add constraint staged_fault check (id <> '${order.id}' or state = 'paid')`);
+  onTestFinished(() => world.db.execute('alter table preorders drop constraint staged_fault'));
+
+  await wait(world, 35 * MINUTE);
+
+  expect(await storedState(world, otherPayment)).toBe('refunded');
 });
 
 test("the queue goes by pickup time, numbers start again each day, and a guest's list begins with orders under way", async () => {

@@ -1,7 +1,9 @@
 import { after, MINUTE, SECOND } from '@samobranka/core/rules/time';
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { payments, refunds } from '../../db/tables/payments';
+import type { Database } from '../../db/connection';
+import { payments, refunds, type PaymentRow, type RefundRow } from '../../db/tables/payments';
+import { processBatches } from '../../jobs/process-batches';
 import { stopPayment } from '../payments/end-payment';
 import { refreshPayment } from '../payments/refresh-payment';
 import { payables } from './payables';
@@ -9,95 +11,77 @@ import { sendRefund } from './send-refund';
 
 export const SWEEP_PERIOD = 5 * SECOND;
 
-const BATCH = 40;
-const UNRESOLVED_PAUSE = 10 * SECOND;
+const BATCH_LIMITS = { batchSize: 40, timeoutMs: SWEEP_PERIOD };
+const UNRESOLVED_POLL_INTERVAL = 10 * SECOND;
 /** A failed payment stays payable at the service for an hour, and nobody is waiting for it. */
-const FAILED_PAUSE = MINUTE;
-const REFUND_PAUSE = 15 * SECOND;
-
-/**
- * Works through batches until none is left or the next run is due, so that a slow service cannot
- * tie up every worker. One row's failure holds up no other row.
- */
-async function drain<Row extends { id: string }>(
-  { log }: Context,
-  nextBatch: () => Promise<Row[]>,
-  work: (row: Row) => Promise<unknown>,
-): Promise<void> {
-  const timeUp = AbortSignal.timeout(SWEEP_PERIOD);
-  let batch: Row[];
-  do {
-    batch = await nextBatch();
-    await Promise.all(
-      batch.map((row) =>
-        work(row).catch((err: unknown) => log.error({ err, id: row.id }, 'A sweep left a row')),
-      ),
-    );
-  } while (batch.length === BATCH && !timeUp.aborted);
-}
+const FAILED_POLL_INTERVAL = MINUTE;
+const REFUND_POLL_INTERVAL = 15 * SECOND;
 
 /** Apart from `checkPayments`, so that shares come free on time while the service is down. */
 export function expirePayments(context: Context): Promise<void> {
-  const { db, clock } = context;
   const isOverdue = and(
     isNotNull(payments.checkAt),
     eq(payments.state, 'created'),
-    lte(payments.expiresAt, clock.now()),
+    lte(payments.expiresAt, context.clock.now()),
   );
-  return drain(
-    context,
-    () => db.select().from(payments).where(isOverdue).limit(BATCH),
-    (payment) => stopPayment(context, payables[payment.targetType], payment, 'expired'),
-  );
+  return processBatches(context, {
+    ...BATCH_LIMITS,
+    readBatch: (limit) => context.db.select().from(payments).where(isOverdue).limit(limit),
+    processRow: (payment) => stopPayment(context, payables[payment.targetType], payment, 'expired'),
+  });
 }
 
 /**
- * Moving `checkAt` on is what takes a row, so copies of the server share the work. The ids go
- * through an array because `in` may run its subquery again and take more than a batch.
+ * Advancing `checkAt` claims a row, so copies of the server share the work. The ids go through an
+ * array because `in` may run its subquery again and claim more than `limit` rows.
  */
-export function checkPayments(context: Context): Promise<void> {
-  const { db } = context;
-  const now = context.clock.now();
-  const due = db
+function claimDuePayments(db: Database, now: Date, limit: number): Promise<PaymentRow[]> {
+  const dueIds = db
     .select({ id: payments.id })
     .from(payments)
     .where(lte(payments.checkAt, now))
     .orderBy(payments.checkAt)
-    .limit(BATCH)
+    .limit(limit)
     .for('no key update', { skipLocked: true });
   const checkAt = sql`case when ${payments.state} = 'failed'
-    then ${after(now, FAILED_PAUSE)}::timestamptz else ${after(now, UNRESOLVED_PAUSE)} end`;
-  return drain(
-    context,
-    () =>
-      db
-        .update(payments)
-        .set({ checkAt })
-        .where(sql`${payments.id} = any(array${due})`)
-        .returning(),
-    (payment) => refreshPayment(context, payables[payment.targetType], payment),
-  );
+    then ${after(now, FAILED_POLL_INTERVAL)}::timestamptz
+    else ${after(now, UNRESOLVED_POLL_INTERVAL)} end`;
+  return db
+    .update(payments)
+    .set({ checkAt })
+    .where(sql`${payments.id} = any(array${dueIds})`)
+    .returning();
 }
 
-export function checkRefunds(context: Context): Promise<void> {
-  const { db } = context;
+export function checkPayments(context: Context): Promise<void> {
   const now = context.clock.now();
-  const due = db
+  return processBatches(context, {
+    ...BATCH_LIMITS,
+    readBatch: (limit) => claimDuePayments(context.db, now, limit),
+    processRow: (payment) => refreshPayment(context, payables[payment.targetType], payment),
+  });
+}
+
+function claimDueRefunds(db: Database, now: Date, limit: number): Promise<RefundRow[]> {
+  const dueIds = db
     .select({ id: refunds.id })
     .from(refunds)
     .where(and(eq(refunds.state, 'pending'), lte(refunds.checkAt, now)))
     .orderBy(refunds.checkAt)
-    .limit(BATCH)
+    .limit(limit)
     .for('no key update', { skipLocked: true });
-  const checkAt = after(now, REFUND_PAUSE);
-  return drain(
-    context,
-    () =>
-      db
-        .update(refunds)
-        .set({ checkAt })
-        .where(sql`${refunds.id} = any(array${due})`)
-        .returning(),
-    (refund) => sendRefund(context, eq(refunds.id, refund.id)),
-  );
+  return db
+    .update(refunds)
+    .set({ checkAt: after(now, REFUND_POLL_INTERVAL) })
+    .where(sql`${refunds.id} = any(array${dueIds})`)
+    .returning();
+}
+
+export function checkRefunds(context: Context): Promise<void> {
+  const now = context.clock.now();
+  return processBatches(context, {
+    ...BATCH_LIMITS,
+    readBatch: (limit) => claimDueRefunds(context.db, now, limit),
+    processRow: (refund) => sendRefund(context, eq(refunds.id, refund.id)),
+  });
 }

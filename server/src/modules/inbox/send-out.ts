@@ -7,6 +7,7 @@ import type { Database } from '../../db/connection';
 import { users, type UserRow } from '../../db/tables/accounts';
 import { inbox, type InboxRow } from '../../db/tables/inbox';
 import { venues } from '../../db/tables/venues';
+import { processBatches } from '../../jobs/process-batches';
 import { withinLimits, type Limit } from '../../limits/limit';
 import { isMuted } from './muted';
 import { isStillTrue } from './urgent';
@@ -98,19 +99,19 @@ async function sendOut(context: Context, due: DueEntry): Promise<void> {
 }
 
 /** There is no push vendor, so what is urgent and stays unread goes out by e-mail or SMS. */
-export async function sendOutUnread(context: Context): Promise<void> {
-  // A gateway that hangs must not tie up the workers that payments need too.
-  const timeUp = AbortSignal.timeout(SEND_OUT_PERIOD);
-  let batch: DueEntry[];
-  do {
-    batch = await context.db
-      .select({ entry: inbox, venue: placeColumns, person: users })
-      .from(inbox)
-      .innerJoin(users, eq(users.id, inbox.userId))
-      .leftJoin(venues, eq(venues.id, inbox.venueId))
-      .where(lte(inbox.sendOutAt, context.clock.now()))
-      .orderBy(inbox.sendOutAt)
-      .limit(SENT_AT_ONCE);
-    await Promise.all(batch.map((due) => sendOut(context, due)));
-  } while (batch.length === SENT_AT_ONCE && !timeUp.aborted);
+export function sendOutUnread(context: Context): Promise<void> {
+  return processBatches(context, {
+    batchSize: SENT_AT_ONCE,
+    timeoutMs: SEND_OUT_PERIOD,
+    readBatch: (limit) =>
+      context.db
+        .select({ id: inbox.subjectId, entry: inbox, venue: placeColumns, person: users })
+        .from(inbox)
+        .innerJoin(users, eq(users.id, inbox.userId))
+        .leftJoin(venues, eq(venues.id, inbox.venueId))
+        .where(lte(inbox.sendOutAt, context.clock.now()))
+        .orderBy(inbox.sendOutAt)
+        .limit(limit),
+    processRow: (due) => sendOut(context, due),
+  });
 }

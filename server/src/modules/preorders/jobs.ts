@@ -1,5 +1,4 @@
-import { SECOND } from '@samobranka/core/rules/time';
 import { sweep, type Job } from '../../jobs/job';
-import { expireOrders } from './expire-orders';
+import { expireOrders, EXPIRY_PERIOD } from './expire-orders';
 
-export const preorderJobs: Job[] = [sweep('expire-orders', 30 * SECOND, expireOrders)];
+export const preorderJobs: Job[] = [sweep('expire-orders', EXPIRY_PERIOD, expireOrders)];
