@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@samobranka/core/contract/accounts';
 import { before, DAY, MINUTE } from '@samobranka/core/rules/time';
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
@@ -6,6 +5,7 @@ import type { Context, DataContext } from '../../context';
 import { phoneCodes } from '../../db/tables/accounts';
 import { keyedHash } from '../../limits/keyed-hash';
 import { withinLimits, type Limit } from '../../limits/limit';
+import { generateDigitCode } from '../../tokens';
 import { codeMessage } from './messages';
 import { allowNextProof, sendProof, type Asker, type Purpose } from './proof';
 import { codeExpired, noTriesLeft, smsUnavailable, wrongCode } from './refusals';
@@ -56,7 +56,7 @@ export async function sendCode(
   // Resending keeps the tries, so this code could never be used.
   if (earlier && earlier.tries >= MAX_TRIES) throw noTriesLeft();
 
-  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const code = generateDigitCode(CODE_LENGTH);
   await sendProof(context, phone, asker, () =>
     sendSms(context, phone, codeMessage(code, purpose, asker.language)),
   );

@@ -1,9 +1,10 @@
 import type { Language } from '@samobranka/core/contract/common';
 import type { Contact } from '@samobranka/core/contract/contacts';
-import { eq, inArray } from 'drizzle-orm';
-import { only, type Executor } from '../../db/connection';
+import { and, eq, inArray } from 'drizzle-orm';
+import { only, type Executor, type Transaction } from '../../db/connection';
 import { users, type UserRow } from '../../db/tables/accounts';
 import { signal } from '../../live/signal';
+import { found } from '../../refusal';
 import { openSession } from './sessions';
 
 export async function findPerson(db: Executor, contact: Contact): Promise<UserRow | undefined> {
@@ -12,6 +13,16 @@ export async function findPerson(db: Executor, contact: Contact): Promise<UserRo
     .from(users)
     .where('phone' in contact ? eq(users.phone, contact.phone) : eq(users.email, contact.email));
   return person;
+}
+
+/** Serialises one person's requests, so that parallel ones cannot pass a check together. */
+export async function lockPerson(tx: Transaction, userId: string): Promise<UserRow> {
+  const [person] = await tx
+    .select()
+    .from(users)
+    .where(and(eq(users.id, userId), eq(users.kind, 'person')))
+    .for('no key update');
+  return found(person);
 }
 
 /** An account made here waits, nameless, for its person's first sign-in. */

@@ -1,4 +1,4 @@
-import { hash, randomInt } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { BILL_CODE_LENGTH } from '@samobranka/core/contract/bills';
 import type { NewBill, StaffBill } from '@samobranka/core/contract/staff-bills';
 import { totalOf } from '@samobranka/core/rules/money';
@@ -8,7 +8,7 @@ import type { Transaction } from '../../db/connection';
 import { bills } from '../../db/tables/bills';
 import type { StaffCaller } from '../../http/caller';
 import { busy } from '../../refusal';
-import { randomToken } from '../../tokens';
+import { generateDigitCode, randomToken } from '../../tokens';
 import { runsBill } from './access';
 import { restateBill } from './change-bill';
 import { insertLines, requireWithinLimits } from './edit-lines';
@@ -19,10 +19,6 @@ import { idTaken } from './refusals';
 
 const CODE_DRAWS = 10;
 
-function randomCode(): string {
-  return String(randomInt(10 ** BILL_CODE_LENGTH)).padStart(BILL_CODE_LENGTH, '0');
-}
-
 /** False when the id is already stored. */
 async function insertWithFreeCode(
   tx: Transaction,
@@ -31,7 +27,7 @@ async function insertWithFreeCode(
   for (let draw = 0; draw < CODE_DRAWS; draw++) {
     const { rowCount } = await tx
       .insert(bills)
-      .values({ ...bill, code: randomCode(), token: randomToken(128) })
+      .values({ ...bill, code: generateDigitCode(BILL_CODE_LENGTH), token: randomToken(128) })
       .onConflictDoNothing();
     if (rowCount) return true;
     if (await tx.$count(bills, eq(bills.id, bill.id))) return false;

@@ -2,7 +2,6 @@ import { REMINDER_LEAD } from '@samobranka/core/rules/bookings';
 import { before } from '@samobranka/core/rules/time';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { only, type Transaction } from '../../db/connection';
-import { users } from '../../db/tables/accounts';
 import { bookings, type BookingRow } from '../../db/tables/bookings';
 import { signal } from '../../live/signal';
 import { found } from '../../refusal';
@@ -18,12 +17,6 @@ export function isBooking(key: BookingKey): SQL | undefined {
 
 /** The start of a change that waits for an answer, or else the booking's own. */
 export const startAskedFor = sql`coalesce((${bookings.change} ->> 'startAt')::timestamptz, ${bookings.startAt})`;
-
-/** One guest's requests take turns, so that parallel ones cannot pass a limit together. */
-export async function lockGuest(tx: Transaction, userId: string): Promise<void> {
-  const guest = tx.select({ id: users.id }).from(users).where(eq(users.id, userId));
-  found((await guest.for('no key update'))[0]);
-}
 
 export async function lockBooking(tx: Transaction, key: BookingKey): Promise<BookingRow> {
   const [booking] = await tx.select().from(bookings).where(isBooking(key)).for('update');

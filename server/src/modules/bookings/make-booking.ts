@@ -6,9 +6,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { DataContext } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { bookings, type BookingRow } from '../../db/tables/bookings';
+import { lockPerson } from '../accounts/users';
 import { notify } from '../inbox/notify';
 import { lockVenue } from '../venues/lock-venue';
-import { about, lockGuest, reminderTime, signalBooking } from './booking-rows';
+import { about, reminderTime, signalBooking } from './booking-rows';
 import { refuse } from './refusals';
 import { forgetWatch } from './slot-watches';
 import { checkRoom, checkSlot } from './slots';
@@ -69,7 +70,7 @@ export async function requestBooking(
 ): Promise<void> {
   const draft = { ...body, userId, startAt: new Date(body.startAt) };
   await db.transaction(async (tx) => {
-    await lockGuest(tx, userId);
+    await lockPerson(tx, userId);
     const venue = await lockVenue(tx, draft.venueId);
     if (await isRepeat(tx, draft)) return;
 

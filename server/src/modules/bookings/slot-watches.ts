@@ -9,11 +9,11 @@ import { slotWatches, type BookingRow, type SlotWatchRow } from '../../db/tables
 import { venues } from '../../db/tables/venues';
 import { signal } from '../../live/signal';
 import { found } from '../../refusal';
+import { lockPerson } from '../accounts/users';
 import { notify } from '../inbox/notify';
 import { findVenue } from '../venues/find-venue';
 import { largestParty } from '../venues/seats';
 import { toVenueBrief, venueBriefColumns, type VenueBriefRow } from '../venues/venue-brief';
-import { lockGuest } from './booking-rows';
 import { refuse } from './refusals';
 import { checkSlot, obstacleTo } from './slots';
 
@@ -54,7 +54,7 @@ export async function startWatch(
   checkSlot(venue, startAt, clock.now(), 'guest');
 
   return db.transaction(async (tx) => {
-    await lockGuest(tx, userId);
+    await lockPerson(tx, userId);
     const saved = await tx
       .insert(slotWatches)
       .values({ userId, venueId, startAt, partySize })

@@ -5,8 +5,9 @@ import { users } from '../../db/tables/accounts';
 import { invitations } from '../../db/tables/team';
 import { venues } from '../../db/tables/venues';
 import { signal } from '../../live/signal';
+import { lockPerson } from '../accounts/users';
 import { toVenueBrief, venueBriefColumns } from '../venues/venue-brief';
-import { contactsOf, lockPerson, lockTeam } from './members';
+import { contactsOf, lockTeam } from './members';
 import { joinTeam } from './membership';
 import { invitationGone } from './refusals';
 

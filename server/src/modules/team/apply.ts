@@ -6,8 +6,9 @@ import type { DataContext } from '../../context';
 import type { Executor } from '../../db/connection';
 import { applications, type ApplicationRow } from '../../db/tables/team';
 import { found } from '../../refusal';
+import { lockPerson } from '../accounts/users';
 import { findVenue } from '../venues/find-venue';
-import { listMembers, lockPerson } from './members';
+import { listMembers } from './members';
 import { alreadyStaff, applicationPending, pinOutsideRegion, venueHasManager } from './refusals';
 
 /** A person has at most one application that is pending or declined. */

@@ -8,10 +8,11 @@ import { applications, type ApplicationRow } from '../../db/tables/team';
 import { venues, type VenueRow } from '../../db/tables/venues';
 import { signal } from '../../live/signal';
 import { found } from '../../refusal';
+import { lockPerson } from '../accounts/users';
 import { notify } from '../inbox/notify';
 import { findVenue } from '../venues/find-venue';
 import { insertVenues } from '../venues/save-venues';
-import { lockPerson, lockTeam } from './members';
+import { lockTeam } from './members';
 import { joinTeam } from './membership';
 import { venueHasManager } from './refusals';
 

@@ -2,7 +2,6 @@ import type { Member } from '@samobranka/core/contract/team';
 import { and, asc, desc, eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../db/connection';
 import { users, type UserRow } from '../../db/tables/accounts';
-import { found } from '../../refusal';
 
 export const contactOfUser = sql<string>`coalesce(${users.phone}, ${users.email}, '')`;
 
@@ -23,17 +22,10 @@ export function listMembers(db: Executor, venueId: string): Promise<Member[]> {
     .orderBy(desc(users.isManager), asc(users.displayName), asc(users.id));
 }
 
-/** Lock order: the person, then the team. */
-export async function lockPerson(tx: Transaction, userId: string): Promise<UserRow> {
-  const [person] = await tx
-    .select()
-    .from(users)
-    .where(and(eq(users.id, userId), eq(users.kind, 'person')))
-    .for('no key update');
-  return found(person);
-}
-
-/** Changes to one team take turns. The lock is not the venue's row, which bookings wait for. */
+/**
+ * Serialises changes to one team. Call it after `lockPerson`. The lock is not the venue's row,
+ * which bookings wait for.
+ */
 export async function lockTeam(tx: Transaction, venueId: string): Promise<Member[]> {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`team:${venueId}`}, 0))`);
   return listMembers(tx, venueId);

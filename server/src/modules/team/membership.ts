@@ -6,10 +6,10 @@ import type { Transaction } from '../../db/connection';
 import { invitations, unmanagedVenues } from '../../db/tables/team';
 import { signal } from '../../live/signal';
 import { notFound } from '../../refusal';
-import { setMembership } from '../accounts/users';
+import { lockPerson, setMembership } from '../accounts/users';
 import { notify } from '../inbox/notify';
 import { updateVenue } from '../venues/save-venues';
-import { contactsOf, lockPerson, lockTeam } from './members';
+import { contactsOf, lockTeam } from './members';
 import { alreadyStaff, lastManager, teamFull } from './refusals';
 
 interface Seat {
