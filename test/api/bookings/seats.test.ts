@@ -8,10 +8,10 @@ import { MAX_SLOT_WATCHES } from '@samobranka/core/rules/bookings';
 import { sum } from '@samobranka/core/rules/money';
 import { addDays, HOUR, venueTime } from '@samobranka/core/rules/time';
 import { describe, expect, test } from 'vitest';
-import { at, book, bookConfirmed, bookingAt, toldTo } from '../support/bookings';
-import { addGuest, addStaff } from '../support/people';
-import { addVenue } from '../support/venues';
-import { worldForFile } from '../support/world-for-file';
+import { at, book, bookConfirmed, bookingAt, toldTo } from '../../support/bookings';
+import { addGuest, addStaff } from '../../support/people';
+import { addVenue } from '../../support/venues';
+import { worldForFile } from '../../support/world-for-file';
 
 const world = await worldForFile();
 
