@@ -32,6 +32,7 @@ test('acceptance 3: 23:30 is not offered, and 19:00 for 4 guests shows as reques
   await slot(phone, '19:00').click();
   await button(phone, 'Гостей: больше').click({ clickCount: 2 });
   await phone.getByLabel('Пожелания').fill('Стол у окна');
+  await button(phone, 'Детский стул').click();
   await loseNextReply(phone, `${world.url}/bookings`);
   await button(phone, 'Забронировать на 19:00 · 4 гостя').click();
   await expect(phone.getByText('Нет связи с сервером')).toBeVisible();
@@ -40,7 +41,7 @@ test('acceptance 3: 23:30 is not offered, and 19:00 for 4 guests shows as reques
   const card = phone.getByRole('group', { name: 'Тесто и пар, Сегодня, 19:00 · 4 гостя' });
   await expect(card).toContainText('Запрос отправлен');
   expect((await guest.call(bookingRoutes.list)).items).toMatchObject([
-    { state: 'requested', startAt: at('19:00'), partySize: 4, wishes: 'Стол у окна' },
+    { state: 'requested', startAt: at('19:00'), partySize: 4, wishes: 'Стол у окна. Детский стул' },
   ]);
 });
 

@@ -51,6 +51,23 @@ test('a manager adds a break and a night, and first sees the booking that it str
   ]);
 });
 
+test('saving a preset keeps a setting that a colleague changed meanwhile', async ({
+  world,
+  openPhone,
+}) => {
+  const manager = await addManager(world, await addVenue(world, { seats: 40 }));
+  const phone = await openSettings(await openPhone(manager));
+
+  await press(phone, /^Брони/);
+  await phone.getByRole('radio', { name: '90', exact: true }).click();
+  await manager.call(managementRoutes.change, { body: { seats: 60 } });
+  await press(phone, 'Сохранить');
+
+  await expect
+    .poll(() => manager.call(managementRoutes.venue))
+    .toMatchObject({ visitMinutes: 90, seats: 60 });
+});
+
 test('a manager adds a dish with a photo, and moves its category up', async ({
   world,
   openPhone,

@@ -4,6 +4,7 @@ import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { guestMayCancel, takesBookings } from '@samobranka/core/rules/bookings';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   BottomAction,
@@ -19,24 +20,24 @@ import { newId } from '../../../src/services/new-id';
 import type { ScreenProps } from '../../navigation/params';
 import { useSeatingWords } from '../seating/useSeatingWords';
 import { VenueFormPage } from '../seating/VenueFormPage';
-import { BookingFields } from './BookingFields';
-import { useBookingDraft } from './useBookingDraft';
+import { BookingEditor } from './BookingEditor';
+import type { BookingDraft } from './useBookingDraft';
 import { usePrefetchSlots } from './useDaySlots';
 
-interface NewBookingProps {
-  venue: VenueDetail;
+function BookAction({
+  draft,
+  bookingId,
+}: {
+  draft: BookingDraft;
   bookingId: string;
-  initial?: Seating;
-}
-
-function NewBooking({ venue, bookingId, initial }: NewBookingProps): ReactElement {
+}): ReactElement {
+  const { venue, form, seating } = draft;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
   const words = useSeatingWords(venue.utcOffsetMinutes);
-  const draft = useBookingDraft({ venue, bookingId, initial });
-  const { form, seating } = draft;
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeaving = useLeaveGuard(isDirty);
 
   const request = useWrite(bookingRoutes.request, {
     onError: draft.explainRefusal,
@@ -55,23 +56,20 @@ function NewBooking({ venue, bookingId, initial }: NewBookingProps): ReactElemen
   }
 
   return (
-    <>
-      <BookingFields draft={draft} />
-      <BottomAction
-        label={
-          seating
-            ? t('bookings.form.bookFor', { seating: words.short(seating) })
-            : t('bookings.form.book')
-        }
-        note={seating && describeCancellation(seating)}
-        blockedBy={draft.blockedBy}
-        loading={request.isPending}
-        onPress={form.handleSubmit(({ wishes }) => {
-          if (!seating) return;
-          request.mutate({ body: { id: bookingId, venueId: venue.id, ...seating, wishes } });
-        })}
-      />
-    </>
+    <BottomAction
+      label={
+        seating
+          ? t('bookings.form.bookFor', { seating: words.short(seating) })
+          : t('bookings.form.book')
+      }
+      note={seating && describeCancellation(seating)}
+      blockedBy={draft.blockedBy}
+      loading={request.isPending}
+      onPress={form.handleSubmit(({ wishes }) => {
+        if (!seating) return;
+        request.mutate({ body: { id: bookingId, venueId: venue.id, ...seating, wishes } });
+      })}
+    />
   );
 }
 
@@ -105,7 +103,12 @@ function BookingForm({ venueId, initial }: { venueId: string; initial?: Seating 
     <VenueFormPage title={t('bookings.form.title')} venueId={venueId}>
       {(venue) =>
         takesBookings(venue) && venue.hours ? (
-          <NewBooking venue={venue} bookingId={bookingId} initial={initial} />
+          <BookingEditor
+            venue={venue}
+            bookingId={bookingId}
+            initial={initial}
+            renderAction={(draft) => <BookAction draft={draft} bookingId={bookingId} />}
+          />
         ) : (
           <NotBookable phone={venue.phone} />
         )

@@ -35,7 +35,7 @@ export interface BookingDraft {
   explainRefusal(error: ApiError): void;
 }
 
-interface BookingDraftOptions {
+export interface BookingDraftOptions {
   venue: VenueDetail;
   bookingId: string;
   initial?: Seating;

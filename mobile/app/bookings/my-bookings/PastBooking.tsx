@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Booking } from '@samobranka/core/contract/bookings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Row, Text } from '../../../src/components';
+import { Button, Card, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useNow } from '../../../src/hooks/useNow';
 import { RatePrompt } from '../../reviews/RatePrompt';
@@ -18,10 +18,7 @@ export function PastBooking({ booking }: { booking: Booking }): ReactElement {
 
   return (
     <Card aria-label={`${venue.name}, ${dayTime}`}>
-      <Row>
-        <VenueLink venue={venue} caption={dayTime} />
-        <StateBadge booking={booking} />
-      </Row>
+      <VenueLink venue={venue} caption={dayTime} badge={<StateBadge booking={booking} />} />
       {endedBy === 'staff' && (
         <Text variant="caption">{t('bookings.mine.reason', { reason })}</Text>
       )}

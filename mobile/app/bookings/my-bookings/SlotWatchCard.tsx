@@ -1,7 +1,7 @@
 import { slotWatchRoutes, type SlotWatch } from '@samobranka/core/contract/bookings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, IconButton, Row } from '../../../src/components';
+import { Card, IconButton } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { useSeatingWords } from '../seating/useSeatingWords';
@@ -24,9 +24,7 @@ export function SlotWatchCard({ watch }: { watch: SlotWatch }): ReactElement {
           onPress={() => stop.mutate({ params: { id: watch.id } })}
         />
       </StatusRow>
-      <Row>
-        <VenueLink venue={watch.venue} caption={words.long(watch)} />
-      </Row>
+      <VenueLink venue={watch.venue} caption={words.long(watch)} />
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import {
   Bone,
   Card,
   Divider,
+  Icon,
   IconButton,
   Notice,
   Row,
@@ -87,7 +88,12 @@ export function UpcomingBooking({ booking }: { booking: Booking }): ReactElement
           />
         </StatusRow>
         <SeatingHeadline booking={booking} />
-        {wishes ? <Text tone="quiet">{wishes}</Text> : null}
+        {wishes ? (
+          <Row>
+            <Icon name="message-circle" size={16} tone="quiet" />
+            <Text variant="caption">{wishes}</Text>
+          </Row>
+        ) : null}
       </Stack>
       <Surface kind="page">
         {change && (
@@ -100,9 +106,7 @@ export function UpcomingBooking({ booking }: { booking: Booking }): ReactElement
         {reason && <Notice tone="neutral" text={t('bookings.change.declined', { reason })} />}
       </Surface>
       <Divider />
-      <Row>
-        <VenueLink venue={venue} caption={venue.address} />
-      </Row>
+      <VenueLink venue={venue} caption={venue.address} />
       <Stack gap="s">
         {guestMayAnswer(booking, now) && <ArrivalActions booking={booking} />}
         <ChangeOrCancel booking={booking} />

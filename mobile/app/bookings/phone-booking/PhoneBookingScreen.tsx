@@ -6,7 +6,9 @@ import {
 } from '@samobranka/core/contract/bookings';
 import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { useState, type ReactElement } from 'react';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import { BottomAction, Field, Scroll, showSuccess, useLeaveGuard } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
@@ -14,23 +16,25 @@ import { newId } from '../../../src/services/new-id';
 import type { ScreenProps } from '../../navigation/params';
 import { DayAndParty } from '../seating/DayAndParty';
 import { TimeGrid } from '../seating/TimeGrid';
-import { useSeatingChoice } from '../seating/useSeatingChoice';
+import { useSeatingChoice, type SeatingChoice } from '../seating/useSeatingChoice';
 import { useSeatingWords } from '../seating/useSeatingWords';
 import { VenueFormPage } from '../seating/VenueFormPage';
 import { useOverbooking } from '../staff-bookings/useOverbooking';
 
 const typedFields = phoneBooking.pick({ guestName: true, guestPhone: true, wishes: true });
 
-function PhoneBooking({ venue, date }: { venue: VenueDetail; date: string }): ReactElement {
+interface EnterActionProps {
+  form: UseFormReturn<z.input<typeof typedFields>, unknown, z.output<typeof typedFields>>;
+  choice: SeatingChoice;
+}
+
+function EnterAction({ form: { control, handleSubmit }, choice }: EnterActionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const words = useSeatingWords(venue.utcOffsetMinutes);
-  const choice = useSeatingChoice(venue, { date }, 'staff');
+  const words = useSeatingWords(choice.utcOffsetMinutes);
   const { seating } = choice;
-  const { control, formState, handleSubmit } = useSchemaForm(typedFields, {
-    defaultValues: { guestName: '', guestPhone: '', wishes: '' },
-  });
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const { isDirty } = useFormState({ control });
+  const allowLeaving = useLeaveGuard(isDirty);
   const offerToOverbook = useOverbooking();
   const [id] = useState(newId);
 
@@ -44,6 +48,30 @@ function PhoneBooking({ venue, date }: { venue: VenueDetail; date: string }): Re
       offerToOverbook(error, () => enter.mutate({ body: { ...body, overbook: true } }));
     },
   });
+
+  return (
+    <BottomAction
+      label={
+        seating
+          ? t('bookings.staff.phone.enterFor', { seating: words.short(seating) })
+          : t('bookings.staff.phone.open')
+      }
+      blockedBy={!seating && t('bookings.form.chooseTime')}
+      loading={enter.isPending}
+      onPress={handleSubmit((typed) => {
+        if (seating) enter.mutate({ body: { id, ...seating, ...typed } });
+      })}
+    />
+  );
+}
+
+function PhoneBooking({ venue, date }: { venue: VenueDetail; date: string }): ReactElement {
+  const { t } = useTranslation();
+  const choice = useSeatingChoice(venue, { date }, 'staff');
+  const form = useSchemaForm(typedFields, {
+    defaultValues: { guestName: '', guestPhone: '', wishes: '' },
+  });
+  const { control } = form;
 
   return (
     <>
@@ -72,18 +100,7 @@ function PhoneBooking({ venue, date }: { venue: VenueDetail; date: string }): Re
           multiline
         />
       </Scroll>
-      <BottomAction
-        label={
-          seating
-            ? t('bookings.staff.phone.enterFor', { seating: words.short(seating) })
-            : t('bookings.staff.phone.open')
-        }
-        blockedBy={!seating && t('bookings.form.chooseTime')}
-        loading={enter.isPending}
-        onPress={handleSubmit((typed) => {
-          if (seating) enter.mutate({ body: { id, ...seating, ...typed } });
-        })}
-      />
+      <EnterAction form={form} choice={choice} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { MAX_PARTY_SIZE } from '@samobranka/core/contract/bookings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Bone,
@@ -15,6 +15,20 @@ import {
 import { useFormat } from '../../../src/hooks/useFormat';
 import { makeStyles } from '../../../src/theme';
 import type { SeatingChoice } from './useSeatingChoice';
+
+type BookableDaysProps = Pick<SeatingChoice, 'dates' | 'openDates' | 'date' | 'pickDate'>;
+
+/** Memoised so that picking a time or a party size does not re-render three months of days. */
+const BookableDays = memo(function BookableDays(props: BookableDaysProps): ReactElement {
+  return (
+    <DayStrip
+      dates={props.dates}
+      value={props.date}
+      onChange={props.pickDate}
+      isDisabled={(date) => !props.openDates.includes(date)}
+    />
+  );
+});
 
 export function DayAndParty({ choice }: { choice: SeatingChoice }): ReactElement {
   const { t } = useTranslation();
@@ -32,11 +46,11 @@ export function DayAndParty({ choice }: { choice: SeatingChoice }): ReactElement
           )
         }
       />
-      <DayStrip
+      <BookableDays
         dates={choice.dates}
-        value={choice.date}
-        onChange={(date) => choice.pick({ date })}
-        isDisabled={(date) => !choice.openDates.includes(date)}
+        openDates={choice.openDates}
+        date={choice.date}
+        pickDate={choice.pickDate}
       />
       <Card style={styles.party}>
         <Row>

@@ -19,7 +19,7 @@ function NoSlotsNotice({ choice }: { choice: SeatingChoice }): ReactElement {
   const action = nextDate
     ? {
         label: t('bookings.form.showDate', { date: format.date(nextDate) }),
-        onPress: () => choice.pick({ date: nextDate }),
+        onPress: () => choice.pickDate(nextDate),
       }
     : undefined;
   return <Notice icon="calendar" text={t('bookings.form.noSlots')} action={action} />;

@@ -2,7 +2,7 @@ import type { Seating } from '@samobranka/core/contract/bookings';
 import { bookingDates, slotsOn, type Booker } from '@samobranka/core/rules/bookings';
 import type { Schedule } from '@samobranka/core/rules/hours';
 import { venueDate, venueTime } from '@samobranka/core/rules/time';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useNow } from '../../../src/hooks/useNow';
 
 const USUAL_PARTY_SIZE = 2;
@@ -23,7 +23,9 @@ export interface SeatingChoice extends Picked {
   /** Null until one of those is chosen. */
   seating: Seating | null;
   utcOffsetMinutes: number;
-  pick(changes: Partial<Picked>): void;
+  pick(changes: Partial<Omit<Picked, 'date'>>): void;
+  /** Has a stable identity, for the memoised strip of days. */
+  pickDate: (date: string) => void;
 }
 
 /** A day, a time and a party, starting on the first day that can be booked. */
@@ -46,6 +48,11 @@ export function useSeatingChoice(
     return { dates: all, openDates: open };
   }, [schedule, now, booker]);
 
+  const pickDate = useCallback(
+    (date: string) => setPicked((previous) => ({ ...previous, date })),
+    [],
+  );
+
   const firstDate = openDates[0] ?? venueDate(now, utcOffsetMinutes);
   const date = openDates.find((day) => day === picked.date) ?? firstDate;
   const times = slotsOn(schedule, date, now, booker).map((slot) => slot.toISOString());
@@ -62,5 +69,6 @@ export function useSeatingChoice(
     seating: startAt ? { startAt, partySize: picked.partySize } : null,
     utcOffsetMinutes,
     pick: (changes) => setPicked({ ...shown, ...changes }),
+    pickDate,
   };
 }

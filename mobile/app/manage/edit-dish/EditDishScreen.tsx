@@ -1,16 +1,11 @@
-import { dishLengths, menuRoutes } from '@samobranka/core/contract/menus';
+import { menuRoutes } from '@samobranka/core/contract/menus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BottomAction,
-  Field,
   IconButton,
-  MoneyField,
   Page,
-  Row,
-  Scroll,
   showSuccess,
-  SwitchField,
   useConfirm,
   useLeaveGuard,
 } from '../../../src/components';
@@ -18,9 +13,7 @@ import { useWrite } from '../../../src/hooks/requests';
 import { useOnline } from '../../../src/hooks/useOnline';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/params';
-import { AllergenPicker } from './AllergenPicker';
-import { CategoryField } from './CategoryField';
-import { DishPhoto } from './DishPhoto';
+import { DishFields } from './DishFields';
 import { dishForm, useSaveDish, type PhotoChoice } from './useSaveDish';
 
 const NEW_DISH = {
@@ -73,47 +66,12 @@ export function EditDishScreen({ route, navigation }: ScreenProps<'EditDish'>): 
         )
       }
     >
-      <Scroll>
-        <Field
-          control={control}
-          name="name"
-          label={t('menu.dish.name')}
-          maxLength={dishLengths.name}
-        />
-        <Row align="flex-start">
-          <MoneyField
-            grow
-            control={control}
-            name="price"
-            label={t('menu.dish.price')}
-            invalid={t('menu.dish.invalidPrice')}
-          />
-          <Field
-            grow
-            control={control}
-            name="weight"
-            label={t('menu.dish.weight')}
-            placeholder={t('menu.dish.weightExample')}
-            maxLength={dishLengths.weight}
-          />
-        </Row>
-        <CategoryField control={control} />
-        <Field
-          control={control}
-          name="description"
-          label={t('menu.dish.description')}
-          maxLength={dishLengths.description}
-          multiline
-        />
-        <DishPhoto control={control} stored={dish?.photo} value={photo} onChange={setPhoto} />
-        <AllergenPicker control={control} />
-        <SwitchField
-          control={control}
-          name="alcohol"
-          label={t('menu.dish.alcohol')}
-          hint={t('menu.dish.alcoholHint')}
-        />
-      </Scroll>
+      <DishFields
+        control={control}
+        storedPhoto={dish?.photo}
+        photo={photo}
+        onPhotoChange={setPhoto}
+      />
       <BottomAction
         label={t(dish ? 'common.save' : 'menu.dish.addToMenu')}
         loading={save.isPending}

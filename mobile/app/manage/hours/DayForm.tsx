@@ -1,5 +1,5 @@
 import type { OpeningHours } from '@samobranka/core/contract/hours';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceGrid, DayToggle, FieldError, Row, Text } from '../../../src/components';
 import { toggled } from '../toggled';
@@ -29,6 +29,35 @@ function kindOf(times: DayTimes): DayKind {
   if (times.length === 0) return 'dayOff';
   return isAllDay(times) ? 'allDay' : 'byHours';
 }
+
+interface WeekdayPickerProps {
+  /** The edited day, which cannot be deselected. */
+  day: Weekday;
+  days: readonly Weekday[];
+  onChange: (days: Weekday[]) => void;
+}
+
+const WeekdayPicker = memo(function WeekdayPicker(props: WeekdayPickerProps): ReactElement {
+  const { day, days, onChange } = props;
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="strong">{t('manage.hours.sameOn')}</Text>
+      <Row gap="none" role="group" aria-label={t('manage.hours.sameOn')}>
+        {WEEKDAYS.map((other) => (
+          <DayToggle
+            key={other}
+            tinted
+            text={t(`manage.hours.short.day${other}`)}
+            label={t(`manage.hours.weekdays.day${other}`)}
+            checked={days.includes(other)}
+            onPress={() => other !== day && onChange(toggled(days, other))}
+          />
+        ))}
+      </Row>
+    </>
+  );
+});
 
 export function DayForm({ day, hours, onDone }: DayFormProps): ReactElement {
   const { t } = useTranslation();
@@ -65,19 +94,7 @@ export function DayForm({ day, hours, onDone }: DayFormProps): ReactElement {
           )}
         </>
       )}
-      <Text variant="strong">{t('manage.hours.sameOn')}</Text>
-      <Row gap="none" role="group" aria-label={t('manage.hours.sameOn')}>
-        {WEEKDAYS.map((other) => (
-          <DayToggle
-            key={other}
-            tinted
-            text={t(`manage.hours.short.day${other}`)}
-            label={t(`manage.hours.weekdays.day${other}`)}
-            checked={days.includes(other)}
-            onPress={() => other !== day && setDays(toggled(days, other))}
-          />
-        ))}
-      </Row>
+      <WeekdayPicker day={day} days={days} onChange={setDays} />
       <Button label={t('common.done')} onPress={finish} />
     </>
   );

@@ -20,7 +20,7 @@ export function FileGuide(): ReactElement {
             {t(`menu.import.example.${row}`)
               .split(';')
               .map((cell) => (
-                <Text key={cell} variant={row === 'header' ? 'strong' : 'body'} grow>
+                <Text key={cell} variant={row === 'header' ? 'control' : 'caption'} grow>
                   {cell}
                 </Text>
               ))}

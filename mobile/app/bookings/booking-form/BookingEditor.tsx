@@ -7,7 +7,7 @@ import { DayAndParty } from '../seating/DayAndParty';
 import { DayPartGridBones } from '../seating/DayPartGrid';
 import { TimeGrid } from '../seating/TimeGrid';
 import { FullSlotSheet } from './FullSlotSheet';
-import type { BookingDraft } from './useBookingDraft';
+import { useBookingDraft, type BookingDraft, type BookingDraftOptions } from './useBookingDraft';
 import { WishesField } from './WishesField';
 
 function FullTimes({ draft, slots }: { draft: BookingDraft; slots: Slot[] }): ReactElement | null {
@@ -33,21 +33,33 @@ function FullTimes({ draft, slots }: { draft: BookingDraft; slots: Slot[] }): Re
   );
 }
 
-export function BookingFields({ draft }: { draft: BookingDraft }): ReactElement {
+interface BookingEditorProps extends BookingDraftOptions {
+  /** The action tracks the form's dirty state, so that typing does not re-render the slots. */
+  renderAction: (draft: BookingDraft) => ReactElement;
+}
+
+export function BookingEditor({ renderAction, ...options }: BookingEditorProps): ReactElement {
+  const draft = useBookingDraft(options);
   const { choice, form, fits, fullSlot } = draft;
   return (
-    <Scroll onRefresh={draft.slots.refetch}>
-      <DayAndParty choice={choice} />
-      <Loaded query={draft.slots} skeleton={<DayPartGridBones />} inline>
-        {(slots) => (
-          <>
-            <TimeGrid choice={choice} offered={slots.filter(fits).map(({ startAt }) => startAt)} />
-            <FullTimes draft={draft} slots={slots.filter((slot) => !fits(slot))} />
-          </>
-        )}
-      </Loaded>
-      <WishesField form={form} />
-      {fullSlot && <FullSlotSheet draft={draft} seating={fullSlot} />}
-    </Scroll>
+    <>
+      <Scroll onRefresh={draft.slots.refetch}>
+        <DayAndParty choice={choice} />
+        <Loaded query={draft.slots} skeleton={<DayPartGridBones />} inline>
+          {(slots) => (
+            <>
+              <TimeGrid
+                choice={choice}
+                offered={slots.filter(fits).map(({ startAt }) => startAt)}
+              />
+              <FullTimes draft={draft} slots={slots.filter((slot) => !fits(slot))} />
+            </>
+          )}
+        </Loaded>
+        <WishesField form={form} />
+        {fullSlot && <FullSlotSheet draft={draft} seating={fullSlot} />}
+      </Scroll>
+      {renderAction(draft)}
+    </>
   );
 }
