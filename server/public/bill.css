@@ -132,7 +132,48 @@ progress {
   border-top: 1px solid var(--border);
 }
 
+.member {
+  display: flex;
+  align-items: baseline;
+  gap: 8px;
+}
+
+.avatar {
+  flex: 0 0 26px;
+  border-radius: 50%;
+  color: #ffffff;
+  font-size: 12px;
+  font-weight: 700;
+  line-height: 26px;
+  text-align: center;
+}
+
+.color-0 {
+  background: #4f6633;
+}
+
+.color-1 {
+  background: #a85a1c;
+}
+
+.color-2 {
+  background: #44607a;
+}
+
+.color-3 {
+  background: #84486b;
+}
+
+.color-4 {
+  background: #2f6f68;
+}
+
+.color-5 {
+  background: #75622a;
+}
+
 .badge {
+  flex: none;
   padding: 3px 9px;
   border-radius: 12px;
   font-size: 12px;
@@ -285,8 +326,12 @@ summary b {
   box-shadow: 0 8px 24px #0003;
 }
 
+.offers p {
+  width: 100%;
+}
+
 .offers button {
-  padding-inline: 14px;
+  padding-inline: 10px;
 }
 
 .counter {

@@ -88,8 +88,12 @@ body > header {
 }
 
 h1 {
-  font-size: 26px;
+  font-size: min(26px, 6.7vw);
   line-height: 1.2;
+}
+
+h1 + .quiet {
+  margin-top: -8px;
 }
 
 h2 {
@@ -117,6 +121,24 @@ form,
   border: 1px solid var(--border);
   border-radius: 16px;
   background: var(--card);
+}
+
+.message {
+  display: grid;
+  justify-items: center;
+  gap: 16px;
+  padding-bottom: 16px;
+  font-size: 16px;
+  text-align: center;
+  text-wrap: pretty;
+}
+
+.illustration {
+  display: grid;
+  margin-top: 24px;
+  padding: 24px;
+  border-radius: 50%;
+  background: var(--waiting-tint);
 }
 
 .picture {

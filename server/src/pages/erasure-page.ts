@@ -61,7 +61,11 @@ async function askForProof(context: Context, reply: FastifyReply, form: Form): P
     return sendForm(reply, { action: BY_CODE, asks: 'code', typed: formatPhone(contact.phone) });
   }
   await sendLink(context, contact.email, toErase, asker);
-  return sendPage(reply, 'message', { title: words.letterTitle, paragraphs: [words.letterSent] });
+  return sendPage(reply, 'message', {
+    title: words.letterTitle,
+    illustration: 'envelope',
+    paragraphs: [words.letterSent],
+  });
 }
 
 async function eraseProved(
@@ -72,7 +76,11 @@ async function eraseProved(
   const person = await findPerson(context.db, contact);
   if (person) await erasePerson(context, person.id);
   const words = erasureWords[languageOf(reply.request)];
-  return sendPage(reply, 'message', { title: words.doneTitle, paragraphs: [words.done] });
+  return sendPage(reply, 'message', {
+    title: words.doneTitle,
+    illustration: 'plate',
+    paragraphs: [words.done],
+  });
 }
 
 /** Deletion without the app. Every step reads the same whether or not the contact has an account. */

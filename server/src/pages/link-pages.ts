@@ -1,3 +1,4 @@
+import { streetAddress } from '@samobranka/core/catalogue/cities';
 import { id, type Language } from '@samobranka/core/contract/common';
 import { linkPrefixes, type LinkKind } from '@samobranka/core/contract/links';
 import { photoPath } from '@samobranka/core/contract/venue-brief';
@@ -21,11 +22,11 @@ const plainPages: [LinkKind, Record<Language, { title: string; text: string }>][
     {
       ru: {
         title: 'Вход по ссылке',
-        text: 'Откройте эту ссылку на телефоне, где установлена Самобранка. Она работает 15 минут.',
+        text: 'Откройте эту ссылку на телефоне, где установлена Самобранка. Она действует 15\u00a0минут.',
       },
       en: {
         title: 'Sign in by link',
-        text: 'Open this link on the phone that has Samobranka. It works for 15 minutes.',
+        text: 'Open this link on a phone with Samobranka installed. It’s valid for 15\u00a0minutes.',
       },
     },
   ],
@@ -34,11 +35,11 @@ const plainPages: [LinkKind, Record<Language, { title: string; text: string }>][
     {
       ru: {
         title: 'Подтверждение почты',
-        text: 'Откройте эту ссылку на телефоне, где вы вошли в Самобранку. Она работает 15 минут.',
+        text: 'Откройте эту ссылку на телефоне, где вы вошли в Самобранку. Она действует 15\u00a0минут.',
       },
       en: {
         title: 'Confirm your e-mail',
-        text: 'Open this link on the phone where you are signed in to Samobranka. It works for 15 minutes.',
+        text: 'Open this link on the phone where you’re signed in to Samobranka. It’s valid for 15\u00a0minutes.',
       },
     },
   ],
@@ -74,6 +75,7 @@ export function serveLinkPages(app: FastifyInstance, { db, settings }: Context):
       const { title, text } = words[languageOf(request)];
       return sendPage(reply, 'message', {
         title,
+        illustration: kind === 'paymentReturn' ? 'card' : 'envelope',
         paragraphs: [text],
         appLinks: appLinks(request, settings, {
           kind,
@@ -88,10 +90,11 @@ export function serveLinkPages(app: FastifyInstance, { db, settings }: Context):
     const invitation = venueInvitation[languageOf(request)];
     return sendPage(reply, 'message', {
       title: venue.name,
-      subtitle: [venue.address, venue.phone && formatPhone(venue.phone)]
+      subtitle: [streetAddress(venue), venue.phone && formatPhone(venue.phone)]
         .filter(Boolean)
         .join(' · '),
       picture: venue.photos[0] && photoPath(venue.photos[0].id, 'large'),
+      illustration: 'plate',
       paragraphs: [venue.description, invitation].filter(Boolean),
       appLinks: appLinks(request, settings, { kind: 'venue', value: venue.id }),
     });

@@ -14,7 +14,7 @@ import { serveLinkAssociations } from './link-associations';
 import { serveLinkPages } from './link-pages';
 import { sendPage } from './send-page';
 
-const failureTitle = { ru: 'Не получилось', en: 'That did not work' };
+const failureTitle = { ru: 'Не получилось', en: 'That didn’t work' };
 
 /** The few web pages, for people who do not have the app at hand. */
 export async function servePages(app: FastifyInstance, context: Context): Promise<void> {
@@ -35,6 +35,7 @@ export async function servePages(app: FastifyInstance, context: Context): Promis
     const language = languageOf(request);
     return sendPage(reply.code(status), 'message', {
       title: failureTitle[language],
+      illustration: 'fried-egg',
       paragraphs: [reason[language]],
     });
   });

@@ -3,7 +3,7 @@ import type { PaymentRequest } from '@samobranka/core/contract/checkout';
 import { standingOf, type Standing } from '@samobranka/core/rules/bill-standing';
 import { formatRoubles, parseRoubles, sum, type Kopecks } from '@samobranka/core/rules/money';
 import { cardCharge } from '@samobranka/core/rules/points';
-import { evenOffer, type EvenOffer } from '@samobranka/core/rules/share-breakdown';
+import { evenOffer, worthOfParts, type EvenOffer } from '@samobranka/core/rules/share-breakdown';
 import { dueFrom, portionsFor, toReceiptLine } from '@samobranka/core/rules/shares';
 import { percentTip, TIP_PERCENTS, tipNeedsConfirming } from '@samobranka/core/rules/tips';
 import { z } from 'zod';
@@ -21,7 +21,7 @@ type PageChoices = z.output<typeof pageChoices>;
 interface CheckoutView {
   way: PageChoices['way'];
   tipPercents: readonly number[];
-  even: EvenOffer & { amount: string; mostParts: number };
+  even: EvenOffer & { amount: string; partAmount: string; mostParts: number };
   /** The visitor's own payment that is under way. */
   underWayId: string | undefined;
   warning: string | null;
@@ -71,7 +71,12 @@ export function checkoutView(
   return {
     way: choices.way,
     tipPercents: TIP_PERCENTS,
-    even: { ...even, amount: formatRoubles(even.pool), mostParts: MAX_BILL_MEMBERS },
+    even: {
+      ...even,
+      amount: formatRoubles(even.pool),
+      partAmount: formatRoubles(worthOfParts(standing, { take: 1, parts: even.parts })),
+      mostParts: MAX_BILL_MEMBERS,
+    },
     underWayId: bill.contributions.find(
       (money) => money.userId === userId && money.state === 'reserved',
     )?.id,

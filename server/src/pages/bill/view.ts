@@ -17,6 +17,8 @@ import type { Words } from './words';
 
 const SHARED_AMONG = [2, 3, 4, 5, 6];
 const MOST_UNITS_OFFERED = 12;
+/** The number of `.avatar` colours in bill.css. */
+const AVATAR_COLOR_COUNT = 6;
 
 export interface SumRow {
   label: string;
@@ -38,7 +40,7 @@ interface BillView {
   total: string;
   unpaid: string;
   dishes: (SumRow & Pick<LineStatus, 'id' | 'mark'> & { note: string; offers: Offer[] })[];
-  members: (SumRow & { state: string })[];
+  members: (SumRow & { state: string; initial: string; colorIndex: number })[];
   others: SumRow[];
 }
 
@@ -105,12 +107,15 @@ export function billView(bill: Bill, userId: string, words: Words): BillView {
       note: noteOn(line, bill, words),
       offers: offers[at] ?? [],
     })),
-    members: bill.members.flatMap((member) => {
+    members: bill.members.flatMap((member, index) => {
       const label = member.userId === userId ? words.you : member.displayName;
+      const [initial = '?'] = member.displayName.toUpperCase();
       const states = (['paid', 'reserved', 'share'] as const).filter((state) => member[state] > 0);
       return (states.length > 0 ? states : (['share'] as const)).map((state) => ({
         label,
         state,
+        initial,
+        colorIndex: index % AVATAR_COLOR_COUNT,
         amount: formatRoubles(member[state]),
       }));
     }),
