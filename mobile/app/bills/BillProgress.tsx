@@ -1,11 +1,13 @@
 import type { Bill } from '@samobranka/core/contract/bills';
 import { awaitsMoney } from '@samobranka/core/rules/bills';
 import { formatRoubles } from '@samobranka/core/rules/money';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Money, ProgressBar, Row, Stack, Text } from '../../src/components';
 
-export function PaidBar({ bill }: { bill: Bill }): ReactElement {
+type BillBalance = Pick<Bill, 'state' | 'total' | 'unpaid' | 'reserved'>;
+
+export function PaidBar({ bill }: { bill: BillBalance }): ReactElement {
   const { t } = useTranslation();
   const { total, unpaid, reserved } = bill;
   return (
@@ -25,8 +27,7 @@ export function Remainder({ bill }: { bill: Bill }): ReactElement {
   );
 }
 
-/** What is left to pay, for the green header. */
-export function BillProgress({ bill }: { bill: Bill }): ReactElement {
+const BalanceSummary = memo(function BalanceSummary(bill: BillBalance): ReactElement {
   const { t } = useTranslation();
   const isUnpaid = awaitsMoney(bill.state);
   return (
@@ -45,4 +46,13 @@ export function BillProgress({ bill }: { bill: Bill }): ReactElement {
       <PaidBar bill={bill} />
     </Stack>
   );
+});
+
+/** Passes on only the balance fields, which a claim does not change. */
+export function BillProgress({
+  bill: { state, total, unpaid, reserved },
+}: {
+  bill: Bill;
+}): ReactElement {
+  return <BalanceSummary state={state} total={total} unpaid={unpaid} reserved={reserved} />;
 }

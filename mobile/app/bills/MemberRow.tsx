@@ -1,6 +1,7 @@
 import type { MemberSums } from '@samobranka/core/rules/shares';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar, Badge, Money, Row, Stack, Text } from '../../src/components';
 
 interface MemberRowProps extends MemberSums {
@@ -17,25 +18,29 @@ export const MemberRow = memo(function MemberRow(props: MemberRowProps): ReactEl
   return (
     <Row accessible role="listitem">
       <Avatar name={name} seat={memberIndex} />
-      <Text grow lines={2}>
-        {isMe ? t('bills.you') : name}
-      </Text>
-      <Stack gap="xs" align="flex-end">
-        {paid > 0 && (
-          <Row>
-            <Badge tone="good" label={t('bills.paid')} />
-            <Money amount={paid} />
-          </Row>
-        )}
-        {reserved > 0 && (
-          <Row>
-            <Badge tone="waiting" label={t(isMe ? 'bills.youArePaying' : 'bills.paying')} />
-            <Money amount={reserved} />
-          </Row>
-        )}
-        {share > 0 && <Money amount={share} />}
-        {paid + reserved + share === 0 && <Money amount={0} variant="body" tone="quiet" />}
-      </Stack>
+      <Row gap="xs" justify="flex-end" grow wrap>
+        <Text lines={1} style={styles.name}>
+          {isMe ? t('bills.you') : name}
+        </Text>
+        <Stack gap="xs" align="flex-end">
+          {paid > 0 && (
+            <Row>
+              <Badge tone="good" label={t('bills.paid')} />
+              <Money amount={paid} />
+            </Row>
+          )}
+          {reserved > 0 && (
+            <Row>
+              <Badge tone="waiting" label={t(isMe ? 'bills.youArePaying' : 'bills.paying')} />
+              <Money amount={reserved} />
+            </Row>
+          )}
+          {share > 0 && <Money amount={share} />}
+          {paid + reserved + share === 0 && <Money amount={0} variant="body" tone="quiet" />}
+        </Stack>
+      </Row>
     </Row>
   );
 });
+
+const styles = StyleSheet.create({ name: { flexGrow: 1 } });

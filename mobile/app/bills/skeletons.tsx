@@ -35,12 +35,13 @@ export function LineBones(): ReactElement {
 }
 
 /** Replaces `BillProgress` in the page header. */
-export function BillProgressSkeleton(): ReactElement {
+export function BillProgressSkeleton({ withSwitch }: { withSwitch?: boolean }): ReactElement {
   return (
     <Skeleton>
       <Bone width={120} height={12} />
       <Bone width={140} height={24} />
       <Bone height={8} />
+      {withSwitch && <Bone height={40} round />}
     </Skeleton>
   );
 }

@@ -51,7 +51,10 @@ async function busyEvening(world: World) {
   );
   const manager = await addManager(world, venue);
   await manager.call(tillRoutes.create, { body: { name: 'Касса у бара' } });
-  return { waiter, manager, anna, bill, paid };
+
+  const voided = await joinBill(vera, await openBill(waiter, [['Сырники', 420]], '5'));
+  await waiter.call(staffBillRoutes.close, { params: { id: voided.id }, query: { only: 'void' } });
+  return { waiter, manager, anna, vera, bill, paid };
 }
 
 type Stage = Awaited<ReturnType<typeof busyEvening>>;
@@ -91,6 +94,7 @@ scenes(busyEvening, {
   'whole-bill': atTheTable('Весь счёт'),
   invitation: atTheTable('Позвать друга'),
   paid: { ...atTheTable(), link: ({ paid }) => paid.qrUrl ?? '' },
+  voided: { as: ({ vera }) => vera, steps: ['Визиты', 'Счета', /Отменён/] },
   'my-bills': { as: ({ anna }) => anna, steps: ['Визиты', 'Счета'] },
   board: inTheHall(),
   'new-bill': inTheHall('Открыть счёт'),

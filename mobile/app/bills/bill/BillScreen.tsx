@@ -1,8 +1,10 @@
+import type { Bill } from '@samobranka/core/contract/bills';
 import { awaitsMoney, formatBillCode } from '@samobranka/core/rules/bills';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton, Loaded, Page, PillSwitch, Row, Text } from '../../../src/components';
+import { useMe } from '../../../src/hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
 import { BillProgress } from '../BillProgress';
 import { InvitationSheet } from '../InvitationSheet';
@@ -11,7 +13,7 @@ import { tableTitle } from '../wording';
 import { ByDishes } from './ByDishes';
 import { Evenly } from './Evenly';
 import { Finished } from './Finished';
-import { useBill } from './useBill';
+import { useBill, useSeat } from './useBill';
 import { WholeBill } from './WholeBill';
 
 const WAYS_TO_PAY = { dishes: ByDishes, evenly: Evenly, all: WholeBill };
@@ -46,15 +48,34 @@ const WaySwitch = memo(function WaySwitch(props: WaySwitchProps): ReactElement {
   return <PillSwitch options={options} {...props} />;
 });
 
+interface BillBodyProps {
+  bill: Bill;
+  userId: string;
+  way: WayToPay;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** Owns the pending claims, so that an optimistic update does not re-render the header. */
+function BillBody({ bill, userId, way, onRefresh }: BillBodyProps): ReactElement {
+  const seat = useSeat(bill, userId);
+  const Body = awaitsMoney(bill.state) ? WAYS_TO_PAY[way] : Finished;
+  return <Body seat={seat} onRefresh={onRefresh} />;
+}
+
 export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
   const { t } = useTranslation();
-  const { query, seat } = useBill(route.params.billId);
+  const query = useBill(route.params.billId);
+  const bill = query.data;
+  const userId = useMe().data?.id;
   const [way, setWay] = useState<WayToPay>('dishes');
   const [inviting, setInviting] = useState(false);
 
-  if (!seat) {
+  if (!bill || !userId) {
     return (
-      <Page title={t('bills.title')} header={query.isLoading && <BillProgressSkeleton />}>
+      <Page
+        title={t('bills.title')}
+        header={query.isLoading && <BillProgressSkeleton withSwitch />}
+      >
         <Loaded query={query} skeleton={<BillBones />}>
           {() => null}
         </Loaded>
@@ -62,10 +83,8 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
     );
   }
 
-  const { bill } = seat;
   const isUnpaid = awaitsMoney(bill.state);
   const code = isUnpaid && bill.code;
-  const Body = isUnpaid ? WAYS_TO_PAY[way] : Finished;
 
   return (
     <Page
@@ -87,7 +106,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
         </>
       }
     >
-      <Body seat={seat} onRefresh={query.refetch} />
+      <BillBody bill={bill} userId={userId} way={way} onRefresh={query.refetch} />
       <InvitationSheet bill={bill} open={inviting} onClose={() => setInviting(false)} />
     </Page>
   );

@@ -38,7 +38,7 @@ export function Finished({ seat, onRefresh }: BodyProps): ReactElement {
       {bill.paidAt && <Members seat={seat} />}
       <Card>
         <SectionTitle title={t('bills.staff.lines')} />
-        <PrintedLines bill={bill} />
+        <PrintedLines lines={bill.lines} />
         {bill.writtenOff > 0 && (
           <MoneyRow tone="quiet" label={t('bills.sum.rounding')} amount={-bill.writtenOff} />
         )}

@@ -1,17 +1,20 @@
+import type { Bill } from '@samobranka/core/contract/bills';
 import { lineTitle } from '@samobranka/core/rules/line-status';
-import type { ReactElement } from 'react';
+import { totalOf } from '@samobranka/core/rules/money';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, MoneyRow, Scroll } from '../../../src/components';
 import type { BodyProps } from './body';
 import { Members } from './Members';
 import { PayAction } from './PayAction';
-import type { Seat } from './useBill';
 
-export function PrintedLines({ bill }: Pick<Seat, 'bill'>): ReactElement[] {
-  return bill.lines.map((line) => (
-    <MoneyRow key={line.id} label={lineTitle(line)} amount={line.price * line.qty} />
+export const PrintedLines = memo(function PrintedLines({
+  lines,
+}: Pick<Bill, 'lines'>): ReactElement[] {
+  return lines.map((line) => (
+    <MoneyRow key={line.id} label={lineTitle(line)} amount={totalOf([line])} />
   ));
-}
+});
 
 export function WholeBill({ seat, onRefresh }: BodyProps): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +23,7 @@ export function WholeBill({ seat, onRefresh }: BodyProps): ReactElement {
     <>
       <Scroll onRefresh={onRefresh}>
         <Card>
-          <PrintedLines bill={seat.bill} />
+          <PrintedLines lines={seat.bill.lines} />
           <Divider />
           {settled > 0 && (
             <MoneyRow tone="quiet" label={t('bills.alreadyPaid')} amount={-settled} />

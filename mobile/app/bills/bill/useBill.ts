@@ -15,7 +15,6 @@ import {
 import { useCallback, useMemo, useRef } from 'react';
 import { keyOf, loadedItems, showFailure, useRead } from '../../../src/hooks/requests';
 import { useSession } from '../../../src/hooks/services';
-import { useMe } from '../../../src/hooks/useMe';
 import type { Api } from '../../../src/services/api';
 
 /** A wish of null gives the claim up. */
@@ -86,23 +85,24 @@ function useChoices(billId: string): Pick<Seat, 'choose' | 'choicesSaved'> & { p
   return { pending, choose, choicesSaved: async () => pending.length === 0 || last.current };
 }
 
-/** Choices are laid over the server's bill until it answers, so no refetch can flick them back. */
-export function useBill(billId: string): { query: UseQueryResult<Bill>; seat: Seat | undefined } {
-  const userId = useMe().data?.id;
-  // A bill opened from My visits shows at once, and offline too.
-  const listed = loadedItems(useQueryClient(), billRoutes.mine).find(({ id }) => id === billId);
-  const query = useRead(
+export function useBill(billId: string): UseQueryResult<Bill> {
+  // The copy cached by My visits renders immediately, and offline too.
+  const placeholderData = loadedItems(useQueryClient(), billRoutes.mine).find(
+    ({ id }) => id === billId,
+  );
+  return useRead(
     billRoutes.get,
     { params: { id: billId } },
-    { keepOffline: true, placeholderData: listed },
+    { keepOffline: true, placeholderData },
   );
-  const { pending, ...choices } = useChoices(billId);
+}
 
-  const view = useMemo(() => {
-    if (!query.data || !userId) return undefined;
-    const bill = pending.reduce((sofar, choice) => foresee(sofar, userId, choice), query.data);
-    return { bill, standing: standingOf(bill), userId };
-  }, [query.data, pending, userId]);
-
-  return { query, seat: view && { ...view, ...choices } };
+/** Pending choices are applied on top of `serverBill`, so a refetch cannot revert them. */
+export function useSeat(serverBill: Bill, userId: string): Seat {
+  const { pending, ...choices } = useChoices(serverBill.id);
+  const optimistic = useMemo(() => {
+    const bill = pending.reduce((result, choice) => foresee(result, userId, choice), serverBill);
+    return { bill, standing: standingOf(bill) };
+  }, [serverBill, pending, userId]);
+  return { ...optimistic, ...choices, userId };
 }

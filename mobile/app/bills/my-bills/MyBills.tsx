@@ -4,17 +4,7 @@ import { awaitsMoney, mayReview } from '@samobranka/core/rules/bills';
 import { formatRoubles } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  CardBones,
-  PagedList,
-  Row,
-  Stack,
-  Tap,
-  Text,
-  VenuePicture,
-} from '../../../src/components';
+import { Button, Card, CardBones, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useMe } from '../../../src/hooks/useMe';
@@ -23,6 +13,7 @@ import { RatePrompt } from '../../reviews/RatePrompt';
 import { BillBadge } from '../BillBadge';
 import { BillProgress } from '../BillProgress';
 import { Receipts } from '../Receipts';
+import { VisitHeading } from '../VisitHeading';
 import { tableTitle } from '../wording';
 
 function MyBillCard({ bill, userId }: { bill: MyBill; userId: string }): ReactElement {
@@ -34,25 +25,15 @@ function MyBillCard({ bill, userId }: { bill: MyBill; userId: string }): ReactEl
   const openBill = (): void => navigation.navigate('Bill', { billId: bill.id });
   return (
     <Card variant={isUnpaid ? 'deep' : 'plain'} gap={isUnpaid ? 'm' : 's'}>
-      <Tap onPress={openBill}>
-        <Row gap="m">
-          <VenuePicture venue={venue} />
-          <Stack gap="xxs" grow>
-            <Text variant="subheading" lines={2}>
-              {venue.name}
-            </Text>
-            <Row gap="xs" justify="space-between" wrap>
-              <Text variant="caption">
-                {dotted([
-                  format.day(bill.createdAt, venue.utcOffsetMinutes),
-                  isUnpaid ? tableTitle(t, bill.table) : formatRoubles(bill.total),
-                ])}
-              </Text>
-              {!isUnpaid && <BillBadge bill={bill} />}
-            </Row>
-          </Stack>
-        </Row>
-      </Tap>
+      <VisitHeading
+        venue={venue}
+        caption={dotted([
+          format.day(bill.createdAt, venue.utcOffsetMinutes),
+          isUnpaid ? tableTitle(t, bill.table) : formatRoubles(bill.total),
+        ])}
+        badge={!isUnpaid && <BillBadge bill={bill} />}
+        onPress={openBill}
+      />
       {isUnpaid && <BillProgress bill={bill} />}
       <Receipts bill={bill} userId={userId} />
       {isUnpaid && <Button compact label={t('bills.mine.open')} onPress={openBill} />}

@@ -1,13 +1,31 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Page, Scroll, Skeleton } from '../../../src/components';
+import { Failure } from '../../../src/components/states/Failure';
 import type { ScreenProps } from '../../navigation/params';
 import { BillBones, BillProgressSkeleton } from '../skeletons';
 import { CodeEntry } from './CodeEntry';
 import { useJoinBill } from './useJoinBill';
 import { Viewfinder } from './Viewfinder';
 
-export function PayBillScreen({ route }: ScreenProps<'PayBill'>): ReactElement {
+function JoiningPage(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page
+      title={t('bills.title')}
+      subtitle={t('bills.find.opening')}
+      header={<BillProgressSkeleton withSwitch />}
+    >
+      <Scroll>
+        <Skeleton>
+          <BillBones />
+        </Skeleton>
+      </Scroll>
+    </Page>
+  );
+}
+
+export function PayBillScreen({ route, navigation }: ScreenProps<'PayBill'>): ReactElement {
   const { venueId, token } = route.params ?? {};
   const { t } = useTranslation();
   const { join, scan, isBusy, problem } = useJoinBill();
@@ -16,17 +34,18 @@ export function PayBillScreen({ route }: ScreenProps<'PayBill'>): ReactElement {
     if (token) join({ token });
   }, [token, join]);
 
-  if (token && !problem) {
+  // A refused link falls back to the scanner and the code.
+  const isRefused = problem !== undefined && !problem.retry;
+  useEffect(() => {
+    if (isRefused) navigation.setParams({ token: undefined });
+  }, [isRefused, navigation]);
+
+  if (token && !problem) return <JoiningPage />;
+  if (token && problem?.retry) {
     return (
-      <Page
-        title={t('bills.title')}
-        subtitle={t('bills.find.opening')}
-        header={<BillProgressSkeleton />}
-      >
+      <Page title={t('bills.title')}>
         <Scroll>
-          <Skeleton>
-            <BillBones />
-          </Skeleton>
+          <Failure message={problem.text} onRetry={problem.retry} />
         </Scroll>
       </Page>
     );

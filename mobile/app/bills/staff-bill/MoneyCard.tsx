@@ -30,7 +30,9 @@ interface ContributionProps {
 function ContributionRow({ bill, money }: ContributionProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const what = t(money.state === 'reserved' ? 'bills.paying' : `bills.method.${money.method}`);
+  const what = t(
+    money.state === 'reserved' ? 'bills.note.reserved' : `bills.method.${money.method}`,
+  );
   const details = [
     format.ago(money.createdAt, bill.venue.utcOffsetMinutes),
     money.madeByName,

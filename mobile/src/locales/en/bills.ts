@@ -30,7 +30,7 @@ export const bills = {
     codeHint: 'Get the six digits from your waiter or a friend who has the bill open.',
     offline: 'You need a connection to open a bill.',
     whereAreYou: 'Where are you?',
-    chooseVenueFirst: 'Choose the venue first: a code only works there.',
+    chooseVenueFirst: 'Choose a venue to enter the code.',
     changeVenue: '{{venue}}. Choose another venue',
     noVenues: 'Nothing found',
     noVenuesHint: 'Only venues that take payment in the app are listed. Check the name and city.',
