@@ -60,6 +60,19 @@ test('acceptance 6: of 800 points at most 300 apply to 1,000 ₽, and typed tips
   await expect(phone.getByRole('dialog')).toContainText('Оставить 1 500 ₽ на чай?');
 });
 
+test('points applied in the cart are prefilled at Checkout', async ({ world, openPhone }) => {
+  const { anna } = await takeaway(world, 800);
+  const phone = await openPhone(anna);
+  await openMenu(phone);
+  await fillCart(phone, 'Пирог');
+
+  await phone.getByRole('switch', { name: 'Списать 300 баллов' }).click();
+  await button(phone, 'К оплате · 700 ₽').click();
+
+  await expect(phone.getByRole('textbox', { name: 'Списать' })).toHaveValue('300');
+  await expect(button(phone, 'Оплатить 700 ₽')).toBeEnabled();
+});
+
 test('acceptance 10: a declined card leaves the order payable and the points whole', async ({
   world,
   openPhone,

@@ -139,7 +139,9 @@ test('a cancelled order returns the money and the points, and is ordered again a
     body: { price: 60_000 },
   });
   await button(phone, 'Заказать снова').click();
-  await expect(phone.getByText('Сейчас не заказать: Борщ. Остальное можно оплатить')).toBeVisible();
+  await expect(
+    phone.getByText('Сейчас нельзя заказать: Борщ. Остальное можно оплатить'),
+  ).toBeVisible();
   await expect(phone.getByText('Было 550 ₽')).toBeVisible();
   await expect(button(phone, 'К оплате · 600 ₽')).toBeDisabled();
   await button(phone, 'Убрать: Борщ').click();
@@ -198,7 +200,7 @@ test('staff see orders by pickup time with the late one marked, and cancel with 
   await openTabs(staff, 'Зал', 'Заказы');
 
   const tickets = staff.getByRole('group', { name: '№' });
-  await expect(tickets).toHaveText([/Борис15:20.*Опаздываем на 7\sмин/, /Анна19:00Новый1/]);
+  await expect(tickets).toHaveText([/Борис15:20.*Задержка 7\sмин/, /Анна19:00Новый1/]);
   await button(tickets.first(), 'Отменить заказ').click();
   await staff.getByRole('radio', { name: 'Блюдо закончилось' }).click();
   await button(staff, 'Отменить и вернуть деньги').click();

@@ -1,4 +1,5 @@
 import { linkTo } from '@samobranka/core/contract/links';
+import { menuRoutes } from '@samobranka/core/contract/menus';
 import { preorderRoutes } from '@samobranka/core/contract/preorders';
 import { DAY, HOUR } from '@samobranka/core/rules/time';
 import { test } from '../../browser/support/fixtures';
@@ -13,7 +14,7 @@ test.use({ settings: { PAYMENT_SAVED_CARDS: 'true', PAYMENT_SBP: 'true' } });
 
 async function regularGuest(world: World) {
   world.clock.advance(-2 * DAY);
-  const { anna, manager, cartOf } = await takeaway(world, 800);
+  const { anna, manager, cartOf, dishId } = await takeaway(world, 800);
   world.clock.advance(DAY);
   const refunded = await pay(world, anna, cartOf({ Пирог: 1 }), { pointsUsed: 300 });
   world.clock.advance(HOUR);
@@ -34,7 +35,13 @@ async function regularGuest(world: World) {
   // Every later try fails, so a scene that presses Pay can be walked again.
   await world.paymentService.setMode('decline');
   const declined = await startPayment(anna, cartOf({ Пельмени: 1 }));
-  return { anna, bill, payments: { paid, refunded, waiting, declined } };
+  const longBill = await openBill(manager, [...DINNER, ...DINNER], '12');
+  const setPieAvailable = (available: boolean) =>
+    manager.call(menuRoutes.changeDish, {
+      params: { itemId: dishId('Пирог') },
+      body: { available },
+    });
+  return { anna, bill, longBill, setPieAvailable, payments: { paid, refunded, waiting, declined } };
 }
 
 type Stage = Awaited<ReturnType<typeof regularGuest>>;
@@ -53,6 +60,7 @@ const backFromTheBank = (which: keyof Stage['payments']): Scene<Stage> => ({
 scenes(regularGuest, {
   order: walking('Тесто и пар', 'Предзаказ', 'Добавить: Борщ', 'Корзина', 'К оплате'),
   share: payingAShare('Максимум', '10%'),
+  'long-bill': { ...walking('Оплатить весь счёт'), link: ({ longBill }) => longBill.qrUrl ?? '' },
   'payment-method': payingAShare(/••/),
   'large-tip': payingAShare(
     'Сумма',
@@ -60,6 +68,19 @@ scenes(regularGuest, {
     'Оплатить 1',
   ),
   declined: payingAShare('Оплатить 840'),
+  'sold-out': walking(
+    (_, { setPieAvailable }) => setPieAvailable(true),
+    'Тесто и пар',
+    'Предзаказ',
+    'Добавить: Борщ',
+    'Добавить: Пирог',
+    'Корзина',
+    'К оплате',
+    (page) => page.getByRole('group', { name: 'Итого' }).waitFor(),
+    (_, { setPieAvailable }) => setPieAvailable(false),
+    'Оплатить 1',
+    (page) => page.getByRole('button', { name: 'Убрать блюдо и продолжить' }).waitFor(),
+  ),
   waiting: backFromTheBank('waiting'),
   failed: backFromTheBank('declined'),
   receipt: backFromTheBank('paid'),

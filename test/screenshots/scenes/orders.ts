@@ -58,7 +58,7 @@ scenes(lunchRush, {
   menu: onTheMenu(),
   'menu-with-cart': onTheMenu('Добавить: Борщ', 'Добавить: Пирог'),
   dish: onTheMenu('Борщ'),
-  cart: inTheCart(),
+  cart: inTheCart('Списать'),
   'empty-cart': onTheMenu('Добавить: Борщ', 'Корзина', 'Борщ: меньше'),
   'pickup-time': inTheCart('Как можно скорее'),
   'order-again': inMyOrders('Заказать снова'),

@@ -70,12 +70,18 @@ function CheckoutForm({ form, quote, target, checkout }: CheckoutFormProps): Rea
   );
 }
 
-function Checkout({ target }: { target: Target }): ReactElement {
+function Checkout({
+  target,
+  initialPoints,
+}: {
+  target: Target;
+  initialPoints?: number;
+}): ReactElement {
   const { t } = useTranslation();
   const checkout = useCheckout(target);
   const { quote, refusal } = checkout;
   // Owned here so that the entered values outlive `CheckoutForm`, which unmounts during a payment.
-  const form = useCheckoutForm(quote.data?.maxPoints ?? 0);
+  const form = useCheckoutForm(quote.data?.maxPoints, initialPoints);
 
   function renderBody(): ReactElement {
     if (checkout.underWay) return <PaymentUnderWay payment={checkout.payment} />;
@@ -108,5 +114,6 @@ function Checkout({ target }: { target: Target }): ReactElement {
 
 export function CheckoutScreen({ route }: ScreenProps<'Checkout'>): ReactElement | null {
   const target = useTarget(route.params);
-  return target && <Checkout target={target} />;
+  const initialPoints = route.params.type === 'preorder' ? route.params.pointsUsed : undefined;
+  return target && <Checkout target={target} initialPoints={initialPoints} />;
 }

@@ -37,6 +37,7 @@ export function PayButton({ form, quote, isRetry, loading, onPay }: PayButtonPro
       title: t('checkout.tip.confirmTitle', { amount: formatRoubles(tip) }),
       text: t('checkout.tip.confirmText'),
       confirmLabel: t('checkout.tip.confirm'),
+      cancelLabel: t('checkout.tip.change'),
     });
   }
 

@@ -2,7 +2,8 @@ import { TIP_PERCENTS } from '@samobranka/core/rules/tips';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceGrid, MoneyField, SectionTitle } from '../../../src/components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Chip, MoneyField, Row, SectionTitle } from '../../../src/components';
 import type { CheckoutFields } from './useCheckoutForm';
 
 const CHOICES = [...TIP_PERCENTS, 'custom'] as const;
@@ -10,23 +11,30 @@ const CHOICES = [...TIP_PERCENTS, 'custom'] as const;
 export function TipCard({ form }: { form: CheckoutFields }): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'tipChoice' });
+
+  function selectTip(choice: (typeof CHOICES)[number]): void {
+    // An invalid `customTip` would otherwise block payment while its field is hidden.
+    form.resetField('customTip');
+    field.onChange(choice);
+  }
+
   return (
     <Card>
       <SectionTitle title={t('checkout.tip.title')} />
-      <ChoiceGrid
-        label={t('checkout.tip.title')}
-        columns={CHOICES.length}
-        options={CHOICES.map((value) => ({
-          value,
-          label: value === 'custom' ? t('checkout.tip.custom') : `${value}%`,
-        }))}
-        value={field.value}
-        onChange={(choice) => {
-          // A wrong sum in a hidden field would block paying with no error in sight.
-          form.resetField('customTip');
-          field.onChange(choice);
-        }}
-      />
+      {/* Unlike ChoiceGrid's equal columns, these widen to fit a label at large font scales. */}
+      <Row gap="xs" wrap role="radiogroup" aria-label={t('checkout.tip.title')}>
+        {CHOICES.map((choice) => (
+          <View key={choice} style={choice === 'custom' ? styles.customCell : styles.percentCell}>
+            <Chip
+              role="radio"
+              tall
+              label={choice === 'custom' ? t('checkout.tip.custom') : `${choice}%`}
+              selected={choice === field.value}
+              onPress={() => selectTip(choice)}
+            />
+          </View>
+        ))}
+      </Row>
       {field.value === 'custom' && (
         <MoneyField
           control={form.control}
@@ -38,3 +46,5 @@ export function TipCard({ form }: { form: CheckoutFields }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ percentCell: { flexGrow: 1 }, customCell: { flexGrow: 4 } });

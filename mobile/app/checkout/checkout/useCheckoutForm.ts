@@ -24,12 +24,19 @@ export interface QuotedFormProps {
   quote: Quote;
 }
 
-const defaultValues: Values = { points: null, tipChoice: 0, customTip: null, method: null };
-
-/** Subscribes to no field, so typing does not re-render the caller. */
-export function useCheckoutForm(maxPoints: number): CheckoutFields {
-  const points = fields.shape.points.unwrap().max(maxPoints).nullable();
-  const form = useSchemaForm(fields.extend({ points }), { defaultValues, mode: 'onChange' });
+/**
+ * Subscribes to no field, so typing does not re-render the caller. `maxPoints` is undefined until
+ * the quote loads.
+ */
+export function useCheckoutForm(maxPoints?: number, initialPoints?: number): CheckoutFields {
+  const points = fields.shape.points
+    .unwrap()
+    .max(maxPoints ?? Infinity)
+    .nullable();
+  const form = useSchemaForm(fields.extend({ points }), {
+    defaultValues: { points: initialPoints || null, tipChoice: 0, customTip: null, method: null },
+    mode: 'onChange',
+  });
 
   // A new quote can change `maxPoints` after `points` was entered.
   const { trigger } = form;

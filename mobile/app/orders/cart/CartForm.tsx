@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LoyaltyBalance } from '@samobranka/core/contract/loyalty';
 import type { WholeMenu } from '@samobranka/core/contract/menus';
 import {
   MAX_KITCHEN_NOTE,
@@ -6,8 +7,9 @@ import {
   preorderTarget,
 } from '@samobranka/core/contract/preorders';
 import { formatRoubles } from '@samobranka/core/rules/money';
+import { cardCharge } from '@samobranka/core/rules/points';
 import { pickupFault, soonestPickup } from '@samobranka/core/rules/preorders';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomAction, Field, Notice, Scroll, SectionTitle } from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
@@ -17,18 +19,26 @@ import { dishesRemoved, pickupChosen, selectCart } from '../../../src/state/cart
 import { useAppDispatch, useAppStore } from '../../../src/state/store';
 import { CartLines } from './CartLines';
 import { PickupTime } from './PickupTime';
-import { priceCart } from './price-cart';
+import { PointsSwitch } from './PointsSwitch';
+import { calculateApplicablePoints, priceCart } from './price-cart';
 import type { CartContents } from './useCartContents';
 
 const fields = preorderTarget.pick({ pickupName: true, note: true }).required();
 
-export function CartForm({ cart, menu }: { cart: CartContents; menu: WholeMenu }): ReactElement {
+interface CartFormProps {
+  cart: CartContents;
+  menu: WholeMenu;
+  loyalty: LoyaltyBalance | undefined;
+}
+
+export function CartForm({ cart, menu, loyalty }: CartFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const now = useNow();
   const ownName = useMe().data?.displayName;
   const { pickupAt } = cart;
+  const [usesPoints, setUsesPoints] = useState(false);
   // Read without subscribing: only the form's default values need these two.
   const { pickupName = ownName, note = '' } = selectCart(useAppStore().getState()) ?? {};
   const { control, subscribe, handleSubmit } = useSchemaForm(fields, {
@@ -47,6 +57,9 @@ export function CartForm({ cart, menu }: { cart: CartContents; menu: WholeMenu }
 
   const { venue } = menu;
   const { lines, unavailable, count, total } = priceCart(cart.lines, menu.items);
+  const applicablePoints = loyalty ? calculateApplicablePoints(total, loyalty) : 0;
+  const pointsUsed = usesPoints ? applicablePoints : 0;
+  const charge = cardCharge({ subtotal: total, pointsUsed, tip: 0 });
   const fault = pickupAt ? pickupFault(venue, new Date(pickupAt), now) : null;
 
   function obstacle(): string | null {
@@ -71,6 +84,14 @@ export function CartForm({ cart, menu }: { cart: CartContents; menu: WholeMenu }
           />
         )}
         <CartLines lines={lines} venue={venue} />
+        {loyalty && applicablePoints > 0 && (
+          <PointsSwitch
+            applicablePoints={applicablePoints}
+            balance={loyalty.balance}
+            value={usesPoints}
+            onChange={setUsesPoints}
+          />
+        )}
         <SectionTitle title={t('orders.pickup.title')} />
         <PickupTime
           kitchen={venue}
@@ -97,12 +118,12 @@ export function CartForm({ cart, menu }: { cart: CartContents; menu: WholeMenu }
         />
       </Scroll>
       <BottomAction
-        label={t('orders.cart.toCheckout', { amount: formatRoubles(total) })}
+        label={t('orders.cart.toCheckout', { amount: formatRoubles(charge) })}
         blockedBy={obstacle()}
         needsNetwork={false}
         onPress={handleSubmit((details) => {
           dispatch(pickupChosen(details));
-          navigation.navigate('Checkout', { type: 'preorder' });
+          navigation.navigate('Checkout', { type: 'preorder', pointsUsed });
         })}
       />
     </>

@@ -20,7 +20,7 @@ import { useAppDispatch } from '../../../src/state/store';
 import { DishCounter } from '../menu/DishCounter';
 import type { PricedLine } from './price-cart';
 
-export const LINE_PICTURE = 44;
+export const LINE_PICTURE = 56;
 
 type Venue = WholeMenu['venue'];
 
@@ -51,7 +51,7 @@ const Line = memo(function Line({ venue, ...line }: PricedLine & { venue: Venue 
     );
   }
   return (
-    <Row gap="m" align="flex-start">
+    <Row gap="m">
       {picture}
       <Stack gap="none" grow>
         <Text variant="label">{name}</Text>

@@ -1,21 +1,15 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { loyaltyRoutes } from '@samobranka/core/contract/loyalty';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CardBones,
-  EmptyState,
-  IconButton,
-  Loaded,
-  Page,
-  Scroll,
-  useConfirm,
-} from '../../../src/components';
+import { EmptyState, IconButton, Loaded, Page, Scroll, useConfirm } from '../../../src/components';
+import { usePages } from '../../../src/hooks/requests';
 import { cartEmptied } from '../../../src/state/cart';
 import { useAppDispatch } from '../../../src/state/store';
 import type { ScreenProps } from '../../navigation/params';
 import { useMenu } from '../menu/useMenu';
+import { CartBones } from '../skeletons';
 import { CartForm } from './CartForm';
-import { LINE_PICTURE } from './CartLines';
 import { useCartContents, type CartContents } from './useCartContents';
 
 function FilledCart({ cart }: { cart: CartContents }): ReactElement {
@@ -23,6 +17,7 @@ function FilledCart({ cart }: { cart: CartContents }): ReactElement {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const query = useMenu(cart.venueId);
+  const loyalty = usePages(loyaltyRoutes.balances, { query: { venueId: cart.venueId } }).data?.[0];
 
   // A dish may have sold out while the guest was choosing, or was at Checkout.
   const { refetch } = query;
@@ -41,8 +36,8 @@ function FilledCart({ cart }: { cart: CartContents }): ReactElement {
       subtitle={cart.venueName}
       actions={<IconButton icon="trash-2" label={t('orders.cart.clear')} onPress={clear} />}
     >
-      <Loaded query={query} skeleton={<CardBones picture={LINE_PICTURE} />}>
-        {(menu) => <CartForm key={cart.id} cart={cart} menu={menu} />}
+      <Loaded query={query} skeleton={<CartBones lineCount={cart.lines.length} />}>
+        {(menu) => <CartForm key={cart.id} cart={cart} menu={menu} loyalty={loyalty} />}
       </Loaded>
     </Page>
   );

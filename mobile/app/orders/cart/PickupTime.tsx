@@ -10,7 +10,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
-  ChoiceGrid,
   ChoiceList,
   DayStrip,
   FieldError,
@@ -19,9 +18,8 @@ import {
   Text,
 } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { DayPartGrid } from '../../bookings/seating/DayPartGrid';
 import { usePickupWords } from '../usePickupWords';
-
-const COLUMNS = 4;
 
 interface PickupProps {
   kitchen: Kitchen;
@@ -32,9 +30,8 @@ interface PickupProps {
 }
 
 function DayAndTime({ kitchen, now, value, onChange }: PickupProps): ReactElement {
-  const { t } = useTranslation();
   const offset = kitchen.utcOffsetMinutes;
-  const [wanted, setWanted] = useState(value && venueDate(value, offset));
+  const [selectedDate, setSelectedDate] = useState(value && venueDate(value, offset));
   const days = useMemo(
     () =>
       Array.from({ length: PICKUP_DAYS + 1 }, (_, ahead) => addDays(venueDate(now, offset), ahead))
@@ -42,21 +39,22 @@ function DayAndTime({ kitchen, now, value, onChange }: PickupProps): ReactElemen
         .filter(({ times }) => times.length > 0),
     [kitchen, now, offset],
   );
-  const day = days.find(({ date }) => date === wanted) ?? days[0];
-  const times = day?.times.map((time) => ({
-    value: time.toISOString(),
-    label: venueTime(time, offset),
-  }));
+  const day = days.find(({ date }) => date === selectedDate) ?? days[0];
+  const times = day?.times ?? [];
+  const isValueOnDay = value !== null && venueDate(value, offset) === day?.date;
+
+  function selectTime(label: string): void {
+    const selected = times.find((time) => venueTime(time, offset) === label);
+    if (selected) onChange(selected.toISOString());
+  }
 
   return (
     <>
-      <DayStrip dates={days.map(({ date }) => date)} value={day?.date} onChange={setWanted} />
-      <ChoiceGrid
-        label={t('orders.pickup.time')}
-        columns={COLUMNS}
-        options={times ?? []}
-        value={value}
-        onChange={onChange}
+      <DayStrip dates={days.map(({ date }) => date)} value={day?.date} onChange={setSelectedDate} />
+      <DayPartGrid
+        times={times.map((time) => venueTime(time, offset))}
+        value={isValueOnDay ? venueTime(value, offset) : null}
+        onChange={selectTime}
       />
     </>
   );

@@ -1,6 +1,8 @@
+import type { LoyaltyBalance } from '@samobranka/core/contract/loyalty';
 import type { MenuItem } from '@samobranka/core/contract/menus';
 import type { OrderLine } from '@samobranka/core/contract/preorders';
 import { sum, totalOf, type Kopecks } from '@samobranka/core/rules/money';
+import { mostPoints, pointsCap } from '@samobranka/core/rules/points';
 
 export interface PricedLine extends OrderLine {
   /** Absent once the dish is off the menu. */
@@ -37,4 +39,11 @@ export function priceCart(cart: readonly OrderLine[], menu: readonly MenuItem[])
     count: dishCount(orderable),
     total: totalOf(orderable),
   };
+}
+
+/** Equals what Checkout's "Maximum" button enters when there is no tip. */
+export function calculateApplicablePoints(subtotal: Kopecks, balance: LoyaltyBalance): number {
+  if (!balance.loyaltyPartner) return 0;
+  const maxPoints = Math.min(pointsCap(subtotal, balance.maxPointsPct), balance.spendable);
+  return mostPoints({ subtotal, maxPoints }, 0);
 }

@@ -1,12 +1,13 @@
 import type { MenuItem } from '@samobranka/core/contract/menus';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { Badge, Card, DishPicture, Money, Tap, Text } from '../../../src/components';
 import { dotted } from '../../../src/i18n/dotted';
 import { makeStyles } from '../../../src/theme';
 
-export const DISH_PICTURE = 76;
+/** Smaller on a narrow phone, so that a four-digit price and the stepper fit on one line. */
+export const DISH_PICTURE = Dimensions.get('window').width < 360 ? 68 : 88;
 
 interface DishCardProps extends PropsWithChildren {
   dish: MenuItem;

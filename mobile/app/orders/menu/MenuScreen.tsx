@@ -2,17 +2,10 @@ import type { MenuItem, WholeMenu } from '@samobranka/core/contract/menus';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  CardBones,
-  EmptyState,
-  Loaded,
-  Page,
-  Scroll,
-  UnderlinedTabs,
-} from '../../../src/components';
+import { EmptyState, Loaded, Page, Scroll, UnderlinedTabs } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
-import { DISH_PICTURE } from '../dish/DishCard';
 import { DishSheet } from '../dish/DishSheet';
+import { MenuBones } from '../skeletons';
 import { CartBar } from './CartBar';
 import { DishCounter } from './DishCounter';
 import { DishList } from './DishList';
@@ -64,7 +57,7 @@ export function MenuScreen({ route, navigation }: ScreenProps<'Menu'>): ReactEle
   );
   return (
     <Page title={t('orders.menu.title')} subtitle={query.data?.venue.name}>
-      <Loaded query={query} skeleton={<CardBones count={6} lines={3} picture={DISH_PICTURE} />}>
+      <Loaded query={query} skeleton={<MenuBones />}>
         {(menu) => (menu.items.length > 0 ? <Menu menu={menu} onRefresh={query.refetch} /> : empty)}
       </Loaded>
     </Page>

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { preorderRoutes, type Preorder } from '@samobranka/core/contract/preorders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CardBones, ListRow, PagedList } from '../../../src/components';
+import { Card, ListRow, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { selectCart } from '../../../src/state/cart';
 import { useAppSelector } from '../../../src/state/store';
 import { dishCount } from '../cart/price-cart';
 import { useCartContents } from '../cart/useCartContents';
+import { MyOrdersBones } from '../skeletons';
 import { OrderUnderWay } from './OrderUnderWay';
 import { PastOrder } from './PastOrder';
 
@@ -55,7 +56,7 @@ export function MyOrders(): ReactElement {
           <OrderUnderWay order={order} state={order.state} />
         )
       }
-      skeleton={<CardBones picture={52} button />}
+      skeleton={<MyOrdersBones />}
       empty={{
         illustration: 'takeaway',
         title: t('orders.mine.empty'),

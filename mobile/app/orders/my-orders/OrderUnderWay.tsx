@@ -1,10 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Preorder } from '@samobranka/core/contract/preorders';
 import { lineTitle } from '@samobranka/core/rules/line-status';
 import { guestCancelStep } from '@samobranka/core/rules/preorders';
 import { allows } from '@samobranka/core/rules/steps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Money, Row, StepTrack, Text } from '../../../src/components';
+import {
+  Button,
+  Card,
+  Divider,
+  ListRow,
+  Money,
+  Row,
+  StepTrack,
+  Text,
+} from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { usePickupWords } from '../usePickupWords';
 import { CancelButton, ReceiptButton } from './buttons';
@@ -19,6 +29,7 @@ interface OrderUnderWayProps {
 
 export function OrderUnderWay({ order, state }: OrderUnderWayProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { venue, number } = order;
   const zoneNote = useFormat().zoneNote(venue.utcOffsetMinutes);
   const pickupWords = usePickupWords(venue.utcOffsetMinutes);
@@ -28,8 +39,10 @@ export function OrderUnderWay({ order, state }: OrderUnderWayProps): ReactElemen
 
   return (
     <Card variant={isUnpaid ? 'plain' : 'deep'} padding="l" aria-label={title}>
-      <Row justify="space-between" wrap>
-        <Text variant="caption">{title}</Text>
+      <Row align="flex-start">
+        <Text variant="caption" grow>
+          {title}
+        </Text>
         {!isUnpaid && <Text variant="caption">{pickupWords(order.pickupAt)}</Text>}
       </Row>
       <Text variant="headline" role="heading" aria-live="polite">
@@ -52,6 +65,16 @@ export function OrderUnderWay({ order, state }: OrderUnderWayProps): ReactElemen
         <Money amount={order.total} />
       </Row>
       {zoneNote && !isUnpaid && <Text variant="caption">{zoneNote}</Text>}
+      {!isUnpaid && (
+        <>
+          <Divider />
+          <ListRow
+            icon="map-pin"
+            title={venue.address}
+            onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+          />
+        </>
+      )}
       <Row wrap>
         {isUnpaid ? (
           <Button compact grow needsNetwork label={t('orders.mine.pay')} onPress={payAgain} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Preorder } from '@samobranka/core/contract/preorders';
 import { lineTitle } from '@samobranka/core/rules/line-status';
 import { formatRoubles } from '@samobranka/core/rules/money';
@@ -5,7 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Row, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
-import { VenueLink } from '../../bookings/my-bookings/VenueLink';
+import { dotted } from '../../../src/i18n/dotted';
+import { VisitHeading } from '../../bills/VisitHeading';
 import { RatePrompt } from '../../reviews/RatePrompt';
 import { ReceiptButton } from './buttons';
 import { useRefill } from './useRefill';
@@ -24,6 +26,7 @@ interface PastOrderProps {
 
 export function PastOrder({ order, state }: PastOrderProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const { orderAgain } = useRefill(order);
   const { id, venue, cancelCause } = order;
@@ -36,10 +39,12 @@ export function PastOrder({ order, state }: PastOrderProps): ReactElement {
 
   return (
     <Card aria-label={`${venue.name}, ${day}`}>
-      <Row>
-        <VenueLink venue={venue} caption={`${day} · ${formatRoubles(order.total)}`} />
-        <Badge tone={TONES[ending]} label={t(`orders.mine.ended.${ending}`)} />
-      </Row>
+      <VisitHeading
+        venue={venue}
+        caption={dotted([day, formatRoubles(order.total)])}
+        badge={<Badge tone={TONES[ending]} label={t(`orders.mine.ended.${ending}`)} />}
+        onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+      />
       <Text variant="caption" lines={2}>
         {order.lines.map(lineTitle).join(', ')}
       </Text>

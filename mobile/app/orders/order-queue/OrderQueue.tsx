@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, CardBones, PagedList } from '../../../src/components';
+import { BottomAction, PagedList } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { QueueCardBones } from '../skeletons';
 import { QueueCard } from './QueueCard';
 import { useQueue } from './useQueue';
 
@@ -16,7 +17,12 @@ export function OrderQueue(): ReactElement {
         query={useQueue()}
         sectionOf={({ pickupAt, venue }) => format.day(pickupAt, venue.utcOffsetMinutes)}
         row={(order) => <QueueCard order={order} />}
-        skeleton={<CardBones count={3} lines={3} button />}
+        skeleton={
+          <>
+            <QueueCardBones />
+            <QueueCardBones />
+          </>
+        }
         empty={{
           illustration: 'serviceBell',
           title: t('orders.queue.empty'),

@@ -67,7 +67,7 @@ export function QueueCard({ order }: { order: Preorder }): ReactElement {
   return (
     <Card aria-label={title} style={[state === 'paid' && styles.fresh, minutes > 0 && styles.late]}>
       <Row gap="m" align="flex-start">
-        <Text variant="heading" role="heading" grow>
+        <Text variant="heading" role="heading" lines={2} grow>
           {title}
         </Text>
         <Text variant="heading" tone={minutes > 0 ? 'bad' : 'text'} tabular>

@@ -36,6 +36,7 @@ export const checkout = {
     confirmTitle: 'Leave a tip of {{amount}}?',
     confirmText: 'That’s more than the food and drinks cost.',
     confirm: 'Yes, leave it',
+    change: 'Change amount',
   },
   method: {
     title: 'Payment method',

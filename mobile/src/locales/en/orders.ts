@@ -40,6 +40,8 @@ export const orders = {
     unavailable: 'Not available now: {{names}}. You can pay for the rest',
     allUnavailable: 'Not available now: {{names}}',
     removeFirst: 'Remove unavailable dishes first',
+    usePoints: 'Use {{points}}',
+    pointsBalance: 'Balance: {{balance}}',
     name: 'Pickup name',
     nameHint: 'Give this name at the counter',
     note: 'Note for the kitchen',
@@ -73,7 +75,7 @@ export const orders = {
       ready: 'Ready for pickup under {{name}}',
     },
     unpaidHint:
-      'The kitchen gets your order once you pay. Unpaid orders are cancelled after 30 minutes.',
+      'The kitchen gets your order once you pay. Unpaid orders are cancelled after 30\u00a0minutes.',
     ended: {
       collected: 'Collected',
       cancelled: 'Cancelled',
@@ -106,10 +108,10 @@ export const orders = {
     cancel: 'Cancel order',
     cancelTitle: 'Cancel order no.\u00a0{{number}}',
     cancelConfirm: 'Cancel and refund',
-    cancelHint: 'The guest sees the reason and gets a refund',
+    cancelHint: 'The guest will see the reason',
     reasons: {
-      soldOut: 'A dish has sold out',
-      busy: 'The kitchen is too busy',
+      soldOut: 'Dish sold out',
+      busy: 'Kitchen too busy',
       asked: 'At the guest’s request',
     },
   },

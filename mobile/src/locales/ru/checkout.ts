@@ -36,8 +36,9 @@ export const checkout = {
     custom: 'Сумма',
     amount: 'Чаевые, ₽',
     confirmTitle: 'Оставить {{amount}} на чай?',
-    confirmText: 'Это больше, чем сумма за еду и напитки.',
+    confirmText: 'Это больше, чем стоят блюда и\u00a0напитки.',
     confirm: 'Да, оставить',
+    change: 'Изменить сумму',
   },
   method: {
     title: 'Способ оплаты',
@@ -65,7 +66,7 @@ export const checkout = {
 
   waiting: {
     title: 'Ждём оплату',
-    text: 'Подтвердите её на странице банка. Чек появится здесь.',
+    text: 'Подтвердите её на странице банка. Чек\u00a0появится здесь.',
   },
   checking: {
     title: 'Проверяем оплату',
