@@ -154,6 +154,19 @@ test('a heart fills before the server answers, stays with its venue, and goes ba
   expect(await guest.call(favouriteRoutes.ids)).toEqual({ venueIds: [first.id] });
 });
 
+test('offline, a heart stays unchanged and says why', async ({ world, openPhone }) => {
+  await addVenue(world);
+  const page = await openPhone(await addGuest(world));
+  await heart(page, 'Тесто и пар').waitFor();
+  await page.context().setOffline(true);
+  await page.getByRole('alert').filter({ hasText: 'Нет связи' }).waitFor();
+
+  await heart(page, 'Тесто и пар').click();
+
+  await expect(page.getByText('Избранное можно будет изменить')).toBeVisible();
+  await expect(heart(page, 'Тесто и пар')).not.toBeChecked();
+});
+
 test('Discover and Favourites open from the cache offline, also after the guest has moved', async ({
   world,
   openPhone,
@@ -285,4 +298,21 @@ test('a venue shows its promotion, my points, its news and reviews, and a long m
   await tab(page, 'Меню').click();
   await expect(page.getByText('Блюдо №0')).toBeVisible();
   expect(await page.getByText('Блюдо №').count()).toBeLessThan(30);
+});
+
+test("a venue's tabs stay on screen while its menu scrolls", async ({ world, openPhone }) => {
+  const dishes = Array.from({ length: 30 }, (_, index) => ({
+    name: `Блюдо №${index}`,
+    price: 100,
+  }));
+  await addDishes(world, await addVenue(world), dishes);
+  const page = await openPhone(await addGuest(world));
+  await button(page, 'Тесто и пар').click();
+  await tab(page, 'Меню').click();
+
+  await page.getByText('Блюдо №0').hover();
+  await page.mouse.wheel(0, 1500);
+
+  await expect(page.getByRole('heading', { name: 'Тесто и пар' })).not.toBeInViewport();
+  await expect(tab(page, 'Отзывы')).toBeInViewport();
 });

@@ -62,10 +62,13 @@ test("staff publish a promotion to a follower's open feed, edit it and withdraw 
   await openTab(hall, 'Акция');
   await type(hall, 'Заголовок', 'Чайник чая');
   await hall.getByRole('switch', { name: 'Есть срок действия' }).click();
+  await tap(hall, 'Последний день 19 марта');
+  await tap(hall, 'Следующий месяц');
+  await hall.getByRole('checkbox', { name: '30 апреля' }).click();
   await tap(hall, 'Опубликовать');
   await expect(hall.getByText('Опубликовано')).toBeVisible();
   await world.runJobs();
-  const post = phone.getByRole('button', { name: 'Акция до 19 марта' });
+  const post = phone.getByRole('button', { name: 'Акция до 30 апреля' });
   await expect(post).toContainText('Чайник чая');
 
   await tap(hall, 'Изменить');

@@ -6,7 +6,7 @@ import { Linking } from 'react-native';
 import type { LocationAccess, Locator } from '../../src/device/ports/locator';
 import { useDevice } from '../../src/hooks/services';
 
-const PATIENCE = 10 * SECOND;
+const POSITION_TIMEOUT = 10 * SECOND;
 const JITTER_METRES = 50;
 
 function accessQuery(locator: Locator): FetchQueryOptions<LocationAccess> {
@@ -23,8 +23,8 @@ function positionQuery(locator: Locator): FetchQueryOptions<Position | null> {
   return {
     queryKey: ['location', 'position'],
     async queryFn({ client, queryKey }) {
-      const givingUp = new Promise<null>((resolve) => setTimeout(resolve, PATIENCE, null));
-      const position = await Promise.race([locator.position(), givingUp]);
+      const timeout = new Promise<null>((resolve) => setTimeout(resolve, POSITION_TIMEOUT, null));
+      const position = await Promise.race([locator.position(), timeout]);
       const last = client.getQueryData<Position | null>(queryKey);
       // A phone at rest wanders a little, and each new position would reload the list.
       return position && last && distanceMetres(last, position) < JITTER_METRES ? last : position;

@@ -1,17 +1,16 @@
 import type { Post } from '@samobranka/core/contract/posts';
 import { venueDate } from '@samobranka/core/rules/time';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Stack, Text } from '../../src/components';
+import { Badge, Bone, Card, Row, Stack, Text } from '../../src/components';
 import { useFormat } from '../../src/hooks/useFormat';
 import { useNow } from '../../src/hooks/useNow';
 
-function Validity({ post }: { post: Post }): ReactElement | null {
+function PostBadge({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { kind, validUntil, venue } = post;
   const today = venueDate(useNow(), venue.utcOffsetMinutes);
-  if (kind === 'news' && !validUntil) return null;
   if (validUntil && validUntil < today) return <Badge label={t('posts.staff.ended')} />;
 
   const until = validUntil && t('posts.until', { date: format.date(validUntil) });
@@ -23,26 +22,50 @@ function Validity({ post }: { post: Post }): ReactElement | null {
   );
 }
 
-export function PostText({ post }: { post: Post }): ReactElement {
+/** The post's kind, end date and age. */
+export function PostMetadata({ post }: { post: Post }): ReactElement {
+  const format = useFormat();
   return (
-    <>
-      <Stack gap="xs">
-        <Text variant="subheading">{post.title}</Text>
-        {post.body ? <Text>{post.body}</Text> : null}
-      </Stack>
-      <Validity post={post} />
-    </>
+    <Row wrap justify="space-between">
+      <PostBadge post={post} />
+      <Text variant="caption">{format.ago(post.createdAt)}</Text>
+    </Row>
   );
 }
 
 /** A post where its venue is already known. */
 export function PostCard({ post, children }: PropsWithChildren<{ post: Post }>): ReactElement {
-  const format = useFormat();
   return (
-    <Card aria-label={post.title}>
-      <Text variant="caption">{format.ago(post.createdAt)}</Text>
-      <PostText post={post} />
+    <Card aria-label={post.title} gap="m">
+      <Stack gap="xs">
+        <Text variant="subheading">{post.title}</Text>
+        {post.body ? <Text>{post.body}</Text> : null}
+      </Stack>
+      <PostMetadata post={post} />
       {children}
     </Card>
   );
+}
+
+interface PostSkeletonProps {
+  /** Replaces the title's placeholder. */
+  header?: ReactNode;
+  footer?: ReactNode;
+}
+
+export function PostSkeleton({ header, footer }: PostSkeletonProps): ReactElement[] {
+  return Array.from({ length: 3 }, (_, index) => (
+    <Card key={index} gap="m">
+      {header ?? <Bone width="60%" height={18} />}
+      <Stack gap="s">
+        <Bone height={12} />
+        <Bone width="70%" height={12} />
+      </Stack>
+      <Row justify="space-between">
+        <Bone round width={110} height={22} />
+        <Bone width={64} height={12} />
+      </Row>
+      {footer}
+    </Card>
+  ));
 }

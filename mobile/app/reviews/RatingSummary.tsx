@@ -1,16 +1,33 @@
-import { reviewRoutes } from '@samobranka/core/contract/reviews';
 import { groupDigits } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ProgressBar, Row, Stack, Stars, Text } from '../../src/components';
-import { useRead } from '../../src/hooks/requests';
+import { Bone, Card, ProgressBar, Row, Skeleton, Stack, Stars, Text } from '../../src/components';
 import { useFormat } from '../../src/hooks/useFormat';
+import type { RatingQuery } from './useRating';
+
+function RatingSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <Card>
+        <Row gap="l">
+          <Bone width={72} height={72} />
+          <Stack gap="m" padding="xs" grow>
+            {Array.from({ length: 5 }, (_, index) => (
+              <Bone key={index} height={8} />
+            ))}
+          </Stack>
+        </Row>
+      </Card>
+    </Skeleton>
+  );
+}
 
 /** The average with its breakdown by stars. Nothing until the venue has a review. */
-export function RatingSummary({ venueId }: { venueId: string }): ReactElement | null {
+export function RatingSummary({ query }: { query: RatingQuery }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const rating = useRead(reviewRoutes.rating, { params: { id: venueId } }).data;
+  const rating = query.data;
+  if (query.isLoading) return <RatingSkeleton />;
   if (!rating?.ratingCount) return null;
   const { ratingAvg, ratingCount, breakdown } = rating;
 

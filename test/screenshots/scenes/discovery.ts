@@ -1,8 +1,13 @@
+import type { Page } from '@playwright/test';
 import { favouriteRoutes } from '@samobranka/core/contract/favourites';
+import { linkTo } from '@samobranka/core/contract/links';
+import { managementRoutes } from '@samobranka/core/contract/management';
 import { staffPostRoutes } from '@samobranka/core/contract/posts';
 import { addReview } from '../../support/bookings';
 import { addListings, fromCentre } from '../../support/discovery';
-import { addGuest, addStaff } from '../../support/people';
+import { snapshot, uploadOf } from '../../support/files';
+import { addDishes } from '../../support/menus';
+import { addGuest, addManager, addStaff } from '../../support/people';
 import { addVenue, everyDay } from '../../support/venues';
 import type { World } from '../../support/world';
 import type { Scene, Step } from '../scene';
@@ -13,6 +18,30 @@ const rated = (average: number, ratingCount: number) => ({
   ratingSum: Math.round(average * ratingCount),
   ratingCount,
 });
+
+const DISHES = [
+  { name: 'Пельмени с судаком', price: 64_000, weight: '250 г', description: 'Со сметаной' },
+  { name: 'Вареники с вишней', price: 56_000, weight: '220 г' },
+  { name: 'Бефстроганов', price: 80_000, weight: '320 г' },
+  { name: 'Борщ', price: 48_000, weight: '350 г', category: 'Супы' },
+  { name: 'Уха', price: 52_000, weight: '350 г', category: 'Супы' },
+  { name: 'Чайник сбитня', price: 60_000, weight: '800 мл', category: 'Напитки' },
+  { name: 'Морс', price: 20_000, weight: '300 мл', category: 'Напитки' },
+];
+
+/** In another city, so that no list has cached its card and a link shows the skeleton. */
+async function addVenueWithPhotos(world: World) {
+  const venue = await addVenue(world, {
+    name: 'Чак-чак',
+    city: 'kazan',
+    ...fromCentre('kazan', 400),
+  });
+  const manager = await addManager(world, venue);
+  for (const colour of ['#B8482A', '#4F6633']) {
+    await manager.call(managementRoutes.addPhoto, { body: uploadOf(await snapshot(colour)) });
+  }
+  return venue;
+}
 
 async function setStage(world: World) {
   const venue = await addVenue(world, {
@@ -52,6 +81,7 @@ async function setStage(world: World) {
     })),
   ]);
 
+  await addDishes(world, venue, DISHES);
   const staff = await addStaff(world, venue);
   await staff.call(staffPostRoutes.publish, {
     body: { kind: 'news', title: 'Открыли веранду', body: 'С пледами и обогревателями.' },
@@ -71,7 +101,7 @@ async function setStage(world: World) {
 
   const guest = await addGuest(world);
   await guest.call(favouriteRoutes.save, { params: { venueId: venue.id } });
-  return { guest };
+  return { guest, venueWithPhotos: await addVenueWithPhotos(world) };
 }
 
 type Stage = Awaited<ReturnType<typeof setStage>>;
@@ -83,6 +113,12 @@ function inTown(...steps: Step<Stage>[]): Scene<Stage> {
     steps,
     phone: { permissions: ['geolocation'], geolocation: { latitude: lat, longitude: lng } },
   };
+}
+
+async function scrollMenu(page: Page) {
+  await page.getByText('Пельмени с судаком').hover();
+  await page.mouse.wheel(0, 500);
+  await page.getByRole('heading', { name: 'Супы' }).waitFor();
 }
 
 scenes(setStage, {
@@ -98,7 +134,13 @@ scenes(setStage, {
   venue: inTown('Тесто и пар'),
   'venue-hours': inTown('Тесто и пар', 'Открыто до'),
   'venue-menu': inTown('Тесто и пар', 'Меню'),
+  'venue-scrolled': inTown('Тесто и пар', 'Меню', scrollMenu),
   'venue-news': inTown('Тесто и пар', 'Новости'),
   'venue-reviews': inTown('Тесто и пар', 'Отзывы'),
+  'venue-photos': {
+    ...inTown(),
+    link: ({ venueWithPhotos }, { url }) =>
+      linkTo(url, { kind: 'venue', value: venueWithPhotos.id }),
+  },
   listing: inTown('Тёплый хлеб'),
 });

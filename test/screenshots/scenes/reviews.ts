@@ -1,5 +1,7 @@
 import { linkTo } from '@samobranka/core/contract/links';
 import { reviewRoutes, staffReviewRoutes } from '@samobranka/core/contract/reviews';
+import { REVIEW_EDIT_DAYS } from '@samobranka/core/rules/reviews';
+import { after, DAY } from '@samobranka/core/rules/time';
 import { addReview, addVisit } from '../../support/bookings';
 import { addGuest, addStaff } from '../../support/people';
 import { addVenue } from '../../support/venues';
@@ -12,9 +14,10 @@ scenes(
     const vera = await addGuest(world, { displayName: 'Вера' });
     const boris = await addGuest(world, { displayName: 'Борис' });
 
-    await addVisit(world, guest, venue);
     const text = 'Пришли вшестером, счёт разделили за минуту. Берите с судаком.';
     await addReview(world, vera, venue, { stars: 5, text });
+    world.clock.set(after(world.clock.now(), (REVIEW_EDIT_DAYS + 1) * DAY));
+    await addVisit(world, guest, venue);
     const { id } = await addReview(world, boris, venue, {
       stars: 4,
       text: 'Вкусно, но ждали полчаса.',
@@ -29,6 +32,7 @@ scenes(
   {
     'new-review': { as: ({ guest }) => guest, steps: ['Визиты', '4 звезды'] },
     'own-review': { as: ({ boris }) => boris, steps: ['Визиты', 'Ваш отзыв'] },
+    'old-review': { as: ({ vera }) => vera, steps: ['Визиты', 'Ваш отзыв'] },
     'review-menu': {
       as: ({ guest }) => guest,
       link: ({ link }) => link,

@@ -3,7 +3,7 @@ import { eventTopics, type EventType, type Topic } from '@samobranka/core/rules/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, Row, Stack, Text, type IconName } from '../../../src/components';
+import { Bone, Card, Icon, Row, Stack, Text, type IconName } from '../../../src/components';
 import { makeStyles, useTheme, type Status } from '../../../src/theme';
 
 type Look = [icon: IconName, tone: Status];
@@ -68,6 +68,26 @@ export function EntryCard({ entry, time, isNew, onPress }: EntryCardProps): Reac
         </Stack>
       </Row>
     </Card>
+  );
+}
+
+export function EntrySkeleton(): ReactElement {
+  return (
+    <>
+      <Bone width="25%" height={20} />
+      {Array.from({ length: 5 }, (_, index) => (
+        <Card key={index}>
+          <Row gap="m" align="flex-start">
+            <Bone round width={40} height={40} />
+            <Stack gap="s" grow>
+              <Bone width="70%" height={16} />
+              <Bone height={12} />
+            </Stack>
+            <Bone width={36} height={12} />
+          </Row>
+        </Card>
+      ))}
+    </>
   );
 }
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, IconButton, Page, PagedList } from '../../../src/components';
+import { IconButton, Page, PagedList } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import type { ScreenProps } from '../../navigation/params';
-import { EntryCard } from './EntryCard';
+import { EntryCard, EntrySkeleton } from './EntryCard';
 import { PushPermission } from './PushPermission';
 import { useInbox } from './useInbox';
 import { useOpenEntry } from './useOpenEntry';
@@ -37,13 +37,13 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
             onPress={() => open(entry)}
           />
         )}
-        skeleton={<CardBones count={6} picture={40} />}
+        skeleton={<EntrySkeleton />}
         empty={{
           illustration: 'bell',
           title: t('inbox.empty.title'),
           text: t('inbox.empty.text'),
           action: {
-            label: t('inbox.empty.action'),
+            label: t('discovery.findVenue'),
             onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
           },
         }}

@@ -5,6 +5,7 @@ import {
   Loaded,
   Page,
   RowGroup,
+  RowGroupBones,
   Scroll,
   SectionTitle,
   Switch,
@@ -36,7 +37,7 @@ export function NotificationSettingsScreen(): ReactElement {
   const me = useMe();
   return (
     <Page title={t('inbox.settings.title')}>
-      <Loaded query={me}>
+      <Loaded query={me} skeleton={<RowGroupBones />}>
         {(user) => (
           <Scroll>
             <PushPermission />

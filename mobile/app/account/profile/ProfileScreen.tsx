@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
-  CardBones,
   ListRow,
   Loaded,
   Page,
   Row,
   RowGroup,
+  RowGroupBones,
   Scroll,
   Stack,
   Text,
@@ -127,7 +127,7 @@ export function ProfileScreen(): ReactElement {
       actions={<InboxButton />}
       header={me.data && <Identity user={me.data} />}
     >
-      <Loaded query={me} skeleton={<CardBones count={3} lines={4} />}>
+      <Loaded query={me} skeleton={<RowGroupBones leading={20} />}>
         {(user) => (
           <Scroll onRefresh={() => session.refresh('me', 'team')}>
             <AboutMe user={user} />

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, Page, Scroll, Text } from '../../../src/components';
+import { BottomAction, Page, Scroll } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
+import { StepIntro } from '../StepIntro';
 import { ContactField } from './ContactField';
 import { useContactForm } from './useContactForm';
+
+const ILLUSTRATIONS = { phone: 'key', email: 'envelope' } as const;
 
 export function ChangeContactScreen({ route }: ScreenProps<'ChangeContact'>): ReactElement {
   const { kind } = route.params;
@@ -12,8 +15,17 @@ export function ChangeContactScreen({ route }: ScreenProps<'ChangeContact'>): Re
   return (
     <Page title={t(`account.${kind}.change`)}>
       <Scroll>
-        <Text tone="quiet">{t(`account.${kind}.changeHint`)}</Text>
-        <ContactField kind={kind} control={control} onSubmit={submit} autoFocus />
+        <StepIntro
+          illustration={ILLUSTRATIONS[kind]}
+          headline={t(`account.${kind}.changeQuestion`)}
+        />
+        <ContactField
+          kind={kind}
+          control={control}
+          hint={t(`account.${kind}.changeHint`)}
+          onSubmit={submit}
+          autoFocus
+        />
       </Scroll>
       <BottomAction label={t(`account.${kind}.send`)} loading={sending} onPress={submit} />
     </Page>

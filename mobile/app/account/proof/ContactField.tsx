@@ -14,6 +14,7 @@ const KEYBOARDS: Record<ContactKind, TextInputProps> = {
 
 interface ContactFieldProps extends Pick<ContactForm, 'control'> {
   kind: ContactKind;
+  hint?: string;
   autoFocus?: boolean;
   onSubmit: () => void;
 }
@@ -21,6 +22,7 @@ interface ContactFieldProps extends Pick<ContactForm, 'control'> {
 export function ContactField({
   kind,
   control,
+  hint,
   autoFocus,
   onSubmit,
 }: ContactFieldProps): ReactElement {
@@ -34,6 +36,7 @@ export function ContactField({
       {...KEYBOARDS[kind]}
       ref={ref}
       label={t(`account.${kind}.label`)}
+      hint={hint}
       value={value}
       // An error without a type is the server's refusal.
       error={error?.type ? t(`account.${kind}.invalid`) : error?.message}

@@ -4,12 +4,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { showSuccess } from '../../../src/components';
-import type { Links } from '../../../src/device/ports/device';
 import { useWrite } from '../../../src/hooks/requests';
 import { useDevice, useSession, useSessionKeeper } from '../../../src/hooks/services';
 
-// Signing in or out mounts this again, and the link that started the app must not act twice.
-const startedDevices = new WeakSet<Links>();
+// Signing in or out remounts the component with the same initial URL, which must not act twice.
+// A new Android activity remounts it with a new initial URL, which must act.
+const handledUrls = new Set<string>();
 
 /** Acts on the two links that come by e-mail. */
 export function SignInLinks(): null {
@@ -24,8 +24,9 @@ export function SignInLinks(): null {
     onSuccess: () => showSuccess(t('account.email.saved')),
   });
 
-  const follow = useEffectEvent((url: string | null) => {
-    const link = url ? readLink(url) : null;
+  const handleUrl = useEffectEvent((url: string) => {
+    handledUrls.add(url);
+    const link = readLink(url);
     if (link?.kind === 'signIn') {
       // Otherwise a stranger's link could slip somebody into the stranger's account.
       if (signedIn) toast.info(t('account.link.signOutFirst'));
@@ -38,9 +39,10 @@ export function SignInLinks(): null {
   });
 
   useEffect(() => {
-    if (!startedDevices.has(links)) void links.initial().then((url) => follow(url));
-    startedDevices.add(links);
-    return links.watch((url) => follow(url));
+    void links.initial().then((url) => {
+      if (url && !handledUrls.has(url)) handleUrl(url);
+    });
+    return links.watch((url) => handleUrl(url));
   }, [links]);
 
   const checking = signIn.isPending || attach.isPending;

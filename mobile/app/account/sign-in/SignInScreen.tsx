@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MainAction, PillSwitch, Scroll, Stack, Text } from '../../../src/components';
 import { makeStyles } from '../../../src/theme';
+import { brand } from '../../../src/theme/colors';
 import { ContactField } from '../proof/ContactField';
 import { useContactForm } from '../proof/useContactForm';
 import { Consent } from './Consent';
@@ -13,13 +14,13 @@ import { Welcome } from './Welcome';
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const [kind, setKind] = useState<ContactKind>('phone');
   const [consented, setConsented] = useState(false);
   const { control, tried, sending, submit } = useContactForm(kind, consented);
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingTop: top }]}>
       <Scroll bare>
         <Welcome />
         <View style={[styles.panel, { paddingBottom: bottom }]}>
@@ -44,7 +45,8 @@ export function SignInScreen(): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  screen: { flex: 1, backgroundColor: colors.deep },
+  // The splash screen's green in both themes: the dark theme's `deep` is too close to `page`.
+  screen: { flex: 1, backgroundColor: brand.green },
   panel: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,8 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, PillSwitch } from '../../../src/components';
 import { useDevice } from '../../../src/hooks/services';
-import { useSavedVenues } from '../favourites/useSavedVenues';
+import { usePrefetchFavourites } from '../favourites/usePrefetchFavourites';
 import { MapBoundary } from '../map/MapBoundary';
 import { VenueMap } from '../map/VenueMap';
 import { useCity } from '../useCity';
@@ -32,10 +32,9 @@ export function DiscoverScreen(): ReactElement {
   const [filters, setFilters] = useState<Filters>({});
   const [sort, setSort] = useState<Sort>('distance');
   useFirstAskForLocation();
-  // Loaded ahead, so that Favourites opens offline even if it was not visited before.
-  useSavedVenues();
+  usePrefetchFavourites();
 
-  const search = { city: city.id, text, filters };
+  const search = useMemo(() => ({ city: city.id, text, filters }), [city.id, text, filters]);
   const chips = (
     <FilterChips city={city} value={filters} onChange={setFilters}>
       {view === 'list' && <SortChip value={sort} onChange={setSort} />}

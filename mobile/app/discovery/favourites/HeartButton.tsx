@@ -13,7 +13,7 @@ interface HeartButtonProps {
 
 export function HeartButton({ venue, ...look }: HeartButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { saved, toggle } = useFavourite(venue.id);
+  const { saved, toggleSaved } = useFavourite(venue.id);
   return (
     <IconButton
       role="checkbox"
@@ -25,7 +25,7 @@ export function HeartButton({ venue, ...look }: HeartButtonProps): ReactElement 
         </Pulse>
       }
       haptic
-      onPress={toggle}
+      onPress={toggleSaved}
       {...look}
     />
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Heart, PagedList, Row } from '../../../src/components';
 import { usePosition } from '../usePosition';
-import { VenueTile, VenueTileBones } from '../venue-card/VenueTile';
+import { VenueTile, VenueTileSkeleton } from '../venue-card/VenueTile';
 import { useSavedVenues } from './useSavedVenues';
 
 function NoFavourites(): ReactElement {
@@ -23,8 +23,9 @@ function NoFavourites(): ReactElement {
           {after}
         </>
       }
+      text={t('discovery.favourites.emptyText')}
       action={{
-        label: t('discovery.favourites.find'),
+        label: t('discovery.findVenue'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
       }}
     />
@@ -39,7 +40,7 @@ export function SavedVenues(): ReactElement {
       query={saved}
       row={(venue) => <VenueTile venue={venue} position={position} />}
       empty={<NoFavourites />}
-      skeleton={<VenueTileBones />}
+      skeleton={<VenueTileSkeleton />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { venueRoutes, type MapGroup, type Viewport } from '@samobranka/core/contract/venues';
 import { centreOf, diagonalMetres, viewportAround } from '@samobranka/core/rules/viewport';
 import { keepPreviousData } from '@tanstack/react-query';
@@ -5,14 +6,17 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { toast } from 'sonner-native';
-import { Appear, IconButton, Notice, Sheet, Stack } from '../../../src/components';
+import { IconButton, Notice, Sheet, Stack } from '../../../src/components';
 import type { MapHandle } from '../../../src/device/ports/map-view';
 import { useRead } from '../../../src/hooks/requests';
 import { useDevice } from '../../../src/hooks/services';
+import { useBackButton } from '../../../src/hooks/useBackButton';
 import { makeStyles } from '../../../src/theme';
 import { toQuery, type Search } from '../discover/filters';
+import { SearchProgress } from '../discover/SearchProgress';
 import { useLocate } from '../usePosition';
 import { useWhereabouts } from '../useWhereabouts';
+import { PinCard } from './PinCard';
 import { useMarkers } from './useMarkers';
 import { VenuesAtPin } from './VenuesAtPin';
 
@@ -30,7 +34,11 @@ export function VenueMap({ search, chips }: { search: Search; chips: ReactNode }
   const map = useRef<MapHandle>(null);
   const firstView = viewportAround(useWhereabouts().origin, FIRST_VIEW_METRES);
   const [inSight, setInSight] = useState<Viewport>();
-  const [tapped, setTapped] = useState<MapGroup>();
+  const [selection, setSelection] = useState<{ pin: MapGroup; search: Search }>();
+  // A new search may not include the selected pin.
+  const selectedPin = selection?.search === search ? selection.pin : undefined;
+  const selectedVenueId = selectedPin?.venue?.id;
+  const isFocused = useIsFocused();
 
   const viewport = inSight ?? firstView;
   const groups = useRead(
@@ -38,14 +46,18 @@ export function VenueMap({ search, chips }: { search: Search; chips: ReactNode }
     { query: { ...toQuery(search), ...viewport } },
     { enabled: inSight !== undefined, placeholderData: keepPreviousData },
   );
+  const isSearching = groups.isFetching && (groups.isPending || groups.isPlaceholderData);
 
-  function open(pin?: MapGroup): void {
+  function clearSelection(): void {
     Keyboard.dismiss();
-    const metres = pin ? diagonalMetres(pin.bounds) : 0;
-    const canBeParted = pin && metres > ONE_POINT_METRES;
-    setTapped(canBeParted ? undefined : pin);
-    if (canBeParted)
-      map.current?.show(viewportAround(centreOf(pin.bounds), metres * ROOM_AROUND_CLUSTER));
+    setSelection(undefined);
+  }
+
+  function selectPin(pin: MapGroup): void {
+    clearSelection();
+    const diagonal = diagonalMetres(pin.bounds);
+    if (diagonal <= ONE_POINT_METRES) setSelection({ pin, search });
+    else map.current?.show(viewportAround(centreOf(pin.bounds), diagonal * ROOM_AROUND_CLUSTER));
   }
 
   async function showGuest(): Promise<void> {
@@ -54,11 +66,13 @@ export function VenueMap({ search, chips }: { search: Search; chips: ReactNode }
     else toast.error(t('discovery.map.noPosition'));
   }
 
+  useBackButton(clearSelection, isFocused && selectedVenueId !== undefined);
+
   const markers = useMarkers({
     groups: groups.data?.items,
     viewport,
-    selectedId: tapped?.venue?.id,
-    onPress: open,
+    selectedId: selectedVenueId,
+    onPress: selectPin,
   });
 
   return (
@@ -69,8 +83,9 @@ export function VenueMap({ search, chips }: { search: Search; chips: ReactNode }
         initialViewport={firstView}
         markers={markers}
         onSettle={setInSight}
-        onPress={() => open()}
+        onPress={clearSelection}
       />
+      {isSearching && <SearchProgress />}
       <Stack gap="s" style={[styles.overlay, styles.top]}>
         {chips}
         {groups.isPaused && <Notice text={t('discovery.map.offline')} />}
@@ -93,27 +108,25 @@ export function VenueMap({ search, chips }: { search: Search; chips: ReactNode }
           onPress={showGuest}
           style={styles.nearMe}
         />
-        {tapped?.venue && (
-          <Appear key={tapped.venue.id} style={styles.card}>
-            <VenuesAtPin pin={tapped} search={search} />
-          </Appear>
+        {selectedVenueId && (
+          <PinCard key={selectedVenueId} venueId={selectedVenueId} seating={search.filters.table} />
         )}
       </Stack>
-      {tapped && !tapped.venue && (
+      {selectedPin && !selectedVenueId && (
         <Sheet
           open
-          onClose={() => open()}
-          title={t('discovery.map.places', { count: tapped.count })}
+          onClose={clearSelection}
+          title={t('discovery.map.places', { count: selectedPin.count })}
           subtitle={t('discovery.map.onePoint')}
         >
-          <VenuesAtPin pin={tapped} search={search} />
+          <VenuesAtPin pin={selectedPin} search={search} />
         </Sheet>
       )}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space }) => ({
+const useStyles = makeStyles(({ space }) => ({
   frame: { flex: 1 },
   overlay: {
     position: 'absolute',
@@ -126,9 +139,4 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   // Google's terms keep its logo, in the bottom corner, in sight.
   bottom: { bottom: space.xxl },
   nearMe: { alignSelf: 'flex-end' },
-  card: {
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-    boxShadow: `0 2px 12px ${colors.shadow}`,
-  },
 }));

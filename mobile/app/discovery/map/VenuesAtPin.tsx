@@ -5,9 +5,9 @@ import { Button, Loaded } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { toQuery, type Search } from '../discover/filters';
 import { usePosition } from '../usePosition';
-import { VenueTile, VenueTileBones } from '../venue-card/VenueTile';
+import { VenueTile, VenueTileSkeleton } from '../venue-card/VenueTile';
 
-/** The card of a tapped pin, or the cards of all the venues that share it. */
+/** The cards of all the venues that share a pin. */
 export function VenuesAtPin({ pin, search }: { pin: MapGroup; search: Search }): ReactElement {
   const { t } = useTranslation();
   const position = usePosition();
@@ -16,7 +16,7 @@ export function VenuesAtPin({ pin, search }: { pin: MapGroup; search: Search }):
   });
   return (
     <>
-      <Loaded inline query={venues} skeleton={<VenueTileBones count={Math.min(pin.count, 4)} />}>
+      <Loaded inline query={venues} skeleton={<VenueTileSkeleton count={Math.min(pin.count, 4)} />}>
         {(found) =>
           found.map((venue) => (
             <VenueTile

@@ -39,8 +39,10 @@ export function GuestDot(): ReactElement {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, size, space }) => {
-  const ringed = { borderRadius: radius.pill, borderWidth: 3, borderColor: colors.card };
+const useStyles = makeStyles(({ colors, radius, scheme, size, space }) => {
+  // The dark theme's card colour has too little contrast with the dark map.
+  const borderColor = scheme === 'dark' ? colors.quiet : colors.card;
+  const ringed = { borderRadius: radius.pill, borderWidth: 3, borderColor };
   return {
     pin: {
       ...ringed,
@@ -51,7 +53,7 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => {
       overflow: 'hidden',
       backgroundColor: colors.card,
     },
-    selected: { borderColor: colors.selected },
+    selected: { borderColor: colors.accent },
     cluster: { paddingHorizontal: space.xs, backgroundColor: colors.selected },
     halo: { padding: space.s, borderRadius: radius.pill, backgroundColor: `${colors.heart}33` },
     dot: { ...ringed, width: space.side, height: space.side, backgroundColor: colors.heart },

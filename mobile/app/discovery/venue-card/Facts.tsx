@@ -8,11 +8,10 @@ import { dotted } from '../../../src/i18n/dotted';
 interface RatedFactsProps {
   venue: Pick<VenueCard, 'ratingAvg' | 'ratingCount'>;
   facts: (string | null | false)[];
-  lines?: number;
 }
 
 /** «★ 4,8 · 350 м · 5 мин пешком». A venue that nobody has rated shows the facts alone. */
-export function RatedFacts({ venue, facts, lines }: RatedFactsProps): ReactElement | null {
+export function RatedFacts({ venue, facts }: RatedFactsProps): ReactElement | null {
   const { t } = useTranslation();
   const rating = useFormat().rating(venue.ratingAvg);
   const isRated = venue.ratingCount > 0;
@@ -26,9 +25,7 @@ export function RatedFacts({ venue, facts, lines }: RatedFactsProps): ReactEleme
           <Text variant="caption">·</Text>
         </Row>
       )}
-      <Text variant="caption" lines={lines}>
-        {dotted(facts)}
-      </Text>
+      <Text variant="caption">{dotted(facts)}</Text>
     </Row>
   );
 }

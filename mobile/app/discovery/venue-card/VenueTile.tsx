@@ -6,18 +6,20 @@ import type { VenueCard } from '@samobranka/core/contract/venues';
 import type { Position } from '@samobranka/core/rules/distance';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge, Card, CardBones, Row, Stack, Text, VenuePicture } from '../../../src/components';
+import { useWindowDimensions, View } from 'react-native';
+import { Badge, Bone, Card, Row, Stack, Text, VenuePicture } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import { dotted } from '../../../src/i18n/dotted';
-import { makeStyles } from '../../../src/theme';
+import { makeStyles, scaled } from '../../../src/theme';
 import { HeartButton } from '../favourites/HeartButton';
 import { RatedFacts } from './Facts';
 import { useOpening } from './useOpening';
 import { useWayThere } from './useWayThere';
 
 const PICTURE = 92;
+/** In a narrower window, at normal text size, the walking time would be truncated. */
+const MIN_WIDTH_FOR_WALK = 360;
 
 function Badges({ venue }: { venue: VenueCard }): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +48,8 @@ export const VenueTile = memo(function VenueTile({ venue, position, wanted }: Ve
   const navigation = useNavigation();
   const language = useLanguage();
   const { distance, walk, fromCentre } = useWayThere(venue, position);
+  const { width, fontScale } = useWindowDimensions();
+  const showWalk = !fromCentre && width / fontScale >= MIN_WIDTH_FOR_WALK;
   const about =
     dotted(venue.cuisines.map((id) => cuisineName(id, language))) || streetAddress(venue);
 
@@ -66,7 +70,7 @@ export const VenueTile = memo(function VenueTile({ venue, position, wanted }: Ve
                 {about}
               </Text>
             ) : null}
-            <RatedFacts venue={venue} facts={[distance, !fromCentre && walk]} lines={1} />
+            <RatedFacts venue={venue} facts={[distance, showWalk && walk]} />
             <Badges venue={venue} />
           </Stack>
         </Row>
@@ -76,8 +80,24 @@ export const VenueTile = memo(function VenueTile({ venue, position, wanted }: Ve
   );
 });
 
-export function VenueTileBones({ count }: { count?: number }): ReactElement {
-  return <CardBones count={count} picture={PICTURE} lines={3} />;
+export function VenueTileSkeleton({ count = 5 }: { count?: number }): ReactElement[] {
+  const styles = useStyles();
+  return Array.from({ length: count }, (_, index) => (
+    <Card key={index} style={styles.card}>
+      <Row gap="m">
+        <Bone width={scaled(PICTURE)} height={scaled(PICTURE)} />
+        <Stack gap="s" grow>
+          <Bone width="60%" height={16} />
+          <Bone width="45%" height={12} />
+          <Bone width="80%" height={12} />
+          <Row gap="xs">
+            <Bone round width={68} height={22} />
+            <Bone round width={56} height={22} />
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  ));
 }
 
 const useStyles = makeStyles(({ space }) => ({

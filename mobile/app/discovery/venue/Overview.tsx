@@ -3,10 +3,22 @@ import { formatRoubles, groupDigits } from '@samobranka/core/rules/money';
 import { formatPhone } from '@samobranka/core/rules/phone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, ListRow, Notice, Row, Stack, Text } from '../../../src/components';
+import {
+  Card,
+  Icon,
+  ListRow,
+  Notice,
+  Row,
+  RowGroup,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { dial } from '../../../src/services/hand-off';
+import { makeStyles } from '../../../src/theme';
 import { ReviewCard } from '../../reviews/ReviewCard';
+import { ReviewSkeleton } from '../../reviews/ReviewText';
 import type { VenueTabs } from './useVenueTabs';
 
 function Points({ venue, balance }: { venue: VenueDetail; balance: number }): ReactElement | null {
@@ -34,16 +46,14 @@ function Points({ venue, balance }: { venue: VenueDetail; balance: number }): Re
   );
 }
 
-function About({
-  venue: { description, averageBill, phone },
-}: {
-  venue: VenueDetail;
-}): ReactElement | null {
+function About({ venue }: { venue: VenueDetail }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { description, averageBill, phone } = venue;
   if (!description && !averageBill && !phone) return null;
   return (
-    <Card gap="xs">
-      {description ? <Text>{description}</Text> : null}
+    <RowGroup gap="xs">
+      {description ? <Text style={styles.description}>{description}</Text> : null}
       {averageBill ? (
         <ListRow
           icon="credit-card"
@@ -54,20 +64,33 @@ function About({
       {phone ? (
         <ListRow icon="phone" title={formatPhone(phone)} onPress={() => dial(phone)} />
       ) : null}
-    </Card>
+    </RowGroup>
   );
 }
 
 /** What follows a venue's promotions on its first tab. */
 export function Overview({ venue, tabs }: { venue: VenueDetail; tabs: VenueTabs }): ReactElement {
   const { t } = useTranslation();
-  const latest = tabs.reviews.data?.find(({ text }) => text !== '');
+  const styles = useStyles();
+  const latestReview = tabs.reviews.data?.find(({ text }) => text !== '');
+  // Promotion rows have their own bottom margin, but their skeleton and failure card do not.
+  const needsTopMargin = tabs.promotions.isLoading ? venue.hasPromotions : !tabs.promotions.data;
   return (
-    <>
+    <Stack style={needsTopMargin && styles.topMargin}>
       {!venue.hasStaff && <Notice tone="neutral" text={t('discovery.venue.listing')} />}
       <Points venue={venue} balance={tabs.points} />
-      {latest && <ReviewCard review={latest} />}
+      {tabs.reviews.isLoading && venue.ratingCount > 0 && (
+        <Skeleton>
+          <ReviewSkeleton count={1} />
+        </Skeleton>
+      )}
+      {latestReview && <ReviewCard review={latestReview} />}
       <About venue={venue} />
-    </>
+    </Stack>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  topMargin: { marginTop: space.m },
+  description: { paddingVertical: space.s },
+}));

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Badge, ServerPhoto, VenueBanner } from '../../../src/components';
-import { makeStyles, scaled, useTheme } from '../../../src/theme';
-
-export const PHOTO_HEIGHT = scaled(210);
+import { makeStyles, useTheme } from '../../../src/theme';
+import { useVenueLayout } from './useVenueLayout';
 
 export function PhotoPager({
   venue: { photos, name, cuisines },
@@ -20,7 +19,7 @@ export function PhotoPager({
   const { width } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const [shown, setShown] = useState(0);
-  const height = PHOTO_HEIGHT + top;
+  const height = useVenueLayout().photoHeight;
 
   if (photos.length === 0) {
     return (

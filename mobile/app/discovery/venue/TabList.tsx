@@ -1,17 +1,40 @@
 import type { VenueDetail } from '@samobranka/core/contract/venues';
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, RefCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
-import { CardBones, PagedList } from '../../../src/components';
+import { Bone, Card, CardBones, Illustration, ListRow, PagedList } from '../../../src/components';
+import { DISH_PICTURE } from '../../orders/dish/DishCard';
 import { ReadOnlyDish } from '../../orders/dish/ReadOnlyDish';
-import { PostCard } from '../../posts/PostCard';
+import { PostCard, PostSkeleton } from '../../posts/PostCard';
 import { PromotionCard } from '../../posts/PromotionCard';
 import { RatingSummary } from '../../reviews/RatingSummary';
 import { ReviewCard } from '../../reviews/ReviewCard';
+import { ReviewSkeleton } from '../../reviews/ReviewText';
 import { Overview } from './Overview';
 import type { VenueTabs } from './useVenueTabs';
 
+const EMPTY_ILLUSTRATIONS = { menu: 'plate', news: 'megaphone', reviews: 'star' } as const;
+
+/** Lower than `EmptyState`, so that it fits between the venue's header and its actions. */
+function EmptyTab({ tab }: { tab: keyof typeof EMPTY_ILLUSTRATIONS }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <ListRow
+        leading={<Illustration name={EMPTY_ILLUSTRATIONS[tab]} size={48} />}
+        title={t(`discovery.venue.empty.${tab}.title`)}
+        subtitle={t(`discovery.venue.empty.${tab}.text`)}
+      />
+    </Card>
+  );
+}
+
+export type TabListRef = Pick<FlashListRef<unknown>, 'scrollToOffset'>;
+
 interface TabListProps extends Pick<ScrollViewProps, 'onScroll'> {
+  /** A callback, because a ref object cannot hold lists of different item types. */
+  ref: RefCallback<TabListRef>;
   venue: VenueDetail;
   tabs: VenueTabs;
   /** The photos, the heading and the tabs themselves. */
@@ -20,21 +43,16 @@ interface TabListProps extends Pick<ScrollViewProps, 'onScroll'> {
 
 /** The whole screen is one list, so that a long menu or years of reviews draw only what shows. */
 export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
-  const { t } = useTranslation();
-  const nothing = (what: 'noMenu' | 'noNews' | 'noReviews'): { title: string; text: string } => ({
-    title: t(`discovery.venue.${what}.title`),
-    text: t(`discovery.venue.${what}.text`),
-  });
-
   switch (tabs.current) {
     case 'overview':
       return (
         <PagedList
           {...list}
           query={tabs.promotions}
+          headerQueries={tabs.overviewQueries}
           row={(post) => <PromotionCard post={post} />}
           empty={<></>}
-          skeleton={null}
+          skeleton={venue.hasPromotions && <CardBones count={1} />}
           footer={<Overview venue={venue} tabs={tabs} />}
         />
       );
@@ -45,8 +63,13 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
           query={tabs.menu}
           sectionOf={(dish) => dish.category}
           row={(dish) => <ReadOnlyDish dish={dish} />}
-          empty={nothing('noMenu')}
-          skeleton={<CardBones picture={76} lines={3} />}
+          empty={<EmptyTab tab="menu" />}
+          skeleton={
+            <>
+              <Bone width="35%" height={20} />
+              <CardBones picture={DISH_PICTURE} lines={3} />
+            </>
+          }
         />
       );
     case 'news':
@@ -55,7 +78,8 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
           {...list}
           query={tabs.news}
           row={(post) => <PostCard post={post} />}
-          empty={{ ...nothing('noNews'), illustration: 'megaphone' }}
+          empty={<EmptyTab tab="news" />}
+          skeleton={<PostSkeleton />}
         />
       );
     case 'reviews':
@@ -63,13 +87,15 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
         <PagedList
           {...list}
           query={tabs.reviews}
+          headerQueries={[tabs.rating]}
           row={(review, index) => (
             <>
-              {index === 0 && <RatingSummary venueId={venue.id} />}
+              {index === 0 && <RatingSummary query={tabs.rating} />}
               <ReviewCard review={review} />
             </>
           )}
-          empty={{ ...nothing('noReviews'), illustration: 'star' }}
+          empty={<EmptyTab tab="reviews" />}
+          skeleton={<ReviewSkeleton />}
         />
       );
   }

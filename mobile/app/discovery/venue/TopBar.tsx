@@ -2,68 +2,90 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { linkTo } from '@samobranka/core/contract/links';
 import type { VenueDetail } from '@samobranka/core/contract/venues';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Row, Text } from '../../../src/components';
+import { IconButton, Row, Surface, Text } from '../../../src/components';
 import { useDevice } from '../../../src/hooks/services';
 import { shareText } from '../../../src/services/hand-off';
 import { makeStyles, useTheme } from '../../../src/theme';
 import { HeartButton } from '../favourites/HeartButton';
+import type { HeaderStage } from './useCollapsingHeader';
+import { useVenueLayout } from './useVenueLayout';
 
-/** Floats over the photos, and becomes a header once they have scrolled away. */
-export function TopBar({ venue, solid }: { venue: VenueDetail; solid: boolean }): ReactElement {
+interface TopBarProps extends PropsWithChildren {
+  /** Undefined while it loads. */
+  venue?: VenueDetail;
+  stage: HeaderStage;
+}
+
+/** Floats over the photos and turns solid once they have scrolled away. Children go below it. */
+export function TopBar({ venue, stage, children }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { scheme, space } = useTheme();
+  const { scheme } = useTheme();
   const { top } = useSafeAreaInsets();
+  const { topBarHeight } = useVenueLayout();
   const { apiUrl } = useDevice();
   const navigation = useNavigation();
-  const overPaleDrawing =
-    useIsFocused() && !solid && scheme === 'light' && venue.photos.length === 0;
+  const isFocused = useIsFocused();
 
-  function share(): void {
-    const link = linkTo(apiUrl, { kind: 'venue', value: venue.id });
-    shareText([venue.name, venue.address, link].filter(Boolean).join('\n'));
+  const isSolid = stage !== 'photo';
+  const showName = stage === 'details' || stage === 'tabs';
+  const isOverLightBackground = !isSolid && scheme === 'light' && !venue?.photos.length;
+  const buttonVariant = isSolid ? undefined : 'floating';
+
+  function shareVenue({ id, name, address }: VenueDetail): void {
+    const link = linkTo(apiUrl, { kind: 'venue', value: id });
+    shareText([name, address, link].filter(Boolean).join('\n'));
   }
 
   return (
-    <Row style={[styles.bar, solid && styles.solid, { paddingTop: top + space.m }]}>
-      {overPaleDrawing && <StatusBar style="dark" />}
-      <IconButton
-        variant="floating"
-        icon="arrow-left"
-        label={t('common.back')}
-        onPress={navigation.goBack}
-        style={styles.back}
-      />
-      {solid && (
-        <Text variant="heading" tone="onDeep" lines={1} grow>
-          {venue.name}
-        </Text>
-      )}
-      <IconButton
-        variant="floating"
-        icon="share"
-        label={t('discovery.venue.share')}
-        onPress={share}
-      />
-      <HeartButton variant="floating" venue={venue} />
-    </Row>
+    <View style={styles.overlay}>
+      {isFocused && isOverLightBackground && <StatusBar style="dark" />}
+      <Row style={[styles.bar, isSolid && styles.solid, { height: topBarHeight, paddingTop: top }]}>
+        <Surface kind={isSolid ? 'deep' : 'page'}>
+          <IconButton
+            variant={buttonVariant}
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+            style={styles.back}
+          />
+          {showName && (
+            <Text variant="heading" lines={1} grow>
+              {venue?.name}
+            </Text>
+          )}
+          {venue && (
+            <>
+              <IconButton
+                variant={buttonVariant}
+                icon="share"
+                label={t('discovery.venue.share')}
+                onPress={() => shareVenue(venue)}
+              />
+              <HeartButton variant={buttonVariant} venue={venue} />
+            </>
+          )}
+        </Surface>
+      </Row>
+      {children}
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  bar: {
+  overlay: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
     zIndex: 1,
-    paddingHorizontal: space.side,
-    paddingBottom: space.m,
     pointerEvents: 'box-none',
   },
+  bar: { paddingHorizontal: space.side, pointerEvents: 'box-none' },
   solid: { backgroundColor: colors.deep, pointerEvents: 'auto' },
   back: { marginRight: 'auto' },
 }));

@@ -14,6 +14,9 @@ import { useOpening } from '../venue-card/useOpening';
 import { useWayThere } from '../venue-card/useWayThere';
 import { HoursSheet } from './HoursSheet';
 
+/** A longer name gets smaller type. */
+const MAX_TITLE_LENGTH = 24;
+
 function Line({
   icon,
   text,
@@ -65,12 +68,11 @@ export function VenueHeading({ venue }: { venue: VenueDetail }): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
   const { distance, walk } = useWayThere(venue, usePosition());
-  const reviews =
-    venue.ratingCount > 0 && t('discovery.venue.reviews', { count: venue.ratingCount });
+  const reviews = venue.ratingCount > 0 && t('reviews.count', { count: venue.ratingCount });
   return (
     <Surface kind="deep">
       <Stack gap="s" style={styles.block}>
-        <Text variant="title" role="heading">
+        <Text variant={venue.name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'} role="heading">
           {venue.name}
         </Text>
         <RatedFacts

@@ -1,61 +1,75 @@
 import type { Seating } from '@samobranka/core/contract/bookings';
 import type { VenueDetail } from '@samobranka/core/contract/venues';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Bone,
-  CardBones,
-  Loaded,
-  OfflineBanner,
-  Page,
-  UnderlinedTabs,
-} from '../../../src/components';
+import { Loaded, OfflineBanner, Page, UnderlinedTabs } from '../../../src/components';
 import { useVenue } from '../../../src/hooks/useVenue';
 import { makeStyles } from '../../../src/theme';
 import type { ScreenProps } from '../../navigation/params';
 import { VENUE_TABS, type VenueTab } from '../params';
-import { PHOTO_HEIGHT, PhotoPager } from './PhotoPager';
-import { TabList } from './TabList';
+import { PhotoPager } from './PhotoPager';
+import { TabList, type TabListRef } from './TabList';
 import { TopBar } from './TopBar';
+import { useCollapsingHeader } from './useCollapsingHeader';
 import { useVenueTabs, type VenueTabs } from './useVenueTabs';
 import { VenueActions } from './VenueActions';
 import { VenueHeading } from './VenueHeading';
+import { VenueSkeleton } from './VenueSkeleton';
 
 interface VenueProps {
   venue: VenueDetail;
   tabs: VenueTabs;
   wanted?: Seating;
-  onTab: (tab: VenueTab) => void;
+  onTabChange: (tab: VenueTab) => void;
 }
 
-function Venue({ venue, tabs, wanted, onTab }: VenueProps): ReactElement {
+function Venue({ venue, tabs, wanted, onTabChange }: VenueProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [pastPhotos, setPastPhotos] = useState(false);
+  const list = useRef<TabListRef>(null);
+  const { stage, tabsOffset, onHeadingLayout, onScroll } = useCollapsingHeader();
+  const [tabBarHeight, setTabBarHeight] = useState(0);
+  const isTabBarPinned = stage === 'tabs';
+
+  function selectTab(tab: VenueTab): void {
+    if (isTabBarPinned) list.current?.scrollToOffset({ offset: tabsOffset, animated: false });
+    onTabChange(tab);
+  }
+
+  const tabBar = (
+    <View onLayout={({ nativeEvent }) => setTabBarHeight(nativeEvent.layout.height)}>
+      <OfflineBanner />
+      <UnderlinedTabs
+        label={t('discovery.venue.tabs.label')}
+        options={VENUE_TABS.map((value) => ({ value, label: t(`discovery.venue.tabs.${value}`) }))}
+        value={tabs.current}
+        onChange={selectTab}
+      />
+    </View>
+  );
+
   return (
     <View style={styles.screen}>
-      <TopBar venue={venue} solid={pastPhotos} />
+      <TopBar venue={venue} stage={stage}>
+        {isTabBarPinned && tabBar}
+      </TopBar>
       <TabList
+        ref={(instance) => {
+          list.current = instance;
+        }}
         venue={venue}
         tabs={tabs}
-        onScroll={({ nativeEvent }) =>
-          setPastPhotos(nativeEvent.contentOffset.y > PHOTO_HEIGHT / 2)
-        }
+        onScroll={onScroll}
         header={
           <View style={styles.edgeToEdge}>
             <PhotoPager venue={venue} />
-            <VenueHeading venue={venue} />
-            <OfflineBanner />
-            <UnderlinedTabs
-              label={t('discovery.venue.tabs.label')}
-              options={VENUE_TABS.map((value) => ({
-                value,
-                label: t(`discovery.venue.tabs.${value}`),
-              }))}
-              value={tabs.current}
-              onChange={onTab}
-            />
+            <View onLayout={onHeadingLayout}>
+              <VenueHeading venue={venue} />
+            </View>
+            <View style={isTabBarPinned && { height: tabBarHeight }}>
+              {!isTabBarPinned && tabBar}
+            </View>
           </View>
         }
       />
@@ -68,29 +82,23 @@ export function VenueScreen({ navigation, route: { params } }: ScreenProps<'Venu
   const { t } = useTranslation();
   const venue = useVenue(params.venueId);
   const tabs = useVenueTabs(params.venueId, params.tab ?? 'overview');
-  if (venue.data) {
+
+  if (venue.isLoading) return <VenueSkeleton />;
+  if (!venue.data) {
     return (
-      <Venue
-        venue={venue.data}
-        tabs={tabs}
-        wanted={params.wanted}
-        onTab={(tab) => navigation.setParams({ tab })}
-      />
+      <Page title={t('discovery.venue.title')}>
+        <Loaded query={venue}>{() => null}</Loaded>
+      </Page>
     );
   }
-
-  const bones = (
-    <>
-      <Bone height={PHOTO_HEIGHT} />
-      <CardBones count={2} lines={3} />
-    </>
-  );
   return (
-    <Page title={t('discovery.venue.title')}>
-      <Loaded query={venue} skeleton={bones}>
-        {() => null}
-      </Loaded>
-    </Page>
+    <Venue
+      key={params.venueId}
+      venue={venue.data}
+      tabs={tabs}
+      wanted={params.wanted}
+      onTabChange={(tab) => navigation.setParams({ tab })}
+    />
   );
 }
 

@@ -2,8 +2,10 @@ import { loyaltyRoutes } from '@samobranka/core/contract/loyalty';
 import { menuRoutes, type MenuItem } from '@samobranka/core/contract/menus';
 import { postRoutes, type Post } from '@samobranka/core/contract/posts';
 import { reviewRoutes, type Review } from '@samobranka/core/contract/reviews';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { usePages, useRead, type PagedQuery } from '../../../src/hooks/requests';
 import { useVenue } from '../../../src/hooks/useVenue';
+import { useRating, type RatingQuery } from '../../reviews/useRating';
 import type { VenueTab } from '../params';
 
 export interface VenueTabs {
@@ -12,28 +14,27 @@ export interface VenueTabs {
   menu: PagedQuery<MenuItem>;
   news: PagedQuery<Post>;
   reviews: PagedQuery<Review>;
+  rating: RatingQuery;
   points: number;
+  /** What the overview shows besides promotions, to be refetched with them. */
+  overviewQueries: Pick<UseQueryResult, 'refetch'>[];
 }
 
-/** What the first tab shows is asked for at once, beside the venue itself. The rest waits for its tab. */
+/** The overview and reviews load in parallel with the venue. The menu and news load on demand. */
 export function useVenueTabs(venueId: string, current: VenueTab): VenueTabs {
   const params = { id: venueId };
+  const venue = useVenue(venueId);
   const balances = useRead(loyaltyRoutes.balances, { query: { venueId } });
-  const promotions = usePages(postRoutes.ofVenue, { params, query: { kind: 'promotion' } });
   const reviews = usePages(reviewRoutes.ofVenue, { params });
-  const besidePromotions = [useVenue(venueId), balances, reviews];
-
-  function refetchOverview(): ReturnType<typeof promotions.refetch> {
-    for (const query of besidePromotions) void query.refetch();
-    return promotions.refetch();
-  }
 
   return {
     current,
-    promotions: { ...promotions, refetch: refetchOverview },
+    promotions: usePages(postRoutes.ofVenue, { params, query: { kind: 'promotion' } }),
     menu: usePages(menuRoutes.list, { params }, { enabled: current === 'menu' }),
     news: usePages(postRoutes.ofVenue, { params }, { enabled: current === 'news' }),
     reviews,
+    rating: useRating(venueId),
     points: balances.data?.items[0]?.balance ?? 0,
+    overviewQueries: [venue, balances, reviews],
   };
 }

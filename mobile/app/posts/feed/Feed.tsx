@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { postRoutes } from '@samobranka/core/contract/posts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, PagedList } from '../../../src/components';
+import { PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
-import { VenuePostCard } from '../VenuePostCard';
+import { VenuePostCard, VenuePostSkeleton } from '../VenuePostCard';
 
 export function Feed(): ReactElement {
   const { t } = useTranslation();
@@ -14,13 +14,13 @@ export function Feed(): ReactElement {
     <PagedList
       query={feed}
       row={(post) => <VenuePostCard post={post} />}
-      skeleton={<CardBones picture={44} lines={4} />}
+      skeleton={<VenuePostSkeleton />}
       empty={{
         illustration: 'megaphone',
         title: t('posts.feed.empty'),
         text: t('posts.feed.emptyText'),
         action: {
-          label: t('posts.feed.find'),
+          label: t('discovery.findVenue'),
           onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
         },
       }}

@@ -1,13 +1,11 @@
 import { addDays } from '@samobranka/core/rules/time';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, ChoiceStrip, DayStrip, Switch } from '../../../src/components';
+import { ListRow, MonthCalendar, RowGroup, Sheet, Switch } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 
-const DAYS_OFFERED = 330;
-const USUAL_DAYS = 7;
-
-const monthOf = (date: string): string => date.slice(0, 7);
+const DEFAULT_DURATION_DAYS = 7;
+const MAX_DURATION_DAYS = 365;
 
 interface EndDateProps {
   today: string;
@@ -18,39 +16,42 @@ interface EndDateProps {
 export function EndDate({ today, value, onChange }: EndDateProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const dates = Array.from({ length: DAYS_OFFERED }, (_, days) => addDays(today, days));
-  const monthEnds = dates.filter((date) => monthOf(date) !== monthOf(addDays(date, 1)));
+  const [calendarOpen, setCalendarOpen] = useState(false);
+  const title = t('posts.editor.lastDay');
+
+  function selectDate(date: string): void {
+    setCalendarOpen(false);
+    onChange(date);
+  }
 
   return (
     <>
-      <Card>
+      <RowGroup>
         <Switch
           label={t('posts.editor.limited')}
-          hint={
-            value
-              ? t('posts.editor.through', { date: format.date(value) })
-              : t('posts.editor.unlimited')
-          }
+          hint={t(value ? 'posts.editor.limitedHint' : 'posts.editor.unlimitedHint')}
           value={Boolean(value)}
-          onChange={(limited) => onChange(limited ? addDays(today, USUAL_DAYS) : null)}
+          onChange={(limited) => onChange(limited ? addDays(today, DEFAULT_DURATION_DAYS) : null)}
         />
-      </Card>
-      {value && (
-        <>
-          <ChoiceStrip
-            label={t('posts.editor.month')}
-            options={monthEnds.map((date) => ({ value: date, label: format.month(date) }))}
-            value={monthEnds.find((date) => monthOf(date) === monthOf(value))}
-            onChange={onChange}
+        {value && (
+          <ListRow
+            icon="calendar"
+            title={title}
+            value={format.date(value)}
+            onPress={() => setCalendarOpen(true)}
           />
-          <DayStrip
-            key={monthOf(value)}
-            dates={dates.filter((date) => monthOf(date) === monthOf(value))}
-            value={value}
-            onChange={onChange}
-          />
-        </>
-      )}
+        )}
+      </RowGroup>
+      <Sheet open={calendarOpen} onClose={() => setCalendarOpen(false)} title={title}>
+        <MonthCalendar
+          today={today}
+          initialDate={value && value > today ? value : today}
+          min={today}
+          max={addDays(today, MAX_DURATION_DAYS)}
+          isChosen={(date) => date === value}
+          onPress={selectDate}
+        />
+      </Sheet>
     </>
   );
 }

@@ -19,6 +19,7 @@ import {
   useLeaveGuard,
 } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
+import { useMe } from '../../../src/hooks/useMe';
 import { useNow } from '../../../src/hooks/useNow';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { useVenue } from '../../../src/hooks/useVenue';
@@ -31,7 +32,8 @@ const BLANK = { kind: 'news', title: '', body: '', validUntil: null } as const;
 export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'>): ReactElement {
   const { t } = useTranslation();
   const { venueId, post } = route.params;
-  const venue = useVenue(venueId).data;
+  const venue = useMe().data?.venue;
+  const isLoyaltyPartner = useVenue(venueId).data?.loyaltyPartner;
   const now = useNow();
   const [id] = useState(newId);
   const { control, formState, handleSubmit } = useSchemaForm(postContent, {
@@ -48,7 +50,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
   }
   const publish = useWrite(staffPostRoutes.publish, { onSuccess, refreshes: ['venues'] });
   const edit = useWrite(staffPostRoutes.edit, { onSuccess, refreshes: ['venues'] });
-  const barred = kind.value === 'promotion' && venue?.loyaltyPartner === false;
+  const isForbidden = kind.value === 'promotion' && isLoyaltyPartner === false;
 
   return (
     <Page
@@ -87,7 +89,7 @@ export function PostEditorScreen({ navigation, route }: ScreenProps<'PostEditor'
       <BottomAction
         label={t(post ? 'common.save' : 'posts.editor.publish')}
         note={post ? null : t('posts.editor.publishNote')}
-        blockedBy={barred && t('posts.editor.partnersOnly')}
+        blockedBy={isForbidden && t('posts.editor.partnersOnly')}
         loading={publish.isPending || edit.isPending}
         onPress={handleSubmit((content) =>
           post

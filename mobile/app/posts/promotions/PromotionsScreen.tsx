@@ -2,16 +2,16 @@ import { cityById } from '@samobranka/core/catalogue/cities';
 import { postRoutes } from '@samobranka/core/contract/posts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, Page, PagedList, PillSwitch } from '../../../src/components';
+import { Page, PagedList, PillSwitch } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import type { ScreenProps } from '../../navigation/params';
-import { VenuePostCard } from '../VenuePostCard';
-import { PrivilegeCard } from './PrivilegeCard';
+import { VenuePostCard, VenuePostSkeleton } from '../VenuePostCard';
+import { PrivilegeCard, PrivilegeSkeleton } from './PrivilegeCard';
 
 const VIEWS = ['promotions', 'privileges'] as const;
 
-export function PromotionsScreen({ route }: ScreenProps<'Promotions'>): ReactElement {
+export function PromotionsScreen({ navigation, route }: ScreenProps<'Promotions'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { city } = route.params;
@@ -19,6 +19,7 @@ export function PromotionsScreen({ route }: ScreenProps<'Promotions'>): ReactEle
   const privileges = usePages(postRoutes.privileges, { query: { city } });
   const [chosen, choose] = useState<(typeof VIEWS)[number]>();
   const view = chosen ?? (promotions.data?.length === 0 ? 'privileges' : 'promotions');
+  const findVenueAction = { label: t('discovery.findVenue'), onPress: () => navigation.goBack() };
 
   return (
     <Page
@@ -36,11 +37,12 @@ export function PromotionsScreen({ route }: ScreenProps<'Promotions'>): ReactEle
         <PagedList
           query={promotions}
           row={(post) => <VenuePostCard post={post} />}
-          skeleton={<CardBones picture={44} lines={4} />}
+          skeleton={<VenuePostSkeleton />}
           empty={{
             illustration: 'cake',
             title: t('posts.offers.noPromotions'),
             text: t('posts.offers.noPromotionsText'),
+            action: findVenueAction,
           }}
         />
       )}
@@ -48,11 +50,12 @@ export function PromotionsScreen({ route }: ScreenProps<'Promotions'>): ReactEle
         <PagedList
           query={privileges}
           row={(privilege) => <PrivilegeCard privilege={privilege} />}
-          skeleton={<CardBones picture={72} lines={3} />}
+          skeleton={<PrivilegeSkeleton />}
           empty={{
             illustration: 'gift',
             title: t('posts.offers.noPrivileges'),
             text: t('posts.offers.noPrivilegesText'),
+            action: findVenueAction,
           }}
         />
       )}

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { staffPostRoutes, type Post } from '@samobranka/core/contract/posts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, showSuccess, useConfirm } from '../../../src/components';
+import { Bone, Button, Row, showSuccess, Stack, useConfirm } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
-import { PostCard } from '../PostCard';
+import { PostCard, PostSkeleton } from '../PostCard';
 
 export function StaffPostCard({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
@@ -37,5 +37,23 @@ export function StaffPostCard({ post }: { post: Post }): ReactElement {
         />
       </Row>
     </PostCard>
+  );
+}
+
+export function StaffPostSkeleton(): ReactElement {
+  const button = (
+    <Stack grow>
+      <Bone height={44} />
+    </Stack>
+  );
+  return (
+    <PostSkeleton
+      footer={
+        <Row>
+          {button}
+          {button}
+        </Row>
+      }
+    />
   );
 }

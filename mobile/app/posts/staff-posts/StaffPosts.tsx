@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { staffPostRoutes } from '@samobranka/core/contract/posts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, CardBones, PagedList } from '../../../src/components';
+import { BottomAction, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { useMe } from '../../../src/hooks/useMe';
 import { StaffReviewsLink } from '../../reviews/staff-reviews/StaffReviewsLink';
-import { StaffPostCard } from './StaffPostCard';
+import { StaffPostCard, StaffPostSkeleton } from './StaffPostCard';
 
 export function StaffPosts(): ReactElement | null {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function StaffPosts(): ReactElement | null {
         query={posts}
         header={<StaffReviewsLink venueId={venueId} />}
         row={(post) => <StaffPostCard post={post} />}
-        skeleton={<CardBones count={3} lines={3} button />}
+        skeleton={<StaffPostSkeleton />}
         empty={{
           illustration: 'megaphone',
           title: t('posts.staff.empty'),

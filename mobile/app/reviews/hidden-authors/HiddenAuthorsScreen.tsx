@@ -1,8 +1,19 @@
 import { reviewRoutes, type HiddenAuthor } from '@samobranka/core/contract/reviews';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, CardBones, ListRow, Page, PagedList } from '../../../src/components';
+import {
+  Avatar,
+  Bone,
+  Button,
+  Card,
+  ListRow,
+  Page,
+  PagedList,
+  Row,
+  Stack,
+} from '../../../src/components';
 import { usePages, useWrite } from '../../../src/hooks/requests';
+import { AVATAR_SIZE } from '../ReviewText';
 
 function HiddenAuthorCard({ author }: { author: HiddenAuthor }): ReactElement {
   const { t } = useTranslation();
@@ -11,7 +22,7 @@ function HiddenAuthorCard({ author }: { author: HiddenAuthor }): ReactElement {
   return (
     <Card>
       <ListRow
-        leading={<Avatar name={name} size={34} />}
+        leading={<Avatar name={name} size={AVATAR_SIZE} />}
         title={name}
         trailing={
           <Button
@@ -28,6 +39,20 @@ function HiddenAuthorCard({ author }: { author: HiddenAuthor }): ReactElement {
   );
 }
 
+function HiddenAuthorSkeleton(): ReactElement[] {
+  return Array.from({ length: 3 }, (_, index) => (
+    <Card key={index}>
+      <Row gap="m">
+        <Bone round width={AVATAR_SIZE} height={AVATAR_SIZE} />
+        <Stack grow>
+          <Bone width="55%" />
+        </Stack>
+        <Bone width={84} height={44} />
+      </Row>
+    </Card>
+  ));
+}
+
 export function HiddenAuthorsScreen(): ReactElement {
   const { t } = useTranslation();
   const authors = usePages(reviewRoutes.hiddenAuthors, {});
@@ -36,7 +61,7 @@ export function HiddenAuthorsScreen(): ReactElement {
       <PagedList
         query={authors}
         row={(author) => <HiddenAuthorCard author={author} />}
-        skeleton={<CardBones picture={34} lines={1} />}
+        skeleton={<HiddenAuthorSkeleton />}
         empty={{
           illustration: 'teapot',
           title: t('reviews.hidden.empty'),

@@ -3,20 +3,18 @@ import { editDeadline, mayEditReview, REVIEW_EDIT_DAYS } from '@samobranka/core/
 import { venueDate } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, EmptyState, Loaded, Notice, Page, Scroll, Text } from '../../../src/components';
+import { EmptyState, Loaded, Notice, Page, Scroll, Text } from '../../../src/components';
 import { useRead, useWrite } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useNow } from '../../../src/hooks/useNow';
 import type { ScreenProps } from '../../navigation/params';
 import { ReviewText } from '../ReviewText';
-import { ReviewForm } from './ReviewForm';
+import { ReviewForm, ReviewFormSkeleton, SUBJECTS_AFFECTED_BY_REVIEW } from './ReviewForm';
 
 function EditableReview({ review }: { review: FullReview }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const edit = useWrite(reviewRoutes.edit, {
-    refreshes: ['bookings', 'preorders', 'bills', 'venues'],
-  });
+  const edit = useWrite(reviewRoutes.edit, { refreshes: SUBJECTS_AFFECTED_BY_REVIEW });
   const deadline = editDeadline(review);
   const date = format.date(venueDate(deadline, -deadline.getTimezoneOffset()));
 
@@ -42,9 +40,7 @@ function SettledReview({ review }: { review: FullReview }): ReactElement {
   if (review.removed) return <EmptyState illustration="star" title={t('reviews.form.removed')} />;
   return (
     <Scroll>
-      <ReviewText review={review}>
-        {review.wish && <Notice icon="lock" title={t('reviews.form.wish')} text={review.wish} />}
-      </ReviewText>
+      <ReviewText review={review} />
       <Text variant="caption" align="center">
         {t('reviews.form.settled', { days: REVIEW_EDIT_DAYS })}
       </Text>
@@ -59,7 +55,7 @@ export function OwnReviewScreen({ route }: ScreenProps<'OwnReview'>): ReactEleme
   const own = useRead(reviewRoutes.own, { params: { id: route.params.reviewId } }, { gcTime: 0 });
   return (
     <Page title={t('reviews.yours')} subtitle={route.params.venueName}>
-      <Loaded query={own} skeleton={<CardBones count={3} lines={3} />}>
+      <Loaded query={own} skeleton={<ReviewFormSkeleton />}>
         {(review) =>
           mayEditReview(review, now) && !review.removed ? (
             <EditableReview key={review.id} review={review} />

@@ -5,21 +5,30 @@ import {
   reviewContent,
   type ReviewContent,
 } from '@samobranka/core/contract/reviews';
+import type { Subject } from '@samobranka/core/contract/route';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  Bone,
   BottomAction,
   Card,
   Field,
+  Row,
   Scroll,
   showSuccess,
   Stack,
+  Star,
   StarPicker,
   Text,
   useLeaveGuard,
 } from '../../../src/components';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
+
+const STAR_SIZE = 38;
+
+/** A saved review also shows on its visit and in its venue's rating. */
+export const SUBJECTS_AFFECTED_BY_REVIEW: Subject[] = ['bookings', 'preorders', 'bills', 'venues'];
 
 interface ReviewFormProps extends PropsWithChildren {
   initial: ReviewContent;
@@ -27,6 +36,7 @@ interface ReviewFormProps extends PropsWithChildren {
   onSubmit: (content: ReviewContent, then: { onSuccess: () => void }) => void;
 }
 
+/** Children go above the fields. */
 export function ReviewForm({ initial, action, onSubmit, children }: ReviewFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -45,10 +55,11 @@ export function ReviewForm({ initial, action, onSubmit, children }: ReviewFormPr
   return (
     <>
       <Scroll>
+        {children}
         <Card padding="l">
           <Stack gap="s" align="center">
             <Text variant="heading">{t('reviews.form.question')}</Text>
-            <StarPicker value={stars.value} size={38} onChange={stars.onChange} />
+            <StarPicker value={stars.value} size={STAR_SIZE} onChange={stars.onChange} />
             <Text variant="label" tone="accent" aria-live="polite">
               {t('reviews.form.verdicts', { returnObjects: true })[stars.value - 1]}
             </Text>
@@ -70,12 +81,33 @@ export function ReviewForm({ initial, action, onSubmit, children }: ReviewFormPr
           maxLength={MAX_WISH_LENGTH}
           multiline
         />
-        {children}
       </Scroll>
       <BottomAction
         {...action}
         onPress={handleSubmit((content) => onSubmit(content, { onSuccess }))}
       />
+    </>
+  );
+}
+
+export function ReviewFormSkeleton(): ReactElement {
+  return (
+    <>
+      <Card padding="l">
+        <Stack gap="l" align="center">
+          <Bone width="50%" height={20} />
+          <Row>
+            {Array.from({ length: 5 }, (_, index) => (
+              <Star key={index} size={STAR_SIZE} tone="skeleton" />
+            ))}
+          </Row>
+          <Bone width="25%" />
+        </Stack>
+      </Card>
+      <Bone height={112} />
+      <Bone width="70%" height={12} />
+      <Bone height={112} />
+      <Bone width="80%" height={12} />
     </>
   );
 }

@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import type { ScreenProps } from '../../navigation/params';
-import { ReviewForm } from './ReviewForm';
+import { ReviewForm, SUBJECTS_AFFECTED_BY_REVIEW } from './ReviewForm';
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
   const { visitRef, venueName, stars } = route.params;
-  const write = useWrite(reviewRoutes.write, {
-    refreshes: ['bookings', 'preorders', 'bills', 'venues'],
-  });
+  const write = useWrite(reviewRoutes.write, { refreshes: SUBJECTS_AFFECTED_BY_REVIEW });
   return (
     <Page title={t('reviews.rate')} subtitle={venueName}>
       <ReviewForm

@@ -6,7 +6,7 @@ import {
 } from '@samobranka/core/contract/reviews';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, MainAction, Notice, Sheet, Text } from '../../../src/components';
+import { Button, Field, MainAction, Sheet, Text } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { ReviewText } from '../ReviewText';
@@ -60,7 +60,6 @@ export function StaffReviewCard({ review }: { review: FullReview }): ReactElemen
   const action = t(review.reply ? 'reviews.staff.editReply' : 'reviews.staff.reply');
   return (
     <ReviewText review={review}>
-      {review.wish && <Notice icon="lock" title={t('reviews.staff.wish')} text={review.wish} />}
       <Button variant="secondary" label={action} compact onPress={() => setReplying(true)} />
       <Sheet open={replying} onClose={close} title={action} subtitle={review.authorName}>
         <ReplyForm review={review} onDone={close} />

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { reviewRoutes } from '@samobranka/core/contract/reviews';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Illustration, ListRow } from '../../../src/components';
-import { useRead } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
+import { useRating } from '../useRating';
 
 export function StaffReviewsLink({ venueId }: { venueId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const rating = useRead(reviewRoutes.rating, { params: { id: venueId } }).data;
+  const rating = useRating(venueId).data;
   const summary = rating?.ratingCount
     ? `${format.rating(rating.ratingAvg)} · ${t('reviews.count', { count: rating.ratingCount })}`
     : rating && t('reviews.staff.empty');
@@ -20,7 +19,7 @@ export function StaffReviewsLink({ venueId }: { venueId: string }): ReactElement
       <ListRow
         leading={<Illustration name="star" size={36} />}
         title={t('reviews.staff.title')}
-        subtitle={summary}
+        subtitle={summary ?? t('reviews.staff.linkHint')}
         onPress={() => navigation.navigate('StaffReviews')}
       />
     </Card>

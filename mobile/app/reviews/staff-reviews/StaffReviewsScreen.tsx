@@ -1,15 +1,18 @@
 import { staffReviewRoutes } from '@samobranka/core/contract/reviews';
+import type { VenueBrief } from '@samobranka/core/contract/venue-brief';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, Page, PagedList, PillSwitch } from '../../../src/components';
+import { Bone, Page, PagedList, PillSwitch } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { useMe } from '../../../src/hooks/useMe';
 import { RatingSummary } from '../RatingSummary';
+import { ReviewSkeleton } from '../ReviewText';
+import { useRating } from '../useRating';
 import { StaffReviewCard } from './StaffReviewCard';
 
-export function StaffReviewsScreen(): ReactElement {
+function VenueReviews({ venue }: { venue: VenueBrief }): ReactElement {
   const { t } = useTranslation();
-  const venue = useMe().data?.venue;
+  const rating = useRating(venue.id);
   const [withWish, setWithWish] = useState(false);
   const reviews = usePages(staffReviewRoutes.list, { query: { withWish } });
   const views = [
@@ -20,15 +23,20 @@ export function StaffReviewsScreen(): ReactElement {
   return (
     <Page
       title={t('reviews.staff.title')}
-      subtitle={venue?.name}
+      subtitle={venue.name}
       header={<PillSwitch options={views} value={withWish} onChange={setWithWish} />}
     >
       <PagedList
         key={String(withWish)}
         query={reviews}
-        header={venue && !withWish && <RatingSummary venueId={venue.id} />}
+        header={!withWish && <RatingSummary query={rating} />}
+        headerQueries={[rating]}
         row={(review) => <StaffReviewCard review={review} />}
-        skeleton={<CardBones count={3} lines={3} button />}
+        skeleton={
+          <ReviewSkeleton>
+            <Bone height={44} />
+          </ReviewSkeleton>
+        }
         empty={{
           illustration: withWish ? 'envelope' : 'star',
           title: t(withWish ? 'reviews.staff.noWishes' : 'reviews.staff.empty'),
@@ -37,4 +45,11 @@ export function StaffReviewsScreen(): ReactElement {
       />
     </Page>
   );
+}
+
+export function StaffReviewsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const venue = useMe().data?.venue;
+  // `venue` becomes null if the user is removed from the team while this screen is open.
+  return venue ? <VenueReviews venue={venue} /> : <Page title={t('reviews.staff.title')} />;
 }

@@ -1,6 +1,6 @@
 export const account = {
   signIn: {
-    motto: 'A table, an order and the bill, without the wait',
+    motto: 'Book, order and pay without the wait',
     title: 'Sign in',
     way: 'How to sign in',
   },
@@ -9,6 +9,7 @@ export const account = {
     lead: 'I',
     link: 'consent to the processing of my personal data',
     needed: 'Tick the box to sign in',
+    cannotOpen: 'Could not open the browser',
   },
   phone: {
     way: 'By phone',
@@ -17,8 +18,8 @@ export const account = {
     invalid: 'We need a Russian mobile number: +7 and 10 more digits',
     send: 'Get a code',
     change: 'New number',
-    changeHint:
-      'You will sign in with this number, and a venue can call it about your booking. We will send a code to it.',
+    changeQuestion: 'Where should we send the code?',
+    changeHint: 'You will sign in with this number, and venues can call it about your bookings.',
     saved: 'Number confirmed',
   },
   email: {
@@ -28,35 +29,35 @@ export const account = {
     invalid: 'Check the address. For example: anna@example.com',
     send: 'Get a link',
     change: 'New e-mail',
-    changeHint:
-      'You can sign in with this address, and important notifications will reach it. We will send a link to confirm it.',
+    changeQuestion: 'Where should we send the link?',
+    changeHint: 'We use your e-mail for sign-in and important notifications.',
     saved: 'E-mail confirmed',
   },
   code: {
     title: 'Enter the code',
     sentTo: 'We sent an SMS to',
-    label: 'Code from the SMS',
-    hint: 'The code works for 5 minutes',
+    label: 'SMS code',
+    hint: 'The code is valid for 5 minutes',
     checking: 'Checking the code…',
   },
   link: {
-    title: 'Check your mail',
+    title: 'Check your inbox',
     sentTo: 'We sent a link to',
-    hint: 'Open the link on this phone within 15 minutes. If it is not there, look in Spam.',
+    hint: 'Open the link on this phone within 15\u00a0minutes. No e-mail? Check your spam folder.',
     checking: 'Checking the link…',
     signOutFirst: 'You are already signed in. To switch accounts, sign out in Profile first',
     signInFirst: 'Sign in first, then open the link again',
   },
   resend: {
     action: 'Send again',
-    wait: 'You can ask again in {{seconds}}\u00a0s',
+    wait: 'You can resend in {{seconds}}\u00a0s',
     done: 'Sent again',
   },
   name: {
     title: 'Nice to meet you',
     question: 'What is your name?',
     label: 'Name',
-    hint: 'You collect orders under this name. People who share your bill or read your reviews see it.',
+    hint: 'You collect orders under this name. It also shows on shared bills and your reviews.',
     next: 'Continue',
   },
   profile: {
@@ -67,7 +68,7 @@ export const account = {
     language: 'Language',
     theme: 'Theme',
   },
-  themes: { system: 'Same as phone', light: 'Light', dark: 'Dark' },
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
   signOut: {
     title: 'Sign out?',
     text: 'Your bookings, orders and points will be here when you come back.',
@@ -76,13 +77,14 @@ export const account = {
   erase: {
     title: 'Delete my data',
     effects: 'What will happen',
-    lastManager: 'If you are its only manager, your venue stops taking bookings and pre-orders.',
+    lastManager:
+      'If you are your venue’s only manager, it will stop taking bookings and pre-orders.',
     action: 'Delete everything',
     confirm: {
       title: 'Delete all your data?',
-      text: 'It happens at once, and nothing can be brought back.',
+      text: 'This takes effect immediately and cannot be undone.',
       confirmLabel: 'Delete for good',
     },
-    done: 'Your data is deleted',
+    done: 'Your data has been deleted',
   },
 };
