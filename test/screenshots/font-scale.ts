@@ -16,6 +16,14 @@ function scaleTextElements(scale: number): void {
     element.style.fontSize = `${fontSize * scale}px`;
     if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
   }
+  // `Input` makes room for its label by the font scale.
+  const LABEL_MARGIN = 8;
+  for (const input of document.querySelectorAll<HTMLElement>(
+    ':is(input, textarea)[style*=padding-top]',
+  )) {
+    const labelHeight = parseFloat(input.style.paddingTop) - LABEL_MARGIN;
+    input.style.paddingTop = `${LABEL_MARGIN + labelHeight * scale}px`;
+  }
 }
 
 /**

@@ -7,5 +7,6 @@ export default defineConfig(browserTests, {
   projects: [
     { name: 'pictures', grep: /@pictures/ },
     { name: 'axe', grep: /@axe/ },
+    { name: 'rounds', grep: /@rounds/ },
   ],
 });

@@ -1,18 +1,19 @@
 import { basename } from 'node:path';
-import { test } from '../browser/support/fixtures';
+import { expect, test } from '../browser/support/fixtures';
 import type { World } from '../support/world';
 import { expectAccessible } from './accessibility';
 import { takePictures } from './pictures';
+import { recordRequestRounds } from './request-rounds';
 import type { Scene } from './scene';
 import { walker } from './walk';
 
-/** Declares screens to picture and to check with axe, over the data that `setUp` makes. */
+/** Declares screens to picture, to check with axe and to count requests on, over the data that `setUp` makes. */
 export function scenes<Stage>(
   setUp: (world: World) => Promise<Stage>,
   list: Record<string, Scene<Stage>>,
 ): void {
-  const title = `axe finds nothing serious on ${Object.keys(list).join(', ')}`;
-  test(title, { tag: '@axe' }, async ({ world, openPhone }) => {
+  const names = Object.keys(list).join(', ');
+  test(`axe finds nothing serious on ${names}`, { tag: '@axe' }, async ({ world, openPhone }) => {
     const stage = await setUp(world);
     for (const [name, scene] of Object.entries(list)) {
       await test.step(name, async () => {
@@ -20,6 +21,17 @@ export function scenes<Stage>(
         await expectAccessible(page, name);
         await page.close();
       });
+    }
+  });
+
+  test(`one round of reads loads ${names}`, { tag: '@rounds' }, async ({ world, openPhone }) => {
+    const stage = await setUp(world);
+    for (const [name, scene] of Object.entries(list)) {
+      const rounds = await recordRequestRounds(walker({ scene, stage, world, openPhone }));
+      console.log(
+        `${rounds.length} ${name}: ${rounds.map((reads) => reads.join(', ')).join(' -> ')}`,
+      );
+      expect.soft(rounds.length, `rounds of ${name}`).toBeLessThanOrEqual(1);
     }
   });
 

@@ -17,6 +17,8 @@ export interface Walker {
    * Returns null for a web page, and when the last step is a function, which might wait for a reply.
    */
   walkAndStall(viewport: ViewportSize): Promise<Phone | null>;
+  /** Takes all the steps but the last, and stalls the reads that follow. */
+  stallBeforeLastStep(): Promise<Phone & { runLastStep: () => Promise<void> }>;
 }
 
 interface Setting<Stage> {
@@ -98,6 +100,15 @@ export function walker<Stage>({ scene, stage, world, openPhone }: Setting<Stage>
       }
       await wire.waitUntilIdle();
       return phone;
+    },
+    async stallBeforeLastStep() {
+      const phone = await open(undefined, steps.length === 0);
+      if (steps.length > 0) {
+        await take(steps.slice(0, -1), phone);
+        await phone.wire.settled();
+        await phone.wire.stall();
+      }
+      return { ...phone, runLastStep: () => take(steps.slice(-1), phone) };
     },
   };
 }

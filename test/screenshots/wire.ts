@@ -15,6 +15,10 @@ export async function nextFrames(page: Page): Promise<void> {
   );
 }
 
+export async function hasSkeleton(page: Page): Promise<boolean> {
+  return (await page.getByRole('progressbar', { name: 'Загрузка' }).count()) > 0;
+}
+
 /** Stands between a phone and the server, to watch, stall, fail or rewrite what the phone reads. */
 export class Wire {
   private page!: Page;
@@ -54,8 +58,7 @@ export class Wire {
 
   /** Resolves once the screen has all that it asked for. */
   async settled(): Promise<void> {
-    const skeletons = this.page.getByRole('progressbar', { name: 'Загрузка' });
-    await this.waitUntilIdle(async () => (await skeletons.count()) === 0);
+    await this.waitUntilIdle(async () => !(await hasSkeleton(this.page)));
     const sheet = this.page.getByRole('dialog').last();
     if (await sheet.isVisible()) await expect(sheet).toBeInViewport();
   }
