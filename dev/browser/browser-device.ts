@@ -1,7 +1,6 @@
 import { CameraScanner } from '@samobranka/mobile/device/CameraScanner';
 import { locator } from '@samobranka/mobile/device/locator';
 import type { Device } from '@samobranka/mobile/device/ports/device';
-import { TextInput } from 'react-native';
 import { createLocalPushChannel } from '../local-push/local-push-channel';
 import { browserConnectivity } from './stand-ins/connectivity';
 import { DrawnMap } from './stand-ins/DrawnMap';
@@ -11,12 +10,12 @@ import { bannerNotifier } from './stand-ins/notifier';
 import { overlayBrowser } from './stand-ins/overlay-browser';
 import { serveQrDecoderLocally } from './stand-ins/qr-decoder';
 import { phoneStorage, tokenStoreIn } from './stand-ins/storage';
+import { polyfillTextInput } from './stand-ins/text-input';
 
 /** A phone as far as a browser can be one. Phones with different names share nothing. */
 export function createBrowserDevice(apiUrl: string, phoneName: string): Device {
   serveQrDecoderLocally();
-  // The sheet's text input asks for this on blur, and react-native-web lacks it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  polyfillTextInput();
 
   const storage = phoneStorage(phoneName);
   const tokenStore = tokenStoreIn(storage);
@@ -31,6 +30,9 @@ export function createBrowserDevice(apiUrl: string, phoneName: string): Device {
     files: browserFiles,
     notifier: bannerNotifier,
     pushChannel: createLocalPushChannel(apiUrl, tokenStore),
+    setColorScheme(scheme) {
+      document.documentElement.style.colorScheme = scheme === 'unspecified' ? 'light dark' : scheme;
+    },
     MapView: DrawnMap,
     Scanner: CameraScanner,
   };

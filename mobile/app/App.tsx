@@ -8,7 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { Toasts } from '../src/components';
+import { ToastProvider } from '../src/components';
 import type { Device } from '../src/device/ports/device';
 import { Foreground } from '../src/handlers/Foreground';
 import { LanguageSync } from '../src/handlers/LanguageSync';
@@ -42,18 +42,19 @@ export function createApp(device: Device): ComponentType {
             <Provider store={store}>
               <ServicesContext value={services}>
                 <ThemeProvider>
-                  <PendingLinkProvider>
-                    {/* The key drops every screen's state along with its user. */}
-                    <QueryClientProvider key={session.token} client={session.queryClient}>
-                      <StatusBar style="light" />
-                      <LanguageSync />
-                      <Foreground />
-                      <Reachability />
-                      <LiveUpdates />
-                      <Navigation />
-                    </QueryClientProvider>
-                  </PendingLinkProvider>
-                  <Toasts />
+                  <ToastProvider>
+                    <PendingLinkProvider>
+                      {/* The key drops every screen's state along with its user. */}
+                      <QueryClientProvider key={session.token} client={session.queryClient}>
+                        <StatusBar style="light" />
+                        <LanguageSync />
+                        <Foreground />
+                        <Reachability />
+                        <LiveUpdates />
+                        <Navigation />
+                      </QueryClientProvider>
+                    </PendingLinkProvider>
+                  </ToastProvider>
                 </ThemeProvider>
               </ServicesContext>
             </Provider>

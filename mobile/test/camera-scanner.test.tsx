@@ -80,6 +80,16 @@ test('a module that throws leaves the camera unavailable', async () => {
   await screen.findByText('unavailable');
 });
 
+test('a permission request that throws leaves the camera unavailable', async () => {
+  look.mockResolvedValue(UNASKED);
+  ask.mockRejectedValue(new Error('No activity'));
+  showScanner();
+
+  fireEvent.press(await screen.findByText('unasked'));
+
+  await screen.findByText('unavailable');
+});
+
 test('a camera that does not start is unavailable', async () => {
   look.mockResolvedValue(GRANTED);
   showScanner();

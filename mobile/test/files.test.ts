@@ -67,6 +67,12 @@ it('shares a file exactly as given, byte order mark included', async () => {
   );
 });
 
+it('rejects when the share sheet cannot open', async () => {
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Another share is in progress'));
+  const sharing = files.share({ name: 'till.txt', mimeType: 'text/plain', text: 'key' });
+  await expect(sharing).rejects.toThrow('Another share is in progress');
+});
+
 it('leaves no shared file behind once told to forget them', async () => {
   await files.share({ name: 'till.txt', mimeType: 'text/plain', text: 'secret' });
   await files.forgetShared();

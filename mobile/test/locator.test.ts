@@ -23,6 +23,11 @@ it('reads the position', async () => {
   expect(await locator.position()).toEqual({ lat: 55.75, lng: 37.62 });
 });
 
+it('reports access as denied when reading the permission throws', async () => {
+  location.getForegroundPermissionsAsync.mockRejectedValue(new Error('No permissions module'));
+  expect(await locator.access()).toBe('denied');
+});
+
 it('carries on without location when the phone throws', async () => {
   location.requestForegroundPermissionsAsync.mockRejectedValue(new Error('No activity'));
   location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are off'));

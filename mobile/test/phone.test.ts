@@ -46,14 +46,23 @@ describe('the keychain', () => {
     await keeper.signIn('fresh');
     expect(keeper.current()?.token).toBe('fresh');
   });
+
+  it('signs out even if deleting the token throws', async () => {
+    keychain.getItemAsync.mockResolvedValue('kept');
+    keychain.deleteItemAsync.mockRejectedValue(new Error('Could not delete'));
+    const keeper = await startedKeeper();
+
+    await keeper.signOut();
+
+    expect(keeper.current()?.token).toBeNull();
+  });
 });
 
 describe('connectivity', () => {
-  it('asks our own server whether the internet works', () => {
+  it("turns off NetInfo's own reachability requests", () => {
     newPhone();
-    expect(NetInfo.configure).toHaveBeenCalledWith(
-      expect.objectContaining({ reachabilityUrl: 'https://api.example.com/health' }),
-    );
+    const configuration = jest.mocked(NetInfo.configure).mock.lastCall?.[0];
+    expect(configuration?.reachabilityShouldRun?.()).toBe(false);
   });
 
   it('does not take an unknown state for being offline', () => {
@@ -66,6 +75,11 @@ describe('connectivity', () => {
 });
 
 describe('links', () => {
+  it('returns no initial link when the system throws', async () => {
+    jest.mocked(Linking.getInitialURL).mockRejectedValue(new Error('Could not get the URL'));
+    expect(await newPhone().links.initial()).toBeNull();
+  });
+
   it('passes on tapped links until told to stop', () => {
     const remove = jest.fn();
     const listen = jest.mocked(Linking.addEventListener).mockReturnValue({ remove } as never);

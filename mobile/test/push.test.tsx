@@ -129,6 +129,11 @@ describe('the notifier', () => {
     expect([await notifier.access(), await notifier.ask()]).toEqual([access, access]);
   });
 
+  it('reports access as blocked when reading the permission throws', async () => {
+    system.getPermissionsAsync.mockRejectedValueOnce(new Error('Unavailable'));
+    expect(await notifier.access()).toBe('blocked');
+  });
+
   it('carries on when the system throws', async () => {
     const failure = new Error('Unavailable');
     system.requestPermissionsAsync.mockRejectedValueOnce(failure);

@@ -119,4 +119,6 @@ export function DrawnMap(props: MapViewProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ zoom: { position: 'absolute', left: 20, top: 72 } });
+const styles = StyleSheet.create({
+  zoom: { position: 'absolute', right: 20, top: '50%', transform: [{ translateY: '-50%' }] },
+});

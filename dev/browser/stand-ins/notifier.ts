@@ -3,6 +3,7 @@ import { SECOND } from '@samobranka/core/rules/time';
 import type { Notifier } from '@samobranka/mobile/device/ports/push';
 
 const SHOWN_FOR = 6 * SECOND;
+const MIN_HEADER_HEIGHT = 58;
 
 const tapListeners = new Set<(entry: InboxEntry) => void>();
 let shown: HTMLElement | undefined;
@@ -14,6 +15,12 @@ function element(tag: string, style: string, ...children: (HTMLElement | string)
   return made;
 }
 
+/** The banner goes below the header: unlike a phone's, it cannot be swiped off the controls. */
+function getHeaderBottom(): number {
+  const header = document.querySelector('header:not([aria-hidden=true] *)');
+  return Math.max(header?.getBoundingClientRect().bottom ?? 0, MIN_HEADER_HEIGHT);
+}
+
 function drawBanner(entry: InboxEntry): HTMLElement {
   const line = 'display:block;overflow:hidden;white-space:nowrap;text-overflow:ellipsis';
   const button = element(
@@ -23,10 +30,9 @@ function drawBanner(entry: InboxEntry): HTMLElement {
     element('b', line, entry.title),
     element('span', line, entry.body),
   );
-  // Narrow, so that it covers none of the header's buttons.
   const banner = element(
     'aside',
-    'position:fixed;top:6px;left:54px;right:54px;z-index:9999',
+    `position:fixed;top:${getHeaderBottom() + 8}px;left:16px;right:16px;z-index:9999`,
     button,
   );
   banner.ariaLabel = 'Push';

@@ -1,9 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardBones, ConfirmProvider, Loaded, Page } from '../../src/components';
+import { CardBones, ConfirmProvider, Loaded, Page, SheetProvider } from '../../src/components';
 import { useSession } from '../../src/hooks/services';
 import { useMe } from '../../src/hooks/useMe';
 import { useTheme } from '../../src/theme';
@@ -64,10 +63,10 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <ConfirmProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           {token ? <SignedIn /> : <SignInNavigator />}
           <SignInLinks />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ConfirmProvider>
     </NavigationContainer>
   );

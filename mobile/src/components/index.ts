@@ -41,7 +41,8 @@ export { ChoiceList, ChoiceSheet } from './overlays/ChoiceSheet';
 export { ConfirmProvider, useConfirm } from './overlays/confirm';
 export { ReasonSheet } from './overlays/ReasonSheet';
 export { Sheet } from './overlays/Sheet';
-export { showSuccess, Toasts } from './overlays/Toasts';
+export { SheetProvider } from './overlays/SheetProvider';
+export { showSuccess, ToastProvider } from './overlays/Toasts';
 export { BottomAction, BottomBar, MainAction } from './page/BottomAction';
 export { OfflineBanner } from './page/OfflineBanner';
 export { Page } from './page/Page';
@@ -50,7 +51,13 @@ export { useLeaveGuard } from './page/useLeaveGuard';
 export { Illustration } from './pictures/Illustration';
 export type { IllustrationName } from './pictures/illustrations';
 export { Mark } from './pictures/Mark';
-export { DishPicture, ServerPhoto, VenueBanner, VenuePicture } from './pictures/Picture';
+export {
+  DishBanner,
+  DishPicture,
+  ServerPhoto,
+  VenueBanner,
+  VenuePicture,
+} from './pictures/Picture';
 export { QrCode } from './pictures/QrCode';
 export { EmptyState } from './states/EmptyState';
 export { Loaded } from './states/Loaded';

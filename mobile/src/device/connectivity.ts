@@ -1,13 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
-import { healthRoutes } from '@samobranka/core/contract/health';
 import type { Connectivity } from './ports/device';
 
-export function createConnectivity(apiUrl: string): Connectivity {
-  // Left alone, NetInfo on iOS would ask Google whether the internet works.
-  NetInfo.configure({
-    reachabilityUrl: apiUrl + healthRoutes.ready.path,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
-  });
+export function createConnectivity(): Connectivity {
+  // On iOS NetInfo would poll Google for `isInternetReachable`, which the app does not use.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     watch: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
   };

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Appearance } from 'react-native';
 import { CameraScanner } from './CameraScanner';
 import { createConnectivity } from './connectivity';
 import { files } from './files';
@@ -16,12 +17,13 @@ export function createPhone(apiUrl: string): Device {
     apiUrl,
     tokenStore: secureTokenStore,
     storage: AsyncStorage,
-    connectivity: createConnectivity(apiUrl),
+    connectivity: createConnectivity(),
     links,
     browser: inAppBrowser,
     locator,
     files,
     notifier,
+    setColorScheme: (scheme) => Appearance.setColorScheme(scheme),
     MapView: GoogleMap,
     Scanner: CameraScanner,
   };

@@ -1,15 +1,23 @@
-import { useEffect, useEffectEvent } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Takes over Android's back button. Of several, the one enabled last has it. */
+/**
+ * Takes over Android's back button while the calling screen is focused.
+ * Of several, the one enabled last has it.
+ */
 export function useBackButton(onPress: () => unknown, enabled = true): void {
-  const press = useEffectEvent(onPress);
+  const navigation = use(NavigationContext);
+  const handleBackPress = useEffectEvent(() => {
+    // A link or a notification may have opened another screen over this one.
+    if (navigation && !navigation.isFocused()) return false;
+    onPress();
+    return true;
+  });
+
   useEffect(() => {
     if (!enabled || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      press();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, [enabled]);
 }

@@ -2,10 +2,15 @@
 import { jest } from '@jest/globals';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual<object>('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
+jest.mock('react-native-reanimated', () => {
+  const libraryMock = jest.requireActual<Record<string, unknown>>('react-native-reanimated/mock');
+  return {
+    ...libraryMock,
+    useReducedMotion: () => true,
+    // The mock's own returns the bare value, without the `get` that the bottom sheet calls.
+    makeMutable: libraryMock.useSharedValue,
+  };
+});
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );

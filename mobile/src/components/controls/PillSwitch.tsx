@@ -24,12 +24,7 @@ export function PillSwitch<Value>(props: ChoiceProps<Value>): ReactElement {
             style={[styles.touch, options.length === 2 && styles.half]}
           >
             <View style={[styles.pill, selected && styles.selected]}>
-              <Text
-                variant="control"
-                tone={selected ? 'onAccent' : 'onDeep'}
-                lines={1}
-                adjustsFontSizeToFit
-              >
+              <Text variant="control" tone={selected ? 'onAccent' : 'onDeep'} align="center">
                 {option.label}
               </Text>
             </View>
@@ -41,7 +36,13 @@ export function PillSwitch<Value>(props: ChoiceProps<Value>): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors, radius, size, space }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.deepMuted },
+  // With large text the options wrap to a second row.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.deepMuted,
+  },
   touch: { flexGrow: 1, flexShrink: 1, minHeight: size.touch, padding: 3 },
   half: { flexBasis: 0 },
   pill: {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { makeStyles, useTheme, type Status } from '../../theme';
 import type { Action } from '../controls/Button';
 import { Tap } from '../controls/Tap';
@@ -25,6 +26,7 @@ interface NoticeProps {
 export function Notice({ text, title, tone = 'waiting', icon, action }: NoticeProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  useAnnouncement(tone === 'bad' ? text : null);
   return (
     <Row
       align="flex-start"

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../theme';
 
-export function Divider(): ReactElement {
+export const Divider = memo(function Divider(): ReactElement {
   return <View style={useStyles().line} />;
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   line: { height: 1, alignSelf: 'stretch', backgroundColor: colors.border },

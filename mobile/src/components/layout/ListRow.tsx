@@ -4,7 +4,7 @@ import { makeStyles, type ColorRole } from '../../theme';
 import { Tap } from '../controls/Tap';
 import { Icon, type IconName } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Stack } from './Stack';
+import { Row, Stack } from './Stack';
 
 interface ListRowProps {
   title: string;
@@ -24,24 +24,32 @@ interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, leading, value, trailing, tone, onPress, disabled } = props;
   const styles = useStyles();
+  const titleBlock = (
+    <Stack gap="none" grow={!value || Boolean(subtitle)} style={styles.words}>
+      <Text variant="label" tone={tone} lines={3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" lines={4}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </Stack>
+  );
   const content = (
     <>
       {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
-      <Stack gap="none" grow style={styles.words}>
-        <Text variant="label" tone={tone} lines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" lines={4}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
       {value ? (
-        <Text tone="quiet" lines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+        // The value moves under the title when both do not fit, as with large text.
+        <Row grow wrap gap="none" justify="space-between" style={styles.setting}>
+          {titleBlock}
+          <Text tone="quiet" lines={1}>
+            {value}
+          </Text>
+        </Row>
+      ) : (
+        titleBlock
+      )}
       {trailing ?? (onPress && <Icon name="chevron-right" size={18} tone="quiet" />)}
     </>
   );
@@ -58,5 +66,5 @@ export function ListRow(props: ListRowProps): ReactElement {
 const useStyles = makeStyles(({ space, size }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.touch },
   words: { paddingVertical: space.xs },
-  value: { maxWidth: '55%' },
+  setting: { columnGap: space.m },
 }));

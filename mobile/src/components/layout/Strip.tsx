@@ -1,12 +1,14 @@
 import type { ReactElement, Ref } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+// On Android a sheet's pan gesture would take the touches from React Native's own ScrollView.
+import { ScrollView as GestureScrollView } from 'react-native-gesture-handler';
 import { makeStyles } from '../../theme';
 
 /** A row that scrolls sideways, through the page's side margins to the edges of the screen. */
 export function Strip(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
+    <GestureScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -10,6 +10,7 @@ import { UnsavedTextContext } from '../forms/unsaved-text';
 import { Stack } from '../layout/Stack';
 import { useConfirmLeaving } from '../page/useLeaveGuard';
 import { Backdrop, Background, Handle, KeepingBackdrop, SheetTitle } from './sheet-parts';
+import { useSheetStack } from './SheetProvider';
 import { useSheetLayer } from './useSheetLayer';
 
 export interface SheetProps {
@@ -36,6 +37,7 @@ function OpenSheet(props: PropsWithChildren<SheetProps>): ReactElement {
   const confirmLeaving = useConfirmLeaving();
   const [unsavedInputs, countUnsavedInputs] = useState(0);
   const unsaved = unsavedInputs > 0;
+  const talkBackProps = useSheetStack();
 
   async function askToClose(): Promise<void> {
     if (!unsaved || (await confirmLeaving())) onClose();
@@ -78,6 +80,8 @@ function OpenSheet(props: PropsWithChildren<SheetProps>): ReactElement {
             <Stack
               role="dialog"
               aria-label={title}
+              onAccessibilityEscape={askToClose}
+              {...talkBackProps}
               style={{ paddingHorizontal: space.side, paddingBottom: bottom + space.side }}
             >
               <SheetTitle title={title} subtitle={subtitle} onClose={askToClose} />

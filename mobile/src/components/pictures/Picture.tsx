@@ -91,6 +91,19 @@ export function DishPicture({ name, category, photo, size = 72 }: DishPicturePro
   return <Picture photo={photo} drawing={drawingOfDish(name, category)} size={size} />;
 }
 
+/** Fills its parent with the dish's illustration, for a dish that has no photo. */
+export function DishBanner({
+  name,
+  category,
+}: Pick<DishPictureProps, 'name' | 'category'>): ReactElement {
+  const [illustration, gradient] = drawingOfDish(name, category);
+  return (
+    <Ground gradient={gradient}>
+      <Illustration name={illustration} size={scaled(128)} />
+    </Ground>
+  );
+}
+
 /** Fills its parent with a laid table, for a venue that has no photos. */
 export function VenueBanner(venue: PicturedVenue): ReactElement {
   const [dish, gradient] = drawingOfVenue(venue);

@@ -17,11 +17,8 @@ interface NotLoadedProps {
   inline?: boolean;
 }
 
-export function NotLoaded({
-  query,
-  skeleton = <CardBones />,
-  inline,
-}: NotLoadedProps): ReactElement {
+export function NotLoaded(props: NotLoadedProps & { onRetry?: () => unknown }): ReactElement {
+  const { query, skeleton = <CardBones />, inline, onRetry = query.refetch } = props;
   const { error, fetchStatus } = query;
   const stuck = fetchStatus === 'paused' || (error && fetchStatus === 'idle');
   if (!stuck) return <Skeleton>{skeleton}</Skeleton>;
@@ -29,7 +26,7 @@ export function NotLoaded({
   function retry(): void {
     // Offline, React Query would hold the request back instead of trying it.
     onlineManager.setOnline(true);
-    void query.refetch();
+    void onRetry();
   }
   return <Failure message={error?.message} compact={inline} onRetry={retry} />;
 }

@@ -46,8 +46,10 @@ interface PagedListProps<Item> {
   skeleton?: ReactNode;
   /** Scrolls with the list, and stays while it loads, fails or is empty. */
   header?: ReactNode;
-  /** Queries that `header` shows. Pull-to-refresh refetches them along with `query`. */
+  /** Queries that `header` shows. A pull and Retry refetch them along with `query`. */
   headerQueries?: Pick<Loadable<unknown>, 'refetch'>[];
+  /** Shows a failure as a low card, for a list whose header leaves little room. */
+  inline?: boolean;
   footer?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
   onScroll?: FlashListProps<Item>['onScroll'];
@@ -70,14 +72,15 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
     skeleton,
     header,
     headerQueries = [],
+    inline,
     footer,
     ...list
   } = props;
   const styles = useStyles();
   const margins = usePageMargins();
-  const refreshControl = usePullToRefresh((options) =>
-    Promise.all([query, ...headerQueries].map(({ refetch }) => refetch(options))),
-  );
+  const refetchAll: Loadable<unknown>['refetch'] = (options) =>
+    Promise.all([query, ...headerQueries].map(({ refetch }) => refetch(options)));
+  const refreshControl = usePullToRefresh(refetchAll);
   const emptyState = isValidElement(empty) ? empty : <EmptyState {...(empty as EmptyStateProps)} />;
 
   function titleAbove(item: Item, index: number): string | null | undefined {
@@ -102,7 +105,13 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         );
       }}
       ListHeaderComponent={header ? <Stack style={styles.block}>{header}</Stack> : null}
-      ListEmptyComponent={query.data ? emptyState : <NotLoaded query={query} skeleton={skeleton} />}
+      ListEmptyComponent={
+        query.data ? (
+          emptyState
+        ) : (
+          <NotLoaded query={query} skeleton={skeleton} inline={inline} onRetry={refetchAll} />
+        )
+      }
       ListFooterComponent={
         <Stack>
           <NextPage query={query} />
@@ -116,7 +125,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       tabIndex={0}
-      contentContainerStyle={[margins, !items?.length && styles.filled]}
+      contentContainerStyle={[margins, !inline && !items?.length && styles.filled]}
     />
   );
 }

@@ -48,6 +48,8 @@ export interface Device {
   files: Files;
   notifier: Notifier;
   pushChannel?: PushChannel;
+  /** Applies to the system's own views: pickers, the share sheet, the text selection menu. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   MapView: ComponentType<MapViewProps>;
   Scanner: ComponentType<ScannerProps>;
 }
