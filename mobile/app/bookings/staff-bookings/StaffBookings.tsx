@@ -27,6 +27,7 @@ function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
   return (
     <>
       <PagedList
+        inline
         query={day}
         items={day.data?.filter(({ id }) => !waiting.some((above) => above.id === id))}
         header={
