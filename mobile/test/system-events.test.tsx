@@ -1,5 +1,6 @@
 import { afterAll, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { meRoutes, type User } from '@samobranka/core/contract/accounts';
+import { linkTo } from '@samobranka/core/contract/links';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
 import { createApp } from '../app/App';
@@ -127,6 +128,19 @@ it('opens the screen of the link that started the app', async () => {
   startApp({ links: { initial: async () => billLink, watch: () => () => undefined } });
 
   expect(await screen.findByRole('heading', { name: 'Оплатить счёт' })).toBeTruthy();
+});
+
+it('handles a mailed link that starts a new activity in a running process', async () => {
+  const signInLink = linkTo('https://api.example.com', { kind: 'signIn', value: 'a'.repeat(43) });
+  const links = { initial: jest.fn(async () => null), watch: () => () => undefined };
+  startApp({ links });
+  await screen.findByRole('tab', { name: 'Профиль' });
+  screen.unmount();
+
+  links.initial.mockResolvedValue(signInLink);
+  startApp({ links });
+
+  expect(await screen.findByText(/^Вы уже вошли/)).toBeTruthy();
 });
 
 it("announces a field's error to VoiceOver, which has no live regions", () => {

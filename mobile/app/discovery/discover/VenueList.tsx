@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { VenueCard } from '@samobranka/core/contract/venues';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
@@ -22,6 +23,7 @@ export function VenueList({ search, sort, chips, onClearFilters }: VenueListProp
   const venues = useVenueList(search, sort);
   const position = usePosition();
   const list = useRef<FlashListRef<VenueCard>>(null);
+  useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [search.city, search.text]);

@@ -48,6 +48,7 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
       return (
         <PagedList
           {...list}
+          inline
           query={tabs.promotions}
           headerQueries={tabs.overviewQueries}
           row={(post) => <PromotionCard post={post} />}
@@ -60,6 +61,7 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
       return (
         <PagedList
           {...list}
+          inline
           query={tabs.menu}
           sectionOf={(dish) => dish.category}
           row={(dish) => <ReadOnlyDish dish={dish} />}
@@ -76,6 +78,7 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
       return (
         <PagedList
           {...list}
+          inline
           query={tabs.news}
           row={(post) => <PostCard post={post} />}
           empty={<EmptyTab tab="news" />}
@@ -86,6 +89,7 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
       return (
         <PagedList
           {...list}
+          inline
           query={tabs.reviews}
           headerQueries={[tabs.rating]}
           row={(review, index) => (

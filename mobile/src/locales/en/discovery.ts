@@ -103,7 +103,7 @@ export const discovery = {
     empty: {
       menu: { title: 'No menu yet', text: 'Ask the venue about its dishes' },
       news: { title: 'No news yet', text: 'Add this place to favourites so you do not miss any' },
-      reviews: { title: 'No reviews yet', text: 'Drop in and leave the first one' },
+      reviews: { title: 'No reviews yet', text: 'Yours could be the first' },
     },
   },
 };
