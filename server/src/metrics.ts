@@ -28,6 +28,7 @@ export function buildMetricsServer(context: Context, app: FastifyInstance): Fast
     new Gauge({ name: `samobranka_${name}`, help, registers: [registry] });
   const unresolved = gauge('unresolved_payments', 'Payments neither captured nor failed');
   const oldest = gauge('oldest_unresolved_payment_seconds', 'Age of the oldest of them');
+  const orphanedCharges = gauge('orphaned_charges', 'Charges that wait for the operator');
   const pendingRefunds = gauge('pending_refunds', 'Refunds that the service has not confirmed');
   const failedRefunds = gauge('failed_refunds', 'Refunds that wait for the operator');
   const queuedQueries = gauge('queued_queries', 'Queries waiting for a database connection');
@@ -38,6 +39,7 @@ export function buildMetricsServer(context: Context, app: FastifyInstance): Fast
     const money = await paymentFigures(context).catch(() => null);
     unresolved.set(money?.unresolvedPayments ?? NaN);
     oldest.set(money?.oldestUnresolvedSeconds ?? NaN);
+    orphanedCharges.set(money?.orphanedCharges ?? NaN);
     pendingRefunds.set(money?.pendingRefunds ?? NaN);
     failedRefunds.set(money?.failedRefunds ?? NaN);
     queuedQueries.set(context.db.$client.waitingCount);

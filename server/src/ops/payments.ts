@@ -8,6 +8,7 @@ import type { Executor } from '../db/connection';
 import { payments, refunds } from '../db/tables/payments';
 import { findPerson } from '../modules/accounts/users';
 import { findRecords } from '../modules/payments/find-payments';
+import { dismissCharge, hasOrphanedCharge, linkCharge } from '../modules/payments/orphaned-charges';
 import type { PaymentRecord } from '../modules/payments/payment-view';
 import { linkRefund, retryRefund } from '../modules/payments/resume-refund';
 import { describePayment } from './payment-history';
@@ -50,7 +51,7 @@ function paymentId(typed: string): string {
 }
 
 export const paymentsCommand = new Command('payments').description(
-  'look into payments, and retry refunds',
+  'look into payments, and resolve failed refunds and orphaned charges',
 );
 
 paymentsCommand
@@ -103,4 +104,28 @@ paymentsCommand
   .action(async (id: string, serviceRefundId: string) => {
     await withDatabase((context) => linkRefund(context, id, serviceRefundId));
     console.log('The refund is linked. The server will read its status from the service.');
+  });
+
+paymentsCommand
+  .command('orphaned')
+  .description('list failed payments whose unanswered charge must be looked up at the service')
+  .action(() => withDatabase(({ db }) => list(db, hasOrphanedCharge)));
+
+paymentsCommand
+  .command('link-charge')
+  .description('have the server cancel or refund an orphaned charge that the service lists')
+  .argument('<payment-id>', "the payment's id", paymentId)
+  .argument('<service-payment-id>', "the payment's id at the payment service")
+  .action(async (id: string, servicePaymentId: string) => {
+    await withDatabase((context) => linkCharge(context, id, servicePaymentId));
+    console.log('The charge is linked. The server will return whatever it took.');
+  });
+
+paymentsCommand
+  .command('dismiss-charge')
+  .description('record that the service does not list an orphaned charge')
+  .argument('<payment-id>', "the payment's id", paymentId)
+  .action(async (id: string) => {
+    await withDatabase((context) => dismissCharge(context, id));
+    console.log('The charge is dismissed.');
   });

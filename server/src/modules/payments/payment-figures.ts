@@ -4,11 +4,13 @@ import { and, count, eq, inArray, isNotNull, min } from 'drizzle-orm';
 import type { DataContext } from '../../context';
 import { only } from '../../db/connection';
 import { payments, refunds } from '../../db/tables/payments';
+import { hasOrphanedCharge } from './orphaned-charges';
 
 interface PaymentFigures {
   unresolvedPayments: number;
   /** Zero when nothing is unresolved. */
   oldestUnresolvedSeconds: number;
+  orphanedCharges: number;
   pendingRefunds: number;
   failedRefunds: number;
 }
@@ -24,6 +26,7 @@ export async function paymentFigures({ db, clock }: DataContext): Promise<Paymen
   return {
     unresolvedPayments: total,
     oldestUnresolvedSeconds: oldest ? (clock.now().getTime() - oldest.getTime()) / SECOND : 0,
+    orphanedCharges: await db.$count(payments, hasOrphanedCharge),
     pendingRefunds: await db.$count(refunds, eq(refunds.state, 'pending')),
     failedRefunds: await db.$count(refunds, eq(refunds.state, 'failed')),
   };

@@ -1,20 +1,18 @@
 import { after } from '@samobranka/core/rules/time';
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { payments, type PaymentRow } from '../../db/tables/payments';
 import { isKeyExpired, SERVICE_TIME } from '../../gateways/payment-service';
 import { answerIn, applyAnswer, type Turn } from './apply-answer';
-import { endPayment } from './end-payment';
+import { endPayment, stopPayment } from './end-payment';
 import { withTargetLocked } from './payable';
 import { reloadPayment } from './store-payment';
-
-const stopSending = { charge: null, checkAt: null };
 
 /** Fails a payment whose first send certainly had no effect, unless it has been resent since. */
 function failUnsentPayment(turn: Turn, { id, targetId }: PaymentRow): Promise<PaymentRow> {
   return withTargetLocked(turn, turn.payable, targetId, async (tx, now) => {
     const { rowCount } = await tx
       .update(payments)
-      .set(stopSending)
+      .set({ charge: null, checkAt: null })
       .where(and(eq(payments.id, id), eq(payments.inDoubt, false)));
     if (rowCount === 1) {
       await endPayment(tx, turn.payable, { paymentId: id, reason: 'service_unavailable' }, now);
@@ -41,9 +39,14 @@ export async function resendCharge(turn: Turn, payment: PaymentRow): Promise<Pay
   // A resend during the first send would set `inDoubt`, and so disable `failUnsentPayment`.
   if (!payment.inDoubt && clock.now() < after(createdAt, SERVICE_TIME)) return payment;
 
+  // An erased or expired charge is left to the operator: see `hasOrphanedCharge`.
+  if (!payment.charge) {
+    return payment.state === 'created'
+      ? stopPayment(turn, turn.payable, payment, 'abandoned')
+      : payment;
+  }
   if (isKeyExpired(createdAt, clock.now())) {
-    const isUnanswered = and(eq(payments.id, id), isNull(payments.providerRef));
-    await db.update(payments).set(stopSending).where(isUnanswered);
+    await db.update(payments).set({ charge: null }).where(eq(payments.id, id));
     return payment;
   }
 

@@ -1,0 +1,100 @@
+import { meRoutes } from '@samobranka/core/contract/accounts';
+import { DAY, SECOND } from '@samobranka/core/rules/time';
+import { payments } from '@samobranka/server/db/tables/payments';
+import {
+  dismissCharge,
+  hasOrphanedCharge,
+  linkCharge,
+} from '@samobranka/server/modules/payments/orphaned-charges';
+import { paymentFigures } from '@samobranka/server/modules/payments/payment-figures';
+import { expect, test } from 'vitest';
+import { atCounter, payingWorld, spoil, storedState, wait } from '../../support/counter';
+import { tablesHolding } from '../../support/every-table';
+import { runOps } from '../../support/ops';
+import { startPayment } from '../../support/payments';
+
+const world = await payingWorld({ FISCAL_RECEIPTS: 'true', PAYMENT_SBP: 'true' });
+const service = world.paymentService;
+
+/** The service approves the charge, and its reply is lost. */
+async function startUnansweredPayment(methodType) {
+  const { guest, newBill } = await atCounter(world);
+  await service.setMode('capture');
+  spoil(world, 'create', { acts: true, answer: 'lost' });
+  const payment = await startPayment(guest, await newBill(1000), { method: { type: methodType } });
+  service.behave();
+  return { guest, payment };
+}
+
+async function createOrphanedCharge(methodType) {
+  const { guest, payment } = await startUnansweredPayment(methodType);
+  await guest.call(meRoutes.erase);
+  await wait(world, 10 * SECOND);
+  return payment;
+}
+
+async function listOrphanedIds() {
+  const rows = await world.db.select().from(payments).where(hasOrphanedCharge);
+  return rows.map(({ id }) => id);
+}
+
+test('the receipt contact of an unanswered charge is deleted with the account', async () => {
+  const { guest } = await startUnansweredPayment('card');
+  expect(await tablesHolding(world, [guest.phone])).toContain(`public.payments: ${guest.phone}`);
+
+  await guest.call(meRoutes.erase);
+
+  expect(await tablesHolding(world, [guest.phone])).toEqual([]);
+});
+
+test('a payment whose charge was erased fails at the next sweep', async () => {
+  expect(await storedState(world, await createOrphanedCharge('card'))).toBe('failed');
+});
+
+test('an erased charge is listed for the operator', async () => {
+  const payment = await createOrphanedCharge('card');
+
+  expect((await runOps(world, 'payments', 'orphaned')).stdout).toContain(payment.id);
+});
+
+test('a charge whose key has expired is counted in the metrics', async () => {
+  const { orphanedCharges: countBefore } = await paymentFigures(world);
+  await startUnansweredPayment('card');
+
+  await wait(world, DAY);
+
+  expect((await paymentFigures(world)).orphanedCharges).toBe(countBefore + 1);
+});
+
+test('linking an orphaned card charge releases its hold', async () => {
+  const payment = await createOrphanedCharge('card');
+
+  await linkCharge(world, payment.id, service.ledger.payments(payment.id)[0].id);
+  await world.runJobs();
+
+  expect(service.ledger.payments(payment.id)).toMatchObject([{ status: 'canceled' }]);
+});
+
+test('linking an orphaned SBP charge refunds it', async () => {
+  const payment = await createOrphanedCharge('sbp');
+  expect(service.ledger.charged(payment.id)).toBe(100_000);
+
+  await linkCharge(world, payment.id, service.ledger.payments(payment.id)[0].id);
+  await world.runJobs();
+
+  expect(service.ledger.charged(payment.id)).toBe(0);
+});
+
+test('a dismissed charge is no longer listed', async () => {
+  const payment = await createOrphanedCharge('card');
+
+  await dismissCharge(world, payment.id);
+
+  expect(await listOrphanedIds()).not.toContain(payment.id);
+});
+
+test('a charge that can still be resent cannot be dismissed', async () => {
+  const { payment } = await startUnansweredPayment('card');
+
+  await expect(dismissCharge(world, payment.id)).rejects.toThrow('has no orphaned charge');
+});
