@@ -120,5 +120,5 @@ export function DrawnMap(props: MapViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  zoom: { position: 'absolute', right: 20, top: '50%', transform: [{ translateY: '-50%' }] },
+  zoom: { position: 'absolute', right: 20, top: '20%' },
 });
