@@ -25,7 +25,11 @@ export function ListRow(props: ListRowProps): ReactElement {
   const { title, subtitle, icon, leading, value, trailing, tone, onPress, disabled } = props;
   const styles = useStyles();
   const titleBlock = (
-    <Stack gap="none" grow={!value || Boolean(subtitle)} style={styles.words}>
+    <Stack
+      gap="none"
+      grow={!value || Boolean(subtitle)}
+      style={[styles.words, Boolean(value && subtitle) && styles.besideValue]}
+    >
       <Text variant="label" tone={tone} lines={3}>
         {title}
       </Text>
@@ -66,5 +70,6 @@ export function ListRow(props: ListRowProps): ReactElement {
 const useStyles = makeStyles(({ space, size }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.touch },
   words: { paddingVertical: space.xs },
+  besideValue: { minWidth: '54%' },
   setting: { columnGap: space.m },
 }));
