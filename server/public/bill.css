@@ -216,9 +216,18 @@ progress {
   display: grid;
   flex: auto;
   place-items: center;
+  min-width: 44px;
   min-height: 44px;
   border: 1px solid var(--border);
   border-radius: 22px;
+}
+
+.chips {
+  gap: 4px;
+}
+
+.chips label {
+  padding-inline: 4px;
 }
 
 .pills label {
@@ -281,7 +290,7 @@ progress {
 .dish > [aria-checked='true']::before {
   border-color: var(--main);
   background: var(--main);
-  box-shadow: inset 0 0 0 3px var(--card);
+  mask: url("data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'><path fill-rule='evenodd' d='M0 0h24v24H0zM5.5 12.5l4.5 4.5 8.5-8.5L17 7l-7 7-3-3z'/></svg>");
 }
 
 .dish > :disabled::before {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Bone, Card, CardBones, Row, RowGroup, Skeleton, Stack } from '../../src/components';
+import { Bone, Card, Row, RowGroup, Skeleton, Stack } from '../../src/components';
 
 const LABEL_WIDTHS = ['55%', '40%', '62%', '35%'] as const;
 
@@ -34,14 +34,14 @@ export function LineBones(): ReactElement {
   );
 }
 
-/** Replaces `BillProgress` in the page header. */
-export function BillProgressSkeleton({ withSwitch }: { withSwitch?: boolean }): ReactElement {
+/** Replaces `BillProgress` and the pill switch in the page header. */
+export function BillProgressSkeleton(): ReactElement {
   return (
     <Skeleton>
       <Bone width={120} height={12} />
       <Bone width={140} height={24} />
       <Bone height={8} />
-      {withSwitch && <Bone height={40} round />}
+      <Bone height={40} round />
     </Skeleton>
   );
 }
@@ -53,15 +53,6 @@ export function BillBones(): ReactElement {
       <Card>
         <MoneyRowBones rowCount={3} />
       </Card>
-    </>
-  );
-}
-
-export function StaffBillBones(): ReactElement {
-  return (
-    <>
-      <CardBones count={1} lines={3} picture={92} />
-      <BillBones />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Bone, Card, CardBones, Divider, Row, RowGroupBones } from '../../src/components';
+import { Bone, Card, CardBones, Divider, Row, RowGroup, Stack } from '../../src/components';
 import { LINE_PICTURE } from './cart/CartLines';
 import { DISH_PICTURE } from './dish/DishCard';
 
@@ -24,7 +24,18 @@ export function MenuBones(): ReactElement {
 export function CartBones({ lineCount }: { lineCount: number }): ReactElement {
   return (
     <>
-      <RowGroupBones count={lineCount} leading={LINE_PICTURE} />
+      <RowGroup gap="m">
+        {Array.from({ length: lineCount }, (_, index) => (
+          <Row key={index} gap="m">
+            <Bone width={LINE_PICTURE} height={LINE_PICTURE} />
+            <Stack grow>
+              <Bone width="80%" />
+              <Bone width="50%" />
+            </Stack>
+            <Bone width={112} height={44} round />
+          </Row>
+        ))}
+      </RowGroup>
       <Bone width={128} height={18} />
       <CardBones count={1} picture={24} />
       <Bone height={58} />

@@ -60,6 +60,7 @@ export {
 } from './pictures/Picture';
 export { QrCode } from './pictures/QrCode';
 export { EmptyState } from './states/EmptyState';
+export { Failure } from './states/Failure';
 export { Loaded } from './states/Loaded';
 export { PagedList } from './states/PagedList';
 export { Bone, CardBones, RowGroupBones, Skeleton } from './states/Skeleton';

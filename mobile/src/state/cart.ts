@@ -14,6 +14,7 @@ export interface Cart extends Pickup {
   venueName: string;
   /** With the names and prices that the guest saw, to tell them what has changed since. */
   lines: OrderLine[];
+  usesPoints?: boolean;
 }
 
 export type CartVenue = Pick<Cart, 'venueId' | 'venueName'>;
@@ -54,6 +55,9 @@ export const cartSlice = createSlice({
     pickupChosen: create.reducer((state, { payload }: PayloadAction<Partial<Pickup>>) => {
       if (state.cart) Object.assign(state.cart, payload);
     }),
+    pointsToggled: create.reducer((state, { payload }: PayloadAction<boolean>) => {
+      if (state.cart) state.cart.usesPoints = payload;
+    }),
     cartFilled: create.preparedReducer(withNewId<Refill>, (state, { payload }) => {
       state.cart = { pickupAt: null, ...payload };
     }),
@@ -76,6 +80,13 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { dishCounted, dishesRemoved, pickupChosen, cartFilled, orderLapsed, cartEmptied } =
-  cartSlice.actions;
+export const {
+  dishCounted,
+  dishesRemoved,
+  pickupChosen,
+  pointsToggled,
+  cartFilled,
+  orderLapsed,
+  cartEmptied,
+} = cartSlice.actions;
 export const { selectCart, selectQty } = cartSlice.selectors;

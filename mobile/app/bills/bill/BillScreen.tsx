@@ -72,10 +72,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
 
   if (!bill || !userId) {
     return (
-      <Page
-        title={t('bills.title')}
-        header={query.isLoading && <BillProgressSkeleton withSwitch />}
-      >
+      <Page title={t('bills.title')} header={query.isLoading && <BillProgressSkeleton />}>
         <Loaded query={query} skeleton={<BillBones />}>
           {() => null}
         </Loaded>

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Page, Scroll, Skeleton } from '../../../src/components';
-import { Failure } from '../../../src/components/states/Failure';
+import { Failure, Notice, Page, Scroll, Skeleton } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
 import { BillBones, BillProgressSkeleton } from '../skeletons';
 import { CodeEntry } from './CodeEntry';
@@ -14,7 +13,7 @@ function JoiningPage(): ReactElement {
     <Page
       title={t('bills.title')}
       subtitle={t('bills.find.opening')}
-      header={<BillProgressSkeleton withSwitch />}
+      header={<BillProgressSkeleton />}
     >
       <Scroll>
         <Skeleton>

@@ -18,7 +18,7 @@ import { useFormat } from '../../../src/hooks/useFormat';
 import type { ScreenProps } from '../../navigation/params';
 import { BillBadge } from '../BillBadge';
 import { BillProgress } from '../BillProgress';
-import { BillProgressSkeleton, StaffBillBones } from '../skeletons';
+import { BillBones } from '../skeletons';
 import { tableTitle } from '../wording';
 import { CloseButton, SettleButton, VoidButton } from './buttons';
 import { CodeAndQr } from './CodeAndQr';
@@ -44,7 +44,7 @@ export function StaffBillScreen({ route, navigation }: ScreenProps<'StaffBill'>)
     <Page
       title={data ? tableTitle(t, data.table) : t('bills.title')}
       subtitle={data && format.dayTime(data.createdAt, data.venue.utcOffsetMinutes)}
-      header={data ? <BillProgress bill={data} /> : query.isLoading && <BillProgressSkeleton />}
+      header={data && <BillProgress bill={data} />}
       actions={
         data && (
           <>
@@ -58,7 +58,7 @@ export function StaffBillScreen({ route, navigation }: ScreenProps<'StaffBill'>)
         )
       }
     >
-      <Loaded query={query} skeleton={<StaffBillBones />}>
+      <Loaded query={query} skeleton={<BillBones />}>
         {(bill) => (
           <>
             <Scroll onRefresh={query.refetch}>

@@ -1,6 +1,7 @@
 import type { Target } from '@samobranka/core/contract/checkout';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { BottomAction, BottomBar, Loaded, Notice, Page, Scroll } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
 import { PaymentUnderWay } from '../PaymentUnderWay';
@@ -36,6 +37,8 @@ interface CheckoutFormProps extends QuotedFormProps {
 
 function CheckoutForm({ form, quote, target, checkout }: CheckoutFormProps): ReactElement {
   const { t } = useTranslation();
+  // The bar sits on the keyboard, where the notice would make it cover the focused field.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const { failure, seenLines } = checkout;
   const scope = target.type === 'bill' ? target.scope : target.type;
   // A changed total is a new offer to confirm, not a failure to retry.
@@ -57,7 +60,9 @@ function CheckoutForm({ form, quote, target, checkout }: CheckoutFormProps): Rea
         <WhenCharged form={form} quote={quote}>
           <MethodPicker form={form} quote={quote} />
         </WhenCharged>
-        {failure && <Notice tone={isRetry ? 'bad' : 'waiting'} text={failure} />}
+        {failure && !isKeyboardVisible && (
+          <Notice tone={isRetry ? 'bad' : 'waiting'} text={failure} />
+        )}
         <PayButton
           form={form}
           quote={quote}

@@ -4,6 +4,7 @@ import { tipNeedsConfirming } from '@samobranka/core/rules/tips';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { MainAction, useConfirm } from '../../../src/components';
 import { useFigures, useSelectedMethod, type QuotedFormProps } from './useCheckoutForm';
 import type { Choices } from './useSendPayment';
@@ -42,6 +43,7 @@ export function PayButton({ form, quote, isRetry, loading, onPay }: PayButtonPro
   }
 
   async function submitPayment(): Promise<void> {
+    Keyboard.dismiss();
     if (tipNeedsConfirming(tip, subtotal) && !(await confirmLargeTip())) return;
     onPay({ pointsUsed, tip, expectedTotal: total, method });
   }

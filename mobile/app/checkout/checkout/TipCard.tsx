@@ -47,4 +47,4 @@ export function TipCard({ form }: { form: CheckoutFields }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ percentCell: { flexGrow: 1 }, customCell: { flexGrow: 4 } });
+const styles = StyleSheet.create({ percentCell: { flexGrow: 1 }, customCell: { flexGrow: 2 } });

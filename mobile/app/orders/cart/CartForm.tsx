@@ -9,13 +9,13 @@ import {
 import { formatRoubles } from '@samobranka/core/rules/money';
 import { cardCharge } from '@samobranka/core/rules/points';
 import { pickupFault, soonestPickup } from '@samobranka/core/rules/preorders';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomAction, Field, Notice, Scroll, SectionTitle } from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
 import { useNow } from '../../../src/hooks/useNow';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
-import { dishesRemoved, pickupChosen, selectCart } from '../../../src/state/cart';
+import { dishesRemoved, pickupChosen, pointsToggled, selectCart } from '../../../src/state/cart';
 import { useAppDispatch, useAppStore } from '../../../src/state/store';
 import { CartLines } from './CartLines';
 import { PickupTime } from './PickupTime';
@@ -37,8 +37,7 @@ export function CartForm({ cart, menu, loyalty }: CartFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const now = useNow();
   const ownName = useMe().data?.displayName;
-  const { pickupAt } = cart;
-  const [usesPoints, setUsesPoints] = useState(false);
+  const { pickupAt, usesPoints = false } = cart;
   // Read without subscribing: only the form's default values need these two.
   const { pickupName = ownName, note = '' } = selectCart(useAppStore().getState()) ?? {};
   const { control, subscribe, handleSubmit } = useSchemaForm(fields, {
@@ -89,7 +88,7 @@ export function CartForm({ cart, menu, loyalty }: CartFormProps): ReactElement {
             applicablePoints={applicablePoints}
             balance={loyalty.balance}
             value={usesPoints}
-            onChange={setUsesPoints}
+            onChange={(isOn) => dispatch(pointsToggled(isOn))}
           />
         )}
         <SectionTitle title={t('orders.pickup.title')} />

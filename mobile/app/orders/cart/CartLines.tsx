@@ -55,15 +55,13 @@ const Line = memo(function Line({ venue, ...line }: PricedLine & { venue: Venue 
       {picture}
       <Stack gap="none" grow>
         <Text variant="label">{name}</Text>
+        {price !== seenPrice && (
+          <Text variant="caption" tone="accent">
+            {t('checkout.was', { amount: formatRoubles(seenPrice * qty) })}
+          </Text>
+        )}
         <Row gap="none" justify="flex-end" wrap>
-          <Stack gap="none" style={styles.sum}>
-            <Money amount={price * qty} />
-            {price !== seenPrice && (
-              <Text variant="caption" tone="accent">
-                {t('checkout.was', { amount: formatRoubles(seenPrice * qty) })}
-              </Text>
-            )}
-          </Stack>
+          <Money amount={price * qty} style={styles.sum} />
           <DishCounter dish={dish} venue={venue} />
         </Row>
       </Stack>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Badge,
-  DishPicture,
+  DishBanner,
   Money,
   Notice,
   Row,
@@ -25,15 +25,13 @@ export function DishSheet({ dish, onClose, children }: DishSheetProps): ReactEle
   const styles = useStyles();
   return (
     <Sheet open onClose={onClose} title={dish.name} subtitle={dish.weight}>
-      {dish.photo ? (
-        <View style={styles.photo}>
+      <View style={styles.photo}>
+        {dish.photo ? (
           <ServerPhoto photo={dish.photo} size="large" />
-        </View>
-      ) : (
-        <Stack align="center">
-          <DishPicture name={dish.name} category={dish.category} size={160} />
-        </Stack>
-      )}
+        ) : (
+          <DishBanner name={dish.name} category={dish.category} />
+        )}
+      </View>
       {dish.description ? <Text>{dish.description}</Text> : null}
       {dish.allergens.length > 0 && (
         <Stack gap="xs">

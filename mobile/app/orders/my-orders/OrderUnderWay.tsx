@@ -5,16 +5,7 @@ import { guestCancelStep } from '@samobranka/core/rules/preorders';
 import { allows } from '@samobranka/core/rules/steps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  Divider,
-  ListRow,
-  Money,
-  Row,
-  StepTrack,
-  Text,
-} from '../../../src/components';
+import { Button, Card, ListRow, Money, Row, StepTrack, Text } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { usePickupWords } from '../usePickupWords';
 import { CancelButton, ReceiptButton } from './buttons';
@@ -66,14 +57,11 @@ export function OrderUnderWay({ order, state }: OrderUnderWayProps): ReactElemen
       </Row>
       {zoneNote && !isUnpaid && <Text variant="caption">{zoneNote}</Text>}
       {!isUnpaid && (
-        <>
-          <Divider />
-          <ListRow
-            icon="map-pin"
-            title={venue.address}
-            onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
-          />
-        </>
+        <ListRow
+          icon="map-pin"
+          title={venue.address}
+          onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
+        />
       )}
       <Row wrap>
         {isUnpaid ? (
