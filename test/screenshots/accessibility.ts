@@ -2,7 +2,10 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { setTheme } from './walk';
 
-async function seriousFaults(axe: AxeBuilder): Promise<string[]> {
+/** An `axeSource` for a page that already has axe. By default each run injects 1.2 MB, twice. */
+const EMPTY_SCRIPT = ';';
+
+async function findSeriousViolations(axe: AxeBuilder): Promise<string[]> {
   // Legacy mode spares a second page for each run; it only loses frames, and the app has none.
   const { violations } = await axe.setLegacyMode().analyze();
   return violations
@@ -10,11 +13,15 @@ async function seriousFaults(axe: AxeBuilder): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
+/** Checks both themes, and leaves the page in the light one. */
 export async function expectAccessible(page: Page, name: string): Promise<void> {
-  const axe = () => new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
-  expect.soft(await seriousFaults(axe()), `${name}, light`).toEqual([]);
+  const createAxe = (axeSource?: string) =>
+    new AxeBuilder({ page, axeSource }).options({ resultTypes: ['violations'] });
+  expect.soft(await findSeriousViolations(createAxe()), `${name}, light`).toEqual([]);
 
   // Only colours differ between the themes.
   await setTheme(page, 'dark');
-  expect.soft(await seriousFaults(axe().withRules('color-contrast')), `${name}, dark`).toEqual([]);
+  const contrastAxe = createAxe(EMPTY_SCRIPT).withRules('color-contrast');
+  expect.soft(await findSeriousViolations(contrastAxe), `${name}, dark`).toEqual([]);
+  await setTheme(page, 'light');
 }

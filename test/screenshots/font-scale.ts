@@ -4,7 +4,7 @@ import { nextFrames } from './wire';
 /** Runs in the page. */
 function scaleTextElements(scale: number): void {
   // These match the text that the app renders with `allowFontScaling={false}`.
-  const FIXED_SIZE = '[style*="feather"], [role=img] *';
+  const FIXED_SIZE = '[style*="feather"], [role=img][style*=height] *';
   const TAB_LABEL_SIZE = 11;
   const elements = document.querySelectorAll<HTMLElement>('[dir], [dir] span, input, textarea');
   const sizes = [...elements].map((element) => {
@@ -28,7 +28,7 @@ function scaleTextElements(scale: number): void {
 
 /**
  * Multiplies the size of the text on screen by `scale`. It approximates a phone's font scale,
- * which react-native-web lacks; `adjustsFontSizeToFit` has no effect here.
+ * which react-native-web lacks.
  */
 export async function scaleText(page: Page, scale: number): Promise<void> {
   await page.evaluate(scaleTextElements, scale);

@@ -52,12 +52,13 @@ async function captureRewrittenStates(name: string, { page, wire }: Phone, fullC
   }
 }
 
-async function captureEnglishWebPage(name: string, page: Page): Promise<void> {
-  await page.route(page.url(), async (route, request) => {
+async function captureEnglishWebPage(name: string, { page, wire }: Phone): Promise<void> {
+  await page.route(`${new URL(page.url()).origin}/**`, async (route, request) => {
     const headers = { ...(await request.allHeaders()), 'accept-language': 'en' };
     await route.fulfill({ response: await route.fetch({ headers }) });
   });
   await page.reload();
+  await wire.waitUntilIdle();
   await saveScreenshots(page, `${name}.english`, ['light']);
 }
 
@@ -75,7 +76,7 @@ async function captureLoadedStates(name: string, walker: Walker, viewport: Viewp
     await (isSmall ? captureEnglish(name, phone) : captureLargeText(name, phone));
     await captureRewrittenStates(name, phone, fullContent);
   } else if (isSmall) {
-    await captureEnglishWebPage(name, page);
+    await captureEnglishWebPage(name, phone);
   }
   await page.close();
   return fullContent;

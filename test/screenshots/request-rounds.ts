@@ -2,12 +2,18 @@ import type { Request } from '@playwright/test';
 import type { Walker } from './walk';
 import { hasSkeleton } from './wire';
 
-/** Requests that have the same reply as another. */
-const EQUIVALENT_READS: Record<string, string> = { 'POST /bills/join': 'GET /bills/:id' };
-
 function formatRequest(request: Request): string {
   const path = new URL(request.url()).pathname.replace(/[\da-f-]{36}/g, ':id');
   return `${request.method()} ${path}`;
+}
+
+function readsSameData(read: Request, earlier: Request): boolean {
+  // The reply to joining a bill is that bill.
+  if (formatRequest(earlier) === 'POST /bills/join' && formatRequest(read) === 'GET /bills/:id') {
+    return true;
+  }
+  const getKey = (request: Request) => `${request.method()} ${request.url()} ${request.postData()}`;
+  return getKey(read) === getKey(earlier);
 }
 
 /**
@@ -21,18 +27,21 @@ export async function recordRequestRounds(walker: Walker): Promise<string[][]> {
   const rounds: string[][] = [];
   let isStepRunning = true;
 
-  async function isRefresh(reads: string[]): Promise<boolean> {
-    const answeredReads = rounds.flat().map((read) => EQUIVALENT_READS[read] ?? read);
-    return reads.every((read) => answeredReads.includes(read)) && !(await hasSkeleton(page));
+  async function isRefresh(reads: Request[]): Promise<boolean> {
+    const isRepeated = (read: Request) =>
+      wire.getFinishedRequests().some((earlier) => readsSameData(read, earlier));
+    return reads.every(isRepeated) && !(await hasSkeleton(page));
   }
 
   async function answerRounds(): Promise<void> {
     for (;;) {
       const wasStepRunning = isStepRunning;
       await wire.waitUntilIdle();
-      const reads = wire.getStalledRequests().map(formatRequest);
+      const reads = wire.getStalledRequests();
       if (reads.length === 0 && !wasStepRunning) return;
-      if (reads.length > 0 && !(await isRefresh(reads))) rounds.push([...new Set(reads)]);
+      if (reads.length > 0 && !(await isRefresh(reads))) {
+        rounds.push([...new Set(reads.map(formatRequest))]);
+      }
       await wire.releaseStalled();
     }
   }

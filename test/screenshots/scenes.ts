@@ -6,8 +6,9 @@ import { takePictures } from './pictures';
 import { recordRequestRounds } from './request-rounds';
 import type { Scene } from './scene';
 import { walker } from './walk';
+import { walkAllScenes } from './walk-all';
 
-/** Declares screens to picture, to check with axe and to count requests on, over the data that `setUp` makes. */
+/** Declares screens for screenshots, axe and request rounds, over the data that `setUp` makes. */
 export function scenes<Stage>(
   setUp: (world: World) => Promise<Stage>,
   list: Record<string, Scene<Stage>>,
@@ -15,13 +16,7 @@ export function scenes<Stage>(
   const names = Object.keys(list).join(', ');
   test(`axe finds nothing serious on ${names}`, { tag: '@axe' }, async ({ world, openPhone }) => {
     const stage = await setUp(world);
-    for (const [name, scene] of Object.entries(list)) {
-      await test.step(name, async () => {
-        const { page } = await walker({ scene, stage, world, openPhone }).walk();
-        await expectAccessible(page, name);
-        await page.close();
-      });
-    }
+    await walkAllScenes(list, { stage, world, openPhone }, expectAccessible);
   });
 
   test(`one round of reads loads ${names}`, { tag: '@rounds' }, async ({ world, openPhone }) => {

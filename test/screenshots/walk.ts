@@ -12,6 +12,8 @@ export interface Phone {
 
 export interface Walker {
   walk(viewport?: ViewportSize): Promise<Phone>;
+  /** Takes the steps from `stepIndex` on, with a phone that has taken the earlier ones. */
+  continueFrom(phone: Phone, stepIndex: number): Promise<Phone>;
   /**
    * Leaves unanswered every read that no step depends on, prefetched ones too.
    * Returns null for a web page, and when the last step is a function, which might wait for a reply.
@@ -21,7 +23,7 @@ export interface Walker {
   stallBeforeLastStep(): Promise<Phone & { runLastStep: () => Promise<void> }>;
 }
 
-interface Setting<Stage> {
+export interface Setting<Stage> {
   scene: Scene<Stage>;
   stage: Stage;
   world: World;
@@ -78,13 +80,15 @@ export function walker<Stage>({ scene, stage, world, openPhone }: Setting<Stage>
     }
   }
 
+  async function continueFrom(phone: Phone, stepIndex: number): Promise<Phone> {
+    await take(steps.slice(stepIndex), phone);
+    await phone.wire.settled();
+    return phone;
+  }
+
   return {
-    async walk(viewport) {
-      const phone = await open(viewport);
-      await take(steps, phone);
-      await phone.wire.settled();
-      return phone;
-    },
+    walk: async (viewport) => continueFrom(await open(viewport), 0),
+    continueFrom,
     async walkAndStall(viewport) {
       if (scene.url || typeof steps.at(-1) === 'function') return null;
       const phone = await open(viewport, true);

@@ -24,6 +24,7 @@ export class Wire {
   private page!: Page;
   private readonly pendingRequests = new Set<Request>();
   private readonly stalledRoutes: Route[] = [];
+  private readonly finishedRequests: Request[] = [];
   private lastActivityTime = 0;
   private readHandler: ((route: Route) => unknown) | undefined;
   private isIntercepting = false;
@@ -39,6 +40,7 @@ export class Wire {
       this.pendingRequests.add(request);
       this.lastActivityTime = Date.now();
     });
+    page.on('requestfinished', (request) => this.finishedRequests.push(request));
     page.on('requestfinished', removePending).on('requestfailed', removePending);
   }
 
@@ -68,6 +70,10 @@ export class Wire {
     return this.setReadHandler((route) =>
       isUserRead(route) ? route.fallback() : this.stalledRoutes.push(route),
     );
+  }
+
+  getFinishedRequests(): readonly Request[] {
+    return this.finishedRequests;
   }
 
   getStalledRequests(): Request[] {
