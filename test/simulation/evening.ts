@@ -4,7 +4,7 @@ import { startWorld, type World } from '../support/world';
 import { badService } from './bad-service';
 import { Dice } from './dice';
 import { count, type Tally } from './journal';
-import { runOperatorTasks } from './operator';
+import { retryFailedRefunds } from './operator';
 import { populate, TOWN_SETTINGS } from './populate';
 import { anyStory } from './stories';
 import { Town, type Task } from './town';
@@ -70,7 +70,7 @@ async function calmDown({ around }: Town, agenda: Agenda): Promise<void> {
   await around.paymentService.setMode('ask');
   while (!agenda.isEmpty) await agenda.pass(5 * MINUTE);
   for (const pause of [RESERVATION_TIME, HOUR, HOUR]) await agenda.pass(pause);
-  await runOperatorTasks(around);
+  await retryFailedRefunds(around);
   await agenda.pass(MINUTE);
 }
 

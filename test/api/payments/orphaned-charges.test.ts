@@ -27,9 +27,8 @@ async function startUnansweredPayment(methodType) {
 }
 
 async function createOrphanedCharge(methodType) {
-  const { guest, payment } = await startUnansweredPayment(methodType);
-  await guest.call(meRoutes.erase);
-  await wait(world, 10 * SECOND);
+  const { payment } = await startUnansweredPayment(methodType);
+  await wait(world, DAY);
   return payment;
 }
 
@@ -38,20 +37,32 @@ async function listOrphanedIds() {
   return rows.map(({ id }) => id);
 }
 
-test('the receipt contact of an unanswered charge is deleted with the account', async () => {
-  const { guest } = await startUnansweredPayment('card');
-  expect(await tablesHolding(world, [guest.phone])).toContain(`public.payments: ${guest.phone}`);
+test("a deleted guest's unanswered payment finishes without the operator", async () => {
+  const { guest, payment } = await startUnansweredPayment('sbp');
 
   await guest.call(meRoutes.erase);
+  await wait(world, 10 * SECOND);
+
+  expect(await storedState(world, payment)).toBe('captured');
+});
+
+test.each([
+  ['the service answers', 10 * SECOND],
+  ['the key expires', DAY],
+])("a deleted guest's receipt contact is gone once %s", async (_, delay) => {
+  const { guest } = await startUnansweredPayment('card');
+  await guest.call(meRoutes.erase);
+
+  await wait(world, delay);
 
   expect(await tablesHolding(world, [guest.phone])).toEqual([]);
 });
 
-test('a payment whose charge was erased fails at the next sweep', async () => {
+test('a payment whose key has expired fails', async () => {
   expect(await storedState(world, await createOrphanedCharge('card'))).toBe('failed');
 });
 
-test('an erased charge is listed for the operator', async () => {
+test('an orphaned charge is listed for the operator', async () => {
   const payment = await createOrphanedCharge('card');
 
   expect((await runOps(world, 'payments', 'orphaned')).stdout).toContain(payment.id);

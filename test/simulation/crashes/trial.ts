@@ -6,7 +6,7 @@ import { isNotNull } from 'drizzle-orm';
 import { badService } from '../bad-service';
 import type { Dice } from '../dice';
 import { count } from '../journal';
-import { runOperatorTasks } from '../operator';
+import { retryFailedRefunds } from '../operator';
 import { populate } from '../populate';
 import { progressBar } from '../report';
 import { anyStory } from '../stories';
@@ -59,7 +59,7 @@ async function recover({ town: { around, journal }, crowd }: Trial): Promise<num
 async function awaitReturns({ around }: Town): Promise<void> {
   await until(async () => {
     const followed = await around.db.$count(payments, isNotNull(payments.checkAt));
-    await runOperatorTasks(around);
+    await retryFailedRefunds(around);
     return followed === 0 && (await paymentFigures(around)).pendingRefunds === 0;
   }, 3 * MINUTE);
 }

@@ -2,7 +2,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/connection';
 import { payments, refunds } from '../../db/tables/payments';
 
-/** Payments stay for the accounts, tied to nobody. Those under way earn nothing. */
+/** Payments stay for the accounts, tied to nobody. Those under way finish, and earn nothing. */
 export async function erasePayments(tx: Transaction, user: { id: string }): Promise<void> {
   const isTheirs = eq(payments.userId, user.id);
   const theirs = tx.select({ id: payments.id }).from(payments).where(isTheirs);
@@ -13,8 +13,6 @@ export async function erasePayments(tx: Transaction, user: { id: string }): Prom
     .set({
       userId: null,
       requestHash: null,
-      // A receipt holds a contact, and a charge cannot be resent without it, so it is orphaned.
-      charge: sql`case when ${payments.charge} -> 'receipt' is null then ${payments.charge} end`,
       pointsEarned: sql`case when ${payments.capturedAt} is null then 0 else ${payments.pointsEarned} end`,
     })
     .where(isTheirs);

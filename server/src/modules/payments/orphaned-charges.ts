@@ -5,7 +5,7 @@ import { payments, type PaymentRow } from '../../db/tables/payments';
 
 /**
  * The service may have accepted the payment's charge but never answered, and the charge cannot be
- * resent: its key expired, or erasure deleted it. Only the operator can find out the outcome.
+ * resent because its key has expired. Only the operator can find out the outcome.
  */
 export const hasOrphanedCharge = and(
   isNotNull(payments.checkAt),

@@ -3,7 +3,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { payments, type PaymentRow } from '../../db/tables/payments';
 import { isKeyExpired, SERVICE_TIME } from '../../gateways/payment-service';
 import { answerIn, applyAnswer, type Turn } from './apply-answer';
-import { endPayment, stopPayment } from './end-payment';
+import { endPayment } from './end-payment';
 import { withTargetLocked } from './payable';
 import { reloadPayment } from './store-payment';
 
@@ -39,12 +39,8 @@ export async function resendCharge(turn: Turn, payment: PaymentRow): Promise<Pay
   // A resend during the first send would set `inDoubt`, and so disable `failUnsentPayment`.
   if (!payment.inDoubt && clock.now() < after(createdAt, SERVICE_TIME)) return payment;
 
-  // An erased or expired charge is left to the operator: see `hasOrphanedCharge`.
-  if (!payment.charge) {
-    return payment.state === 'created'
-      ? stopPayment(turn, turn.payable, payment, 'abandoned')
-      : payment;
-  }
+  // An expired charge is left to the operator: see `hasOrphanedCharge`.
+  if (!payment.charge) return payment;
   if (isKeyExpired(createdAt, clock.now())) {
     await db.update(payments).set({ charge: null }).where(eq(payments.id, id));
     return payment;
