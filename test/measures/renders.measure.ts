@@ -94,7 +94,7 @@ test('a claim on a bill of 60 lines', async ({ world, wire, openApp }) => {
     await wire.settled();
   });
 
-  expect(renderCount).toBeLessThan(1000);
+  expect(renderCount).toBeLessThan(400);
 });
 
 test("a friend's claim on a bill of 60 lines", async ({ world, wire, openApp }) => {
@@ -107,7 +107,7 @@ test("a friend's claim on a bill of 60 lines", async ({ world, wire, openApp }) 
     await wire.settled();
   });
 
-  expect(renderCount).toBeLessThan(400);
+  expect(renderCount).toBeLessThan(250);
 });
 
 test('a stepper in a menu of 200 dishes', async ({ world, wire, openApp }) => {

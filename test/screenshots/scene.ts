@@ -18,5 +18,5 @@ export interface Scene<Stage> {
   url?: (stage: Stage, world: World) => string;
   /** When the last step is a tap, the screen is also pictured loading and failing. */
   steps?: Step<Stage>[];
-  phone?: Omit<PhoneOptions, 'link' | 'url' | 'viewport'>;
+  phone?: Omit<PhoneOptions, 'link' | 'url' | 'reusedPage' | 'viewport'>;
 }

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Page } from '@playwright/test';
-import { test } from '../browser/support/fixtures';
+import { test, type OpenPhone } from '../browser/support/fixtures';
 import type { Scene } from './scene';
-import { walker, type Phone, type Setting } from './walk';
+import { walker, type Phone, type Setting, type Walker } from './walk';
 
 /** A scene with its person and link resolved, so that two scenes can be compared. */
 async function resolveScene<Stage>(name: string, { scene, stage, world }: Setting<Stage>) {
@@ -24,9 +24,18 @@ function isContinuation(next: ResolvedScene, previous: ResolvedScene): boolean {
   return isDeepStrictEqual([next.launch, firstSteps], [previous.launch, previous.steps]);
 }
 
+/** Wraps `openPhone` so that each call restarts the app on the page of the previous call. */
+function createPageReusingOpener(openPhone: OpenPhone): OpenPhone {
+  let reusedPage: Page | undefined;
+  return async (person, options) => {
+    reusedPage = await openPhone(person, { ...options, reusedPage });
+    return reusedPage;
+  };
+}
+
 /**
- * Calls `visit` once on each scene. Starting the app is most of a scene's cost, so a scene that
- * continues another is reached on the same page.
+ * Calls `visit` once on each scene. Starting the app is most of a scene's cost, so scenes with the
+ * same phone options share a page, and one that continues another does not restart the app.
  */
 export async function walkAllScenes<Stage>(
   scenesByName: Record<string, Scene<Stage>>,
@@ -38,18 +47,30 @@ export async function walkAllScenes<Stage>(
     unvisited.add(await resolveScene(name, { ...setting, scene }));
   }
 
+  const openers: { phone: Scene<Stage>['phone']; openPhone: OpenPhone }[] = [];
+  function createWalker({ scene }: ResolvedScene): Walker {
+    // A restart does not clear a web page's storage, or the scripts that `prepare` adds.
+    if (scene.url || scene.phone?.prepare) return walker({ ...setting, scene });
+
+    let opener = openers.find(({ phone }) => isDeepStrictEqual(phone, scene.phone));
+    if (!opener) {
+      opener = { phone: scene.phone, openPhone: createPageReusingOpener(setting.openPhone) };
+      openers.push(opener);
+    }
+    return walker({ ...setting, scene, openPhone: opener.openPhone });
+  }
+
   async function visitChain(current: ResolvedScene, reach: () => Promise<Phone>): Promise<void> {
     unvisited.delete(current);
     const phone = await test.step(current.name, reach);
     await visit(phone.page, current.name);
 
     const next = [...unvisited].find((candidate) => isContinuation(candidate, current));
-    if (!next) return phone.page.close();
-    const nextWalker = walker({ ...setting, scene: next.scene });
-    await visitChain(next, () => nextWalker.continueFrom(phone, current.steps.length));
+    if (!next) return;
+    await visitChain(next, () => createWalker(next).continueFrom(phone, current.steps.length));
   }
 
   for (const first of unvisited) {
-    await visitChain(first, () => walker({ ...setting, scene: first.scene }).walk());
+    await visitChain(first, () => createWalker(first).walk());
   }
 }

@@ -12,6 +12,11 @@ export interface PhoneOptions extends BrowserContextOptions {
   link?: string;
   /** A web page to open in place of the app. */
   url?: string;
+  /**
+   * An earlier phone's page, on which the app restarts with empty storage. The browser then reuses
+   * the compiled bundle. The page keeps its context, so context options are ignored.
+   */
+  reusedPage?: Page;
   /** Runs before the app loads, to set up routes and scripts. */
   prepare?: (page: Page) => Promise<unknown>;
 }
@@ -42,6 +47,18 @@ function storeTokenOnce(token: string): void {
   localStorage.setItem('guest:token', token);
 }
 
+/** Unloads the app and replaces its storage with `token`. */
+async function resetPage(page: Page, appUrl: string, token?: string): Promise<void> {
+  // Any document of the app's origin that runs no script.
+  await page.goto(`${appUrl}/metadata.json`);
+  await page.unrouteAll();
+  await page.evaluate((token) => {
+    localStorage.clear();
+    localStorage.setItem('prepared', 'yes');
+    if (token) localStorage.setItem('guest:token', token);
+  }, token);
+}
+
 export const test = base.extend<Fixtures, { appUrl: string }>({
   settings: [{}, { option: true }],
 
@@ -49,7 +66,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
     async ({}, provide) => {
       const server = fastify({ forceCloseConnections: true });
       const root = fileURLToPath(new URL('../../../dev/browser/dist', import.meta.url));
-      await server.register(staticFiles, { root });
+      await server.register(staticFiles, { root, maxAge: '1h' });
       await provide(await server.listen({ host: '127.0.0.1', port: 0 }));
       await server.close();
     },
@@ -66,14 +83,20 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
     const pages: Page[] = [];
     const crashes: Error[] = [];
 
-    await provide(async (person, { link, url, prepare, ...options } = {}) => {
+    async function createPage(options: BrowserContextOptions, token?: string): Promise<Page> {
       const context = await browser.newContext({ ...PHONE, ...options });
-      // The phone starts at the server's time and ticks on from there.
-      await context.clock.setSystemTime(world.clock.now());
-      if (person) await context.addInitScript(storeTokenOnce, person.token);
+      if (token) await context.addInitScript(storeTokenOnce, token);
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => crashes.push(error));
+      return page;
+    }
+
+    await provide(async (person, { link, url, reusedPage, prepare, ...options } = {}) => {
+      if (reusedPage) await resetPage(reusedPage, appUrl, person?.token);
+      const page = reusedPage ?? (await createPage(options, person?.token));
+      // The phone starts at the server's time and ticks on from there.
+      await page.clock.setSystemTime(world.clock.now());
       await prepare?.(page);
       const query = new URLSearchParams({ phone: 'guest', api: world.url, ...(link && { link }) });
       await page.goto(url ?? `${appUrl}/?${query}`);

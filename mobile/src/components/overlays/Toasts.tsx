@@ -77,7 +77,6 @@ const useStyles = makeStyles(({ colors, radius, type }) => ({
     borderRadius: radius.card,
     borderColor: colors.controlBorder,
     backgroundColor: colors.card,
-    boxShadow: `0 6px 20px 2px ${colors.shadow}`,
   },
   title: { ...type.label, fontWeight: 'normal', color: colors.text },
   description: { ...type.caption, color: colors.quiet },
