@@ -1,14 +1,18 @@
 import { serverFile } from '@samobranka/server/server-file';
-import { execa } from 'execa';
+import { execaNode } from 'execa';
 import type { World } from './world';
 
-/** Runs one of the operator's commands as a process, with nothing set but the database. */
+const FREEZE_CLOCK_URL = new URL('./freeze-system-clock.ts', import.meta.url);
+
+/** Runs one of the operator's commands as a process, at the time of `clock`. */
 export async function runOps(
-  { environment }: Pick<World, 'environment'>,
-  ...words: string[]
+  { environment, clock }: Pick<World, 'environment' | 'clock'>,
+  ...args: string[]
 ): Promise<{ exitCode?: number; stdout: string; stderr: string }> {
-  return execa(process.execPath, ['--import', 'tsx', serverFile('src/ops/main.ts'), ...words], {
-    env: { DATABASE_URL: environment.DATABASE_URL },
+  return execaNode(serverFile('src/ops/main.ts'), args, {
+    nodeOptions: ['--import', 'tsx', '--import', FREEZE_CLOCK_URL.href],
+    // The commands must need no setting but the database.
+    env: { DATABASE_URL: environment.DATABASE_URL, FROZEN_TIME: clock.now().toISOString() },
     extendEnv: false,
     reject: false,
   });
