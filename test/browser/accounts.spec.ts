@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { authRoutes, meRoutes } from '@samobranka/core/contract/accounts';
 import { favouriteRoutes } from '@samobranka/core/contract/favourites';
+import { linkTo } from '@samobranka/core/contract/links';
 import { DAY } from '@samobranka/core/rules/time';
 import { lastCode, lastLink } from '../support/accounts';
 import { book } from '../support/bookings';
@@ -146,14 +147,15 @@ test('a token that the server refuses returns to Sign-in, with nothing kept', as
   world,
   openPhone,
 }) => {
-  const guest = await addGuest(world);
+  const [guest, venue] = [await addGuest(world), await addVenue(world)];
   const phone = await openPhone(guest, {
     prepare: (page) => page.routeWebSocket(/live/, () => undefined),
   });
   await expect.poll(() => keptOn(phone)).toContain(guest.phone);
 
   world.clock.advance(91 * DAY);
-  await button(phone, 'Уведомления').click();
+  // Not a button: a request that is still in flight may sign the guest out first.
+  await tapLink(phone, linkTo(world.url, { kind: 'venue', value: venue.id }));
 
   await expect(signInForm(phone)).toBeVisible();
   await expect.poll(() => keptOn(phone)).not.toMatch(new RegExp(`${guest.id}|${guest.token}`));
@@ -167,26 +169,24 @@ test('nothing shows of a user who signed out with a request under way', async ({
     await guestWithHistory(world),
     await addGuest(world, { displayName: 'Борис' }),
   ];
-  const phone = await openPhone(first);
-  const answerLate = new Promise<() => Promise<void>>((hold) => {
-    void phone.route(
-      `${world.url}/bookings*`,
-      async (route) => {
-        const response = await route.fetch();
-        hold(() => route.fulfill({ response }));
-      },
-      { times: 1 },
-    );
+  const delayedReplies = [];
+  async function delayReply(route: Route) {
+    const response = await route.fetch();
+    delayedReplies.push(() => route.fulfill({ response }));
+  }
+  const phone = await openPhone(first, {
+    // The app prefetches the bookings at its start.
+    prepare: (page) => page.route(`${world.url}/bookings*`, delayReply, { times: 1 }),
   });
   await tab(phone, 'Визиты').click();
-  const answer = await answerLate;
+  await expect.poll(() => delayedReplies).toHaveLength(1);
 
   await tab(phone, 'Профиль').click();
   await button(phone, 'Выйти').click();
   await phone.getByRole('dialog').getByRole('button', { name: 'Выйти' }).click();
   await signInOn(phone, world, second.phone);
   await tab(phone, 'Визиты').click();
-  await answer();
+  await delayedReplies[0]();
   await expect.poll(() => keptOn(phone)).toContain('/bookings');
 
   await phone.route(`${world.url}/**`, (route) => route.abort());

@@ -151,7 +151,7 @@ test('a heart fills before the server answers, stays with its venue, and goes ba
     await page.mouse.wheel(0, 600);
     expect(await others.count()).toBe(0);
   }
-  expect(await guest.call(favouriteRoutes.ids)).toEqual({ venueIds: [first.id] });
+  await expect.poll(() => guest.call(favouriteRoutes.ids)).toEqual({ venueIds: [first.id] });
 });
 
 test('offline, a heart stays unchanged and says why', async ({ world, openPhone }) => {

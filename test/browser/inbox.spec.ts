@@ -1,3 +1,4 @@
+import type { Response } from '@playwright/test';
 import { staffBookingRoutes } from '@samobranka/core/contract/bookings';
 import { favouriteRoutes } from '@samobranka/core/contract/favourites';
 import { inboxRoutes } from '@samobranka/core/contract/inbox';
@@ -8,11 +9,18 @@ import { addVenue } from '../support/venues';
 import { pushOn } from './support/accounts';
 import { expect, test, type OpenPhone } from './support/fixtures';
 
-/** What is in the inbox before the app has first read it counts as old. */
-async function openListening(openPhone: OpenPhone, person) {
+/** The push channel's stand-in reads the inbox by `fetch`, and the app itself by `xhr`. */
+function isInboxResponse(response: Response, resourceType: 'fetch' | 'xhr'): boolean {
+  return response.url().endsWith('/inbox') && response.request().resourceType() === resourceType;
+}
+
+/** What is in the inbox before its first read by `resourceType` counts as old. */
+async function openListening(openPhone: OpenPhone, person, resourceType: 'fetch' | 'xhr') {
   let firstRead: Promise<unknown>;
   const phone = await openPhone(person, {
-    prepare: async (page) => void (firstRead = page.waitForResponse(/\/inbox$/)),
+    async prepare(page) {
+      firstRead = page.waitForResponse((response) => isInboxResponse(response, resourceType));
+    },
   });
   await firstRead;
   return phone;
@@ -26,7 +34,7 @@ test('a muted event comes to the inbox alone, a push opens its subject, and seei
   const [guest, staff] = [await addGuest(world), await addStaff(world, venue)];
   await guest.call(favouriteRoutes.save, { params: { venueId: venue.id } });
   const { id } = await book(guest, venue);
-  const phone = await openListening(openPhone, guest);
+  const phone = await openListening(openPhone, guest, 'fetch');
 
   await phone.getByRole('tab', { name: 'Профиль' }).click();
   await phone.getByRole('button', { name: 'Настройки уведомлений' }).click();
@@ -36,26 +44,30 @@ test('a muted event comes to the inbox alone, a push opens its subject, and seei
   await phone.getByRole('button', { name: 'Назад' }).click();
 
   await staff.call(staffBookingRoutes.confirm, { params: { id } });
+  await pushOn(phone).getByText('Бронь подтверждена').click();
+  await expect(phone.getByRole('tab', { name: 'Брони', selected: true })).toBeVisible();
+  await expect.poll(() => guest.call(inboxRoutes.unread)).toEqual({ count: 0 });
+
   await staff.call(staffPostRoutes.publish, {
     body: { kind: 'news', title: 'Блинная неделя', body: 'Семь начинок' },
   });
   await world.runJobs();
-
-  await expect(phone.getByRole('button', { name: 'Уведомления, новых: 2' })).toBeVisible();
-  await pushOn(phone).getByText('Бронь подтверждена').click();
-  await expect(phone.getByRole('tab', { name: 'Брони', selected: true })).toBeVisible();
+  await phone.waitForResponse(
+    async (response) =>
+      isInboxResponse(response, 'fetch') && (await response.text()).includes('Блинная неделя'),
+  );
 
   await phone.getByRole('tab', { name: 'Профиль' }).click();
   await phone.getByRole('button', { name: 'Уведомления, новых: 1' }).click();
   await expect.poll(() => guest.call(inboxRoutes.unread)).toEqual({ count: 0 });
-  await expect(pushOn(phone)).toHaveCount(0, { timeout: 1 });
+  expect(await pushOn(phone).count()).toBe(0);
   await phone.getByRole('button', { name: /Блинная неделя.*Новое/ }).click();
   await expect(phone.getByRole('tab', { name: 'Новости', selected: true })).toBeVisible();
 });
 
 test('staff get a toast for new work, which opens it', async ({ world, openPhone }) => {
   const venue = await addVenue(world);
-  const phone = await openListening(openPhone, await addStaff(world, venue));
+  const phone = await openListening(openPhone, await addStaff(world, venue), 'xhr');
   await phone.getByRole('tab', { name: 'Профиль' }).click();
 
   await book(await addGuest(world), venue);

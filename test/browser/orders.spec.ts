@@ -125,7 +125,7 @@ test('a cancelled order returns the money and the points, and is ordered again a
   await openTabs(phone, 'Визиты', 'Предзаказы');
   await button(phone, 'Отменить').click();
   await button(phone, 'Отменить заказ').click();
-  await expect(phone.getByText('Вернём деньги')).toBeVisible();
+  await expect(phone.getByText('Вернём деньги', { exact: true })).toBeVisible();
   await world.runJobs();
   await expect(phone.getByRole('group', { name: 'Тесто и пар' })).toContainText('Деньги вернули');
   expect(world.paymentService.ledger.charged(payment.id)).toBe(0);
@@ -205,8 +205,9 @@ test('staff see orders by pickup time with the late one marked, and cancel with 
   await staff.getByRole('radio', { name: 'Блюдо закончилось' }).click();
   await button(staff, 'Отменить и вернуть деньги').click();
   await expect(tickets).toHaveCount(1);
-  const { items } = await anna.call(preorderRoutes.mine);
-  expect(items[1]).toMatchObject({ state: 'cancelled', cancelReason: 'Блюдо закончилось' });
+  await expect
+    .poll(async () => (await anna.call(preorderRoutes.mine)).items[1])
+    .toMatchObject({ state: 'cancelled', cancelReason: 'Блюдо закончилось' });
 
   await button(staff, 'Стоп-лист').click();
   await expect(staff.getByRole('switch', { name: 'Борщ' })).toBeVisible();

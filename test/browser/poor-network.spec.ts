@@ -44,8 +44,8 @@ test('a network that swallows requests times out at 15 seconds, and then counts 
 
   await drink.click();
   await expect(drink).toBeChecked();
-  await expect(drink).not.toBeChecked({ timeout: 20 * SECOND });
-  await expect(drink).toBeDisabled({ timeout: 10 * SECOND });
+  await expect(drink).not.toBeChecked({ timeout: 28 * SECOND });
+  await expect(drink).toBeDisabled();
 
   await phone.route(`${world.url}/**`, (route) => route.continue());
   await expect(drink).toBeEnabled();

@@ -66,7 +66,7 @@ test("staff publish a promotion to a follower's open feed, edit it and withdraw 
   await tap(hall, 'Следующий месяц');
   await hall.getByRole('checkbox', { name: '30 апреля' }).click();
   await tap(hall, 'Опубликовать');
-  await expect(hall.getByText('Опубликовано')).toBeVisible();
+  await expect(hall.getByText('Опубликовано', { exact: true })).toBeVisible();
   await world.runJobs();
   const post = phone.getByRole('button', { name: 'Акция до 30 апреля' });
   await expect(post).toContainText('Чайник чая');
