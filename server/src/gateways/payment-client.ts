@@ -71,6 +71,7 @@ const paymentReply = z
   .object({
     id: z.string().min(1),
     status: z.enum(['pending', 'waiting_for_capture', 'succeeded', 'canceled']),
+    metadata: z.object({ paymentId: z.string().optional() }).nullish(),
     confirmation: z.object({ confirmation_url: z.string().optional() }).nullish(),
     cancellation_details: cancellation,
     // Any other method is of no use to us, and no reason to doubt the rest.
@@ -78,6 +79,7 @@ const paymentReply = z
   })
   .transform((reply): ServicePayment => ({
     ref: reply.id,
+    paymentId: reply.metadata?.paymentId,
     status: reply.status,
     confirmationUrl: reply.confirmation?.confirmation_url,
     declineReason: reply.cancellation_details?.reason,

@@ -24,6 +24,8 @@ export interface Charge {
 
 export interface ServicePayment {
   ref: string;
+  /** The `paymentId` of the charge that created it. */
+  paymentId?: string;
   status: 'pending' | 'waiting_for_capture' | 'succeeded' | 'canceled';
   confirmationUrl?: string;
   declineReason?: string;

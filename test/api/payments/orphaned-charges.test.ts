@@ -32,6 +32,12 @@ async function createOrphanedCharge(methodType) {
   return payment;
 }
 
+/** Links the service's charge for `payment` to `targetPayment`, and runs the sweep. */
+async function linkChargeOf(payment, targetPayment = payment) {
+  await linkCharge(world, targetPayment.id, service.ledger.payments(payment.id)[0].id);
+  await world.runJobs();
+}
+
 async function listOrphanedIds() {
   const rows = await world.db.select().from(payments).where(hasOrphanedCharge);
   return rows.map(({ id }) => id);
@@ -80,8 +86,7 @@ test('a charge whose key has expired is counted in the metrics', async () => {
 test('linking an orphaned card charge releases its hold', async () => {
   const payment = await createOrphanedCharge('card');
 
-  await linkCharge(world, payment.id, service.ledger.payments(payment.id)[0].id);
-  await world.runJobs();
+  await linkChargeOf(payment);
 
   expect(service.ledger.payments(payment.id)).toMatchObject([{ status: 'canceled' }]);
 });
@@ -90,10 +95,26 @@ test('linking an orphaned SBP charge refunds it', async () => {
   const payment = await createOrphanedCharge('sbp');
   expect(service.ledger.charged(payment.id)).toBe(100_000);
 
-  await linkCharge(world, payment.id, service.ledger.payments(payment.id)[0].id);
-  await world.runJobs();
+  await linkChargeOf(payment);
 
   expect(service.ledger.charged(payment.id)).toBe(0);
+});
+
+test("linking another payment's charge refunds nothing", async () => {
+  const [payment, other] = [await createOrphanedCharge('sbp'), await createOrphanedCharge('sbp')];
+
+  await linkChargeOf(other, payment);
+
+  expect([payment, other].map(({ id }) => service.ledger.charged(id))).toEqual([100_000, 100_000]);
+});
+
+test('a charge that was linked to the wrong payment can be linked to its own', async () => {
+  const [payment, other] = [await createOrphanedCharge('sbp'), await createOrphanedCharge('sbp')];
+  await linkChargeOf(other, payment);
+
+  await linkChargeOf(other);
+
+  expect([payment, other].map(({ id }) => service.ledger.charged(id))).toEqual([100_000, 0]);
 });
 
 test('a dismissed charge is no longer listed', async () => {

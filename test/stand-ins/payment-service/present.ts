@@ -18,6 +18,7 @@ export function present(entry: LedgerPayment | LedgerRefund, publicUrl: string) 
     id,
     status,
     amount: toAmount(entry.request.amount),
+    metadata: entry.request.metadata,
     confirmation: waitsForGuest ? { confirmation_url: publicUrl + cardPagePath(id) } : undefined,
     cancellation_details: entry.cancellation,
     payment_method: entry.savedCardId && { id: entry.savedCardId, saved: true, card: TEST_CARD },

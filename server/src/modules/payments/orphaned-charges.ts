@@ -14,7 +14,7 @@ export const hasOrphanedCharge = and(
   isNull(payments.charge),
 );
 
-async function resolveOrphanedCharge(
+async function updateOrphanedCharge(
   db: Executor,
   paymentId: string,
   changes: Pick<PaymentRow, 'providerRef' | 'checkAt'>,
@@ -32,10 +32,15 @@ export function linkCharge(
   paymentId: string,
   providerRef: string,
 ): Promise<void> {
-  return resolveOrphanedCharge(db, paymentId, { providerRef, checkAt: clock.now() });
+  return updateOrphanedCharge(db, paymentId, { providerRef, checkAt: clock.now() });
+}
+
+/** Undoes `linkCharge`, so that both the payment and its `providerRef` can be linked again. */
+export function unlinkCharge({ db }: DataContext, { id, checkAt }: PaymentRow): Promise<void> {
+  return updateOrphanedCharge(db, id, { providerRef: null, checkAt });
 }
 
 /** Records that the charge never reached the service. */
 export function dismissCharge({ db }: DataContext, paymentId: string): Promise<void> {
-  return resolveOrphanedCharge(db, paymentId, { providerRef: null, checkAt: null });
+  return updateOrphanedCharge(db, paymentId, { providerRef: null, checkAt: null });
 }

@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import type { PaymentRow } from '../../db/tables/payments';
 import { answerIn, applyAnswer, takeTurn } from './apply-answer';
 import { stopPayment } from './end-payment';
+import { unlinkCharge } from './orphaned-charges';
 import type { Payable } from './payable';
 import { resendCharge } from './send-charge';
 
@@ -21,7 +22,14 @@ export async function refreshPayment(
 
   const reply = await turn.paymentService.readPayment(payment.providerRef, turn.deadline);
   const answer = answerIn(reply, turn, payment.id);
-  return answer ? applyAnswer(turn, payment, answer) : payment;
+  if (!answer) return payment;
+
+  // The operator may have passed `linkCharge` the id of another payment's charge.
+  if (answer.paymentId && answer.paymentId !== payment.id) {
+    await unlinkCharge(context, payment);
+    return payment;
+  }
+  return applyAnswer(turn, payment, answer);
 }
 
 /** For a guest who is waiting: what may still become of a failed payment is left to the sweep. */

@@ -36,7 +36,8 @@ export function retryRefund(
 ): Promise<void> {
   return db.transaction(async (tx) => {
     const refund = await lockUnfinishedRefund(tx, paymentId);
-    if (refund.state === 'pending') throw new Error('The refund is still pending.');
+    if (refund.state === 'pending')
+      throw new Error(`The refund of payment ${paymentId} is still pending.`);
     if (refund.failureReason === OUTCOME_UNKNOWN && !force) {
       throw new Error(
         'The service may have made this refund. If it lists one, run: payments link-refund. If not, add --force.',
