@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 
 /**
  * Takes over Android's back button while the calling screen is focused.
- * Of several, the one enabled last has it.
+ * If several handlers are enabled, the latest one receives the event.
  */
 export function useBackButton(onPress: () => unknown, enabled = true): void {
   const navigation = use(NavigationContext);

@@ -30,6 +30,7 @@ export function Input(props: InputProps): ReactElement {
   const [edited, setEdited] = useState(false);
   useReportUnsavedText(edited && box.value !== '');
   const floating = focused || box.value !== '';
+  const restingStyle = box.multiline ? styles.restingOnFirstLine : styles.restingCentered;
   const paddingTop = space.s + type.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
@@ -53,7 +54,7 @@ export function Input(props: InputProps): ReactElement {
           }}
           style={[styles.box, box.multiline && styles.multiline, { paddingTop }]}
         />
-        <Row aria-hidden style={[styles.label, !floating && styles.resting]}>
+        <Row aria-hidden style={[styles.label, !floating && restingStyle]}>
           <Text variant={floating ? 'caption' : 'body'} tone="quiet" lines={1} grow>
             {label}
           </Text>
@@ -89,5 +90,6 @@ const useStyles = makeStyles(({ colors, radius, size, space }) => ({
     // Long text scrolls away under the label.
     backgroundColor: colors.card,
   },
-  resting: { paddingTop: 0, minHeight: size.input - 2 },
+  restingCentered: { paddingTop: 0, bottom: 0 },
+  restingOnFirstLine: { paddingTop: 0, minHeight: size.input - 2 },
 }));

@@ -47,7 +47,7 @@ export function ListRow(props: ListRowProps): ReactElement {
         // The value moves under the title when both do not fit, as with large text.
         <Row grow wrap gap="none" justify="space-between" style={styles.setting}>
           {titleBlock}
-          <Text tone="quiet" lines={1}>
+          <Text tone="quiet" lines={1} style={styles.words}>
             {value}
           </Text>
         </Row>

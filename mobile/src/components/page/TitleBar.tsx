@@ -34,7 +34,11 @@ export function TitleBar({ title, subtitle, actions, onBack }: TitleBarProps): R
         />
       )}
       <Stack gap="none" grow>
-        <Text variant={isTab && !subtitle ? 'title' : 'heading'} role="heading" lines={1}>
+        <Text
+          variant={isTab && !subtitle ? 'title' : 'heading'}
+          role="heading"
+          lines={subtitle ? 1 : 2}
+        >
           {title}
         </Text>
         {typeof subtitle === 'string' ? (

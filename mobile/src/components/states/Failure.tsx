@@ -9,7 +9,7 @@ import { EmptyState } from './EmptyState';
 
 interface FailureProps {
   message?: string;
-  /** A low card, for a part of a page or a sheet. */
+  /** Renders a short card, for a section of a page or a sheet. */
   compact?: boolean;
   onRetry: () => unknown;
 }

@@ -48,7 +48,7 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   /** Queries that `header` shows. A pull and Retry refetch them along with `query`. */
   headerQueries?: Pick<Loadable<unknown>, 'refetch'>[];
-  /** Shows a failure as a low card, for a list whose header leaves little room. */
+  /** Shows a failure as a compact card, for a list whose header leaves little room. */
   inline?: boolean;
   footer?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
