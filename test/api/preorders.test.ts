@@ -209,8 +209,8 @@ test('an overdue order that cannot be cancelled does not delay the refund of ano
   await pay(world, guest, order);
   const otherPayment = await pay(world, guest, another(order));
   await world.db.execute(`
-    alter table preorders add constraint staged_fault check (id <> '${order.id}' or state = 'paid')`);
-  onTestFinished(() => world.db.execute('alter table preorders drop constraint staged_fault'));
+    alter table preorders add constraint injected_fault check (id <> '${order.id}' or state = 'paid')`);
+  onTestFinished(() => world.db.execute('alter table preorders drop constraint injected_fault'));
 
   await wait(world, 35 * MINUTE);
 

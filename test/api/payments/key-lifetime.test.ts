@@ -11,7 +11,7 @@ const service = world.paymentService;
 
 const getServicePayment = ({ id }) => service.ledger.payments(id)[0];
 
-/** Ends the staged faults, and collects the kind of each later call. */
+/** Clears the injected faults, and collects the kind of each later call. */
 function recordServiceCalls() {
   const callKinds = [];
   service.behave({ fault: ({ kind }) => void callKinds.push(kind) });

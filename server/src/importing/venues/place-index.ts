@@ -42,9 +42,9 @@ export class PlaceIndex {
 
   /** The ids of the venues that this place could be, nearest first. */
   find(place: Place): string[] {
-    const middle = cellOf(place);
+    const centreCell = cellOf(place);
     const isSame = (spot: Spot): boolean => isSameVenue(spot, place);
-    return AROUND.flatMap((step) => this.cells.get(middle + step)?.filter(isSame) ?? [])
+    return AROUND.flatMap((step) => this.cells.get(centreCell + step)?.filter(isSame) ?? [])
       .sort((a, b) => distanceMetres(a, place) - distanceMetres(b, place))
       .map((spot) => spot.venueId);
   }

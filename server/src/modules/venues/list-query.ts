@@ -13,7 +13,7 @@ const { placeholder } = sql;
 /** Caps the rows returned when many venues tie for the last position on a page. */
 const MAX_ROW_COUNT = MAX_PAGE_SIZE + 1;
 
-/** How many venues a `scan` search reads before it gives up. */
+/** How many venues a `scan` search reads before the `index` search takes over. */
 const MAX_SCANNED_ROWS = 1000;
 
 export interface ListShape {
@@ -47,11 +47,11 @@ const orderBySort = {
 
 function buildCursorCondition({ sort, hasCursor }: ListShape, distance: SQL): SQL | undefined {
   if (!hasCursor) return undefined;
-  const farther = sql`(${distance}, id) > (${placeholder('distance')}, ${placeholder('id')})`;
-  if (sort === 'distance') return farther;
+  const isFarther = sql`(${distance}, id) > (${placeholder('distance')}, ${placeholder('id')})`;
+  if (sort === 'distance') return isFarther;
   const rating = sql`(rating_avg, rating_count)`;
-  const last = sql`(${placeholder('ratingAvg')}, ${placeholder('ratingCount')})`;
-  return sql`${rating} <= ${last} and (${rating} < ${last} or ${farther})`;
+  const cursorRating = sql`(${placeholder('ratingAvg')}, ${placeholder('ratingCount')})`;
+  return sql`${rating} <= ${cursorRating} and (${rating} < ${cursorRating} or ${isFarther})`;
 }
 
 /** Every filter but these two keeps only venues with staff, which have smaller indexes of their own. */

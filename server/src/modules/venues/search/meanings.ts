@@ -59,12 +59,12 @@ function listPrefixTerms(typed: string, city: string, cityWords: string[]): stri
 
 export function meaningsOf(word: string, city: string, cityWords: string[]): Meanings {
   const spellings = spellingsOf(word);
-  const beginnings = spellings.flatMap((typed) => listPrefixTerms(typed, city, cityWords));
+  const prefixTerms = spellings.flatMap((typed) => listPrefixTerms(typed, city, cityWords));
   const found = spellings
     .filter(isDictionaryWord)
     .map((typed) => meaningsOfSpelling(typed, city, cityWords));
   return {
-    exact: [...beginnings, ...found.flatMap(({ exact }) => exact)],
+    exact: [...prefixTerms, ...found.flatMap(({ exact }) => exact)],
     // A like sound with a typo on top is a long way off, so typos in the letters themselves go first.
     mistyped: found.find(({ mistyped }) => mistyped.length > 0)?.mistyped ?? [],
     looksRight: !isDictionaryWord(word) || found.some(({ looksRight }) => looksRight),
