@@ -61,6 +61,7 @@ const useStyles = makeStyles(({ radius, size, space }) => ({
   action: {
     minHeight: size.touch,
     justifyContent: 'center',
+    paddingVertical: space.m,
     marginTop: -space.m,
     marginBottom: -space.m,
   },

@@ -12,7 +12,12 @@ export function StepTrack({ steps, current }: { steps: string[]; current: number
       {steps.map((step, index) => (
         <Stack key={step} gap="xs" grow>
           <View style={[styles.bar, index <= current && styles.reached]} />
-          <Text variant="badge" tone={index === current ? 'text' : 'quiet'} lines={1}>
+          <Text
+            variant="badge"
+            tone={index === current ? 'text' : 'quiet'}
+            lines={1}
+            adjustsFontSizeToFit
+          >
             {step}
           </Text>
         </Stack>

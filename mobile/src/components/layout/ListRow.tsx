@@ -45,7 +45,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {icon ? <Icon name={icon} tone={tone ?? 'primary'} /> : leading}
       {value ? (
         // The value moves under the title when both do not fit, as with large text.
-        <Row grow wrap gap="none" justify="space-between" style={styles.setting}>
+        <Row grow wrap gap="m" justify="space-between" style={{ rowGap: 0 }}>
           {titleBlock}
           <Text tone="quiet" lines={1} style={styles.words}>
             {value}
@@ -71,5 +71,4 @@ const useStyles = makeStyles(({ space, size }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: size.touch },
   words: { paddingVertical: space.xs },
   besideValue: { minWidth: '54%' },
-  setting: { columnGap: space.m },
 }));
