@@ -37,12 +37,15 @@ function notesOn({ subject, summary, access, alsoFor }: Route): object {
 function removeUnusedSchemas(description: { components?: { schemas?: object } }): object {
   const json = JSON.stringify(description);
   const schemas = Object.entries(description.components?.schemas ?? {});
-  const usedSchemas = schemas.filter(([name]) => json.includes(`"#/components/schemas/${name}"`));
-  if (usedSchemas.length === schemas.length) return description;
+  const usedSchemas = schemas
+    .filter(([name]) => json.includes(`"#/components/schemas/${name}"`))
+    // Zod lists them in the order in which their modules were loaded, which varies.
+    .toSorted(([first], [second]) => first.localeCompare(second, 'en'));
+  const components = { ...description.components, schemas: Object.fromEntries(usedSchemas) };
+  const pruned = { ...description, components };
 
   // A removed schema may have held the only reference to another.
-  const components = { ...description.components, schemas: Object.fromEntries(usedSchemas) };
-  return removeUnusedSchemas({ ...description, components });
+  return usedSchemas.length < schemas.length ? removeUnusedSchemas(pruned) : pruned;
 }
 
 /** The OpenAPI description of every route that the server serves. */
