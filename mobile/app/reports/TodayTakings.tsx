@@ -9,7 +9,7 @@ export function TodayTakings(): ReactElement {
   const { t } = useTranslation();
   const today = useRead(reportRoutes.today, {}).data;
   return (
-    <Text variant="caption" lines={1} tabular>
+    <Text variant="caption" tabular>
       {today
         ? t('reports.today', {
             takings: formatRoubles(today.takings),

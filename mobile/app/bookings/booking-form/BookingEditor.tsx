@@ -3,6 +3,7 @@ import { venueTime } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Loaded, Row, Scroll, SectionTitle, Stack, Text } from '../../../src/components';
+import { useTheme } from '../../../src/theme';
 import { DayAndParty } from '../seating/DayAndParty';
 import { DayPartGridBones } from '../seating/DayPartGrid';
 import { TimeGrid } from '../seating/TimeGrid';
@@ -12,13 +13,14 @@ import { WishesField } from './WishesField';
 
 function FullTimes({ draft, slots }: { draft: BookingDraft; slots: Slot[] }): ReactElement | null {
   const { t } = useTranslation();
+  const { space } = useTheme();
   const { partySize, utcOffsetMinutes } = draft.choice;
   if (slots.length === 0) return null;
   return (
     <Stack gap="xs" role="group" aria-label={t('bookings.full.section')}>
       <SectionTitle title={t('bookings.full.section')} icon="slash" />
       <Text variant="caption">{t('bookings.full.hint')}</Text>
-      <Row gap="xs" wrap>
+      <Row wrap style={{ rowGap: space.none }}>
         {slots.map(({ startAt }) => (
           <Chip
             key={startAt}

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceSheet, Notice, Row, Surface } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
+import { useOnline } from '../../../src/hooks/useOnline';
 import { haptics } from '../../../src/services/haptics';
 
 const USUAL_DELAYS = [10, 15, 20, 30, 45];
@@ -11,6 +12,7 @@ const USUAL_DELAYS = [10, 15, 20, 30, 45];
 /** "We're coming" and "running late". */
 export function ArrivalActions({ booking }: { booking: Booking }): ReactElement {
   const { t } = useTranslation();
+  const online = useOnline();
   const { id, venue, startAt, coming, lateMinutes } = booking;
   const [choosingDelay, setChoosingDelay] = useState(false);
   const sayComing = useWrite(bookingRoutes.coming, { onSuccess: haptics.success });
@@ -54,6 +56,7 @@ export function ArrivalActions({ booking }: { booking: Booking }): ReactElement 
           hint: t('bookings.mine.arriveAt', {
             time: venueTime(after(startAt, minutes * MINUTE), venue.utcOffsetMinutes),
           }),
+          disabled: !online,
         }))}
         value={lateMinutes}
         onChange={(minutes) => sayLate.mutate({ params: { id }, body: { minutes } })}

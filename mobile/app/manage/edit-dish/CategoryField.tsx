@@ -9,8 +9,9 @@ import type { DishForm } from './useSaveDish';
 /** Typing a new name makes a new category. The menu's own, or the usual ones, are a tap away. */
 export function CategoryField({ control }: { control: Control<DishForm> }): ReactElement {
   const { t } = useTranslation();
-  const own = useOwnCategories().data ?? [];
-  const offered = own.length > 0 ? own : t('menu.categories.usual').split(', ');
+  const { data: menuCategories = [], isSuccess } = useOwnCategories();
+  const isMenuEmpty = isSuccess && menuCategories.length === 0;
+  const suggestions = isMenuEmpty ? t('menu.categories.usual').split(', ') : menuCategories;
   const { value, onChange } = useController({ control, name: 'category' }).field;
   return (
     <Stack gap="xs">
@@ -22,7 +23,7 @@ export function CategoryField({ control }: { control: Control<DishForm> }): Reac
       />
       <ChoiceStrip
         label={t('menu.categories.title')}
-        options={offered.map((category) => ({ value: category, label: category }))}
+        options={suggestions.map((category) => ({ value: category, label: category }))}
         value={value}
         onChange={onChange}
       />

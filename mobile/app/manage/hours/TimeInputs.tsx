@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton, Input, Row, Stack } from '../../../src/components';
+import { makeStyles } from '../../../src/theme';
 import { maskTime, readTime, type DayTimes } from './day-hours';
 
 const MAX_BREAKS = 3;
@@ -14,6 +15,7 @@ interface TimeInputsProps {
 
 export function TimeInputs({ times, showErrors, onChange }: TimeInputsProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const last = times.length - 1;
   const breakStarts = times.flatMap((_, index) => (index % 2 && index < last ? index : []));
   const [opens, closes] = [readTime(times[0] ?? ''), readTime(times[last] ?? '')];
@@ -53,6 +55,7 @@ export function TimeInputs({ times, showErrors, onChange }: TimeInputsProps): Re
             icon="trash-2"
             tone="quiet"
             label={t('manage.hours.removeBreak')}
+            style={styles.removeButton}
             onPress={() => onChange([...times.slice(0, start), ...times.slice(start + 2)])}
           />
         </Row>
@@ -69,3 +72,8 @@ export function TimeInputs({ times, showErrors, onChange }: TimeInputsProps): Re
     </Stack>
   );
 }
+
+// The touch area extends into the margins, so that the labels of a break fit with large text.
+const useStyles = makeStyles(({ space }) => ({
+  removeButton: { marginLeft: -space.s, marginRight: -space.m },
+}));

@@ -51,7 +51,7 @@ export function MenuCategoriesScreen({ navigation }: ScreenProps<'MenuCategories
           <Scroll>
             {names.length === 0 ? (
               <EmptyState
-                illustration="pan"
+                illustration="plate"
                 title={t('menu.categories.empty')}
                 text={t('menu.categories.howToAdd')}
                 action={{

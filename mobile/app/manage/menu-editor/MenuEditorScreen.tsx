@@ -1,7 +1,7 @@
 import { foldText } from '@samobranka/core/rules/folding';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BottomAction, Chip, Page, PagedList, Row } from '../../../src/components';
+import { BottomAction, Chip, Page, PagedList, Strip } from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
 import { SearchField } from '../../discovery/discover/SearchField';
 import type { ScreenProps } from '../../navigation/params';
@@ -46,7 +46,7 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
         items={shown}
         header={
           hasDishes && (
-            <Row wrap>
+            <Strip>
               <Chip
                 label={t('menu.stopList', {
                   dishes: dishes?.filter((dish) => !dish.available).length,
@@ -61,8 +61,10 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
                   onPress={() => navigation.navigate('MenuCategories')}
                 />
               )}
-              {isManager && <Chip role="button" {...importing} label={t('menu.import.short')} />}
-            </Row>
+              {isManager && (
+                <Chip role="button" icon="upload" {...importing} label={t('menu.import.short')} />
+              )}
+            </Strip>
           )
         }
         sectionOf={(dish) => dish.category}
@@ -76,7 +78,7 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
                 text: t(searchText ? 'menu.notFoundText' : 'menu.allAvailableText'),
               }
             : {
-                illustration: 'pan',
+                illustration: 'plate',
                 title: t('menu.empty'),
                 text: t(isManager ? 'menu.emptyForManager' : 'menu.emptyForStaff'),
                 action: isManager

@@ -4,6 +4,7 @@ import { Notice, Row, RowGroup, Text } from '../../../src/components';
 import { HintCard } from '../HintCard';
 
 const EXAMPLE_ROWS = ['header', 'first', 'second'] as const;
+const PRICE_COLUMN_INDEX = 2;
 
 export function FileGuide(): ReactElement {
   const { t } = useTranslation();
@@ -19,8 +20,13 @@ export function FileGuide(): ReactElement {
           <Row key={row} padding="xxs">
             {t(`menu.import.example.${row}`)
               .split(';')
-              .map((cell) => (
-                <Text key={cell} variant={row === 'header' ? 'control' : 'caption'} grow>
+              .map((cell, columnIndex) => (
+                <Text
+                  key={cell}
+                  variant={row === 'header' ? 'control' : 'caption'}
+                  align={columnIndex === PRICE_COLUMN_INDEX ? 'right' : 'left'}
+                  grow
+                >
                   {cell}
                 </Text>
               ))}

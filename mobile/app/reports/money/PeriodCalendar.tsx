@@ -29,9 +29,14 @@ export function PeriodCalendar({ today, onChoose }: PeriodCalendarProps): ReactE
         onPress={(date) => setPeriod(stretched(period, date))}
       />
       <MainAction
-        label={t('reports.show')}
-        note={period && format.period(period.from, period.to)}
-        blockedBy={!period && t('reports.pickDays')}
+        label={
+          period
+            ? t('reports.showPeriod', { period: format.period(period.from, period.to) })
+            : t('reports.show')
+        }
+        // A constant note keeps the sheet's height, so the calendar does not move between taps.
+        note={t('reports.pickDays')}
+        disabled={!period}
         onPress={() => period && onChoose(period)}
       />
     </>

@@ -1,12 +1,13 @@
 export const reports = {
   title: 'Money',
-  today: 'Today {{takings}} · tips {{tips}}',
+  today: 'Today {{takings}}\u00a0· tips\u00a0{{tips}}',
 
   period: 'Period',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   pickDays: 'Pick the first and the last day',
   show: 'Show',
+  showPeriod: 'Show {{period}}',
   tooLong: 'The chart covers a year at most. The statement has the totals for the whole period.',
 
   takingsFor: 'Takings · {{period}}',

@@ -1,6 +1,6 @@
 export const reports = {
   title: 'Деньги',
-  today: 'Сегодня {{takings}} · чаевые {{tips}}',
+  today: 'Сегодня {{takings}}\u00a0· чаевые\u00a0{{tips}}',
 
   period: 'Период',
   days_one: '{{count}} день',
@@ -9,6 +9,7 @@ export const reports = {
   days_other: '{{count}} дня',
   pickDays: 'Выберите первый и последний день',
   show: 'Показать',
+  showPeriod: 'Показать за\u00a0{{period}}',
   tooLong: 'График доступен для периода до года. Итоги за весь период есть в выписке.',
 
   takingsFor: 'Выручка · {{period}}',
@@ -28,14 +29,14 @@ export const reports = {
 
   payments: 'Оплаты в приложении',
   noPayments: 'За {{period}} оплат в\u00a0приложении нет',
-  noPaymentsHint: 'Выберите другой период или откройте счёт на вкладке «Зал»',
+  noPaymentsHint: 'Выберите другой период или откройте счёт на\u00a0вкладке «Зал»',
   withTip: 'чаевые\u00a0{{tip}}',
   statement: 'Скачать выписку',
   notSaved: 'Не получилось сохранить файл',
 
   refund: {
     title: 'Вернуть оплату',
-    effect: 'Гость получит всю сумму вместе с чаевыми. Отменить возврат нельзя.',
+    effect: 'Гость получит всю сумму вместе с\u00a0чаевыми. Отменить возврат нельзя.',
     wrongBill: 'Ошибка в счёте',
     complaint: 'Жалоба гостя',
     paidTwice: 'Двойная оплата',
