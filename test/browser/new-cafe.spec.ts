@@ -33,7 +33,7 @@ test('a new number becomes a Vladivostok cafe with a collected order and its sta
     await signInOn(owner, world, '+79140000001', 'Марина');
     await openTabs(owner, 'Профиль');
     await press('Подключить заведение');
-    await press('Добавить новое заведение');
+    await press('Добавить заведение');
     await owner.getByRole('textbox', { name: 'Название' }).fill('Маяк');
     await press('Город');
     await owner.getByRole('radio', { name: 'Владивосток' }).click();

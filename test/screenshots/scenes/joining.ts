@@ -9,7 +9,7 @@ import { scenes } from '../scenes';
 const catalogue = ['Профиль', 'Подключить заведение'];
 const name: Step<unknown>[] = [
   ...catalogue,
-  'Добавить новое заведение',
+  'Добавить заведение',
   (page) => page.getByRole('textbox', { name: 'Название' }).fill('Маяк'),
   'Кофе',
 ];

@@ -56,7 +56,7 @@ export const manage = {
     none: 'Show guests what to expect',
     noneText: 'The room, the sign, a few favourite dishes. The first photo is the cover',
     add: 'Add a photo',
-    used: '{{used}} of {{max}}. The star makes a photo the cover',
+    used: '{{used}} of {{max}}. Tap a star to set the cover',
     full: 'Up to {{max}} photos. Remove one to add another',
     cover: 'Cover',
     makeCover: 'Make photo {{number}} the cover',
@@ -101,7 +101,7 @@ export const manage = {
   },
   stranded: {
     title: 'Guests are counting on you',
-    text: 'These bookings and orders fall when you would be closed. They are not cancelled automatically: serve these guests, or cancel in the Staff tab.',
+    text: 'These bookings and orders fall outside your opening hours. They will not be cancelled automatically: serve these guests, or cancel in the Staff tab.',
     booking_one: 'Booking, {{count}} guest',
     booking_other: 'Booking, {{count}} guests',
     order: 'Order no. {{number}}',
@@ -120,7 +120,7 @@ export const manage = {
   preorders: {
     title: 'Pre-orders',
     accept: 'Accept pre-orders',
-    acceptHint: 'A guest pays ahead and collects by giving their name',
+    acceptHint: 'Guests pay in advance and give their name at pickup',
     noMenu: 'The menu has no dishes yet, so there is nothing to order',
   },
   duration: {
@@ -149,5 +149,5 @@ export const manage = {
     outcome_one: 'The guest earns {{count}} point. Points can pay for up to {{cap}} of it',
     outcome_other: 'The guest earns {{count}} points. Points can pay for up to {{cap}} of it',
   },
-  vat: { title: 'VAT on receipts', hint: 'Your accountant knows the rate', none: 'No VAT' },
+  vat: { title: 'VAT on receipts', hint: 'Ask your accountant if you are unsure', none: 'No VAT' },
 };
