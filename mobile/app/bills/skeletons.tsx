@@ -4,7 +4,7 @@ import { Bone, Card, Row, RowGroup, Skeleton, Stack } from '../../src/components
 const LABEL_WIDTHS = ['55%', '40%', '62%', '35%'] as const;
 
 /** Rows of a label and an amount. */
-export function MoneyRowBones({ rowCount }: { rowCount: number }): ReactElement {
+export function MoneyRowSkeleton({ rowCount }: { rowCount: number }): ReactElement {
   return (
     <Stack gap="card" padding="xxs">
       {Array.from({ length: rowCount }, (_, index) => (
@@ -17,7 +17,7 @@ export function MoneyRowBones({ rowCount }: { rowCount: number }): ReactElement 
   );
 }
 
-export function LineBones(): ReactElement {
+export function LineSkeleton(): ReactElement {
   return (
     <RowGroup gap="m">
       {LABEL_WIDTHS.map((width) => (
@@ -46,18 +46,18 @@ export function BillProgressSkeleton(): ReactElement {
   );
 }
 
-export function BillBones(): ReactElement {
+export function BillSkeleton(): ReactElement {
   return (
     <>
-      <LineBones />
+      <LineSkeleton />
       <Card>
-        <MoneyRowBones rowCount={3} />
+        <MoneyRowSkeleton rowCount={3} />
       </Card>
     </>
   );
 }
 
-function BoardTitleBones(): ReactElement {
+function BoardTitleSkeleton(): ReactElement {
   return (
     <Row justify="space-between">
       <Bone width={80} height={20} />
@@ -66,11 +66,11 @@ function BoardTitleBones(): ReactElement {
   );
 }
 
-export function BoardBones(): ReactElement {
+export function BoardSkeleton(): ReactElement {
   return (
     <>
       <Card gap="m">
-        <BoardTitleBones />
+        <BoardTitleSkeleton />
         <Row gap="m">
           <Bone width={88} height={88} />
           <Stack grow>
@@ -86,7 +86,7 @@ export function BoardBones(): ReactElement {
       </Card>
       {LABEL_WIDTHS.slice(0, 2).map((width) => (
         <Card key={width}>
-          <BoardTitleBones />
+          <BoardTitleSkeleton />
           <Bone width={width} height={12} />
         </Card>
       ))}

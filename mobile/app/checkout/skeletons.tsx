@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { Bone, Card, Divider, Row, Stack } from '../../src/components';
-import { MoneyRowBones } from '../bills/skeletons';
+import { MoneyRowSkeleton } from '../bills/skeletons';
 
 const TIP_CHIP_COUNT = 5;
 
-function PurchaseBones(): ReactElement {
+function PurchaseSkeleton(): ReactElement {
   return (
     <Card>
-      <MoneyRowBones rowCount={2} />
+      <MoneyRowSkeleton rowCount={2} />
     </Card>
   );
 }
 
-function SumsBones(): ReactElement {
+function SumsSkeleton(): ReactElement {
   return (
     <Card gap="m">
-      <MoneyRowBones rowCount={1} />
+      <MoneyRowSkeleton rowCount={1} />
       <Divider />
       <Row justify="space-between">
         <Bone width={64} height={20} />
@@ -25,10 +25,10 @@ function SumsBones(): ReactElement {
   );
 }
 
-export function CheckoutBones(): ReactElement {
+export function CheckoutSkeleton(): ReactElement {
   return (
     <>
-      <PurchaseBones />
+      <PurchaseSkeleton />
       <Card gap="m">
         <Bone width={64} height={16} />
         <Row justify="space-between">
@@ -45,12 +45,12 @@ export function CheckoutBones(): ReactElement {
           ))}
         </Row>
       </Card>
-      <SumsBones />
+      <SumsSkeleton />
     </>
   );
 }
 
-export function ReceiptBones(): ReactElement {
+export function ReceiptSkeleton(): ReactElement {
   return (
     <>
       <Card variant="deep" padding="xl">
@@ -61,13 +61,13 @@ export function ReceiptBones(): ReactElement {
           <Bone width={100} height={12} />
         </Stack>
       </Card>
-      <PurchaseBones />
-      <SumsBones />
+      <PurchaseSkeleton />
+      <SumsSkeleton />
     </>
   );
 }
 
-export function BalanceBones(): ReactElement {
+export function BalanceSkeleton(): ReactElement {
   return (
     <Card gap="m">
       <Row gap="m">

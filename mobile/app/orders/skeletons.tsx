@@ -6,7 +6,7 @@ import { DISH_PICTURE } from './dish/DishCard';
 const TAB_WIDTHS = [48, 64, 60, 56];
 const STEP_COUNT = 4;
 
-export function MenuBones(): ReactElement {
+export function MenuSkeleton(): ReactElement {
   return (
     <>
       <Row gap="l">
@@ -21,7 +21,7 @@ export function MenuBones(): ReactElement {
   );
 }
 
-export function CartBones({ lineCount }: { lineCount: number }): ReactElement {
+export function CartSkeleton({ lineCount }: { lineCount: number }): ReactElement {
   return (
     <>
       <RowGroup gap="m">
@@ -44,7 +44,7 @@ export function CartBones({ lineCount }: { lineCount: number }): ReactElement {
   );
 }
 
-export function MyOrdersBones(): ReactElement {
+export function MyOrdersSkeleton(): ReactElement {
   return (
     <>
       <Card variant="deep" gap="l" padding="l">
@@ -64,7 +64,7 @@ export function MyOrdersBones(): ReactElement {
   );
 }
 
-export function QueueCardBones(): ReactElement {
+export function QueueCardSkeleton(): ReactElement {
   return (
     <Card gap="m">
       <Row justify="space-between">

@@ -63,4 +63,4 @@ export { EmptyState } from './states/EmptyState';
 export { Failure } from './states/Failure';
 export { Loaded } from './states/Loaded';
 export { PagedList } from './states/PagedList';
-export { Bone, CardBones, RowGroupBones, Skeleton } from './states/Skeleton';
+export { Bone, CardBones, RowGroupSkeleton, Skeleton } from './states/Skeleton';

@@ -5,7 +5,7 @@ import {
   Loaded,
   Page,
   RowGroup,
-  RowGroupBones,
+  RowGroupSkeleton,
   Scroll,
   SectionTitle,
   Switch,
@@ -37,7 +37,7 @@ export function NotificationSettingsScreen(): ReactElement {
   const me = useMe();
   return (
     <Page title={t('inbox.settings.title')}>
-      <Loaded query={me} skeleton={<RowGroupBones />}>
+      <Loaded query={me} skeleton={<RowGroupSkeleton />}>
         {(user) => (
           <Scroll>
             <PushPermission />

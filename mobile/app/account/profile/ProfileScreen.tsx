@@ -10,7 +10,7 @@ import {
   Page,
   Row,
   RowGroup,
-  RowGroupBones,
+  RowGroupSkeleton,
   Scroll,
   Stack,
   Text,
@@ -127,7 +127,7 @@ export function ProfileScreen(): ReactElement {
       actions={<InboxButton />}
       header={me.data && <Identity user={me.data} />}
     >
-      <Loaded query={me} skeleton={<RowGroupBones leading={20} />}>
+      <Loaded query={me} skeleton={<RowGroupSkeleton leading={20} />}>
         {(user) => (
           <Scroll onRefresh={() => session.refresh('me', 'team')}>
             <AboutMe user={user} />

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomAction, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
-import { BoardBones } from '../skeletons';
+import { BoardSkeleton } from '../skeletons';
 import { BoardCard } from './BoardCard';
 
 export function BillBoard(): ReactElement {
@@ -20,7 +20,7 @@ export function BillBoard(): ReactElement {
         row={(bill) => (
           <BoardCard bill={bill} isCurrent={bill === newest || bill.state === 'partially_paid'} />
         )}
-        skeleton={<BoardBones />}
+        skeleton={<BoardSkeleton />}
         empty={{
           illustration: 'receipt',
           title: t('bills.board.empty'),

@@ -8,7 +8,7 @@ import { useMe } from '../../../src/hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
 import { BillProgress } from '../BillProgress';
 import { InvitationSheet } from '../InvitationSheet';
-import { BillBones, BillProgressSkeleton } from '../skeletons';
+import { BillSkeleton, BillProgressSkeleton } from '../skeletons';
 import { tableTitle } from '../wording';
 import { ByDishes } from './ByDishes';
 import { Evenly } from './Evenly';
@@ -73,7 +73,7 @@ export function BillScreen({ route }: ScreenProps<'Bill'>): ReactElement {
   if (!bill || !userId) {
     return (
       <Page title={t('bills.title')} header={query.isLoading && <BillProgressSkeleton />}>
-        <Loaded query={query} skeleton={<BillBones />}>
+        <Loaded query={query} skeleton={<BillSkeleton />}>
           {() => null}
         </Loaded>
       </Page>

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Failure, Notice, Page, Scroll, Skeleton } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
-import { BillBones, BillProgressSkeleton } from '../skeletons';
+import { BillSkeleton, BillProgressSkeleton } from '../skeletons';
 import { CodeEntry } from './CodeEntry';
 import { useJoinBill } from './useJoinBill';
 import { Viewfinder } from './Viewfinder';
@@ -17,7 +17,7 @@ function JoiningPage(): ReactElement {
     >
       <Scroll>
         <Skeleton>
-          <BillBones />
+          <BillSkeleton />
         </Skeleton>
       </Scroll>
     </Page>

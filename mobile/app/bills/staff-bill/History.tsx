@@ -12,7 +12,7 @@ import { ListRow, Loaded, RowGroup, type IconName } from '../../../src/component
 import { usePages } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { dotted } from '../../../src/i18n/dotted';
-import { LineBones } from '../skeletons';
+import { LineSkeleton } from '../skeletons';
 
 const CHANGE_ICONS: Record<BillChange['kind'], IconName> = {
   opened: 'file-plus',
@@ -55,7 +55,7 @@ export function History({ bill }: { bill: StaffBill }): ReactElement {
   const { t } = useTranslation();
   const history = usePages(staffBillRoutes.history, { params: { id: bill.id } }, { whole: true });
   return (
-    <Loaded query={history} skeleton={<LineBones />} inline>
+    <Loaded query={history} skeleton={<LineSkeleton />} inline>
       {(changes) => (
         <RowGroup gap="xs">
           {changes.length === 0 && <ListRow icon="clock" title={t('bills.history.empty')} />}

@@ -18,7 +18,7 @@ import { useFormat } from '../../../src/hooks/useFormat';
 import type { ScreenProps } from '../../navigation/params';
 import { BillBadge } from '../BillBadge';
 import { BillProgress } from '../BillProgress';
-import { BillBones } from '../skeletons';
+import { BillSkeleton } from '../skeletons';
 import { tableTitle } from '../wording';
 import { CloseButton, SettleButton, VoidButton } from './buttons';
 import { CodeAndQr } from './CodeAndQr';
@@ -58,7 +58,7 @@ export function StaffBillScreen({ route, navigation }: ScreenProps<'StaffBill'>)
         )
       }
     >
-      <Loaded query={query} skeleton={<BillBones />}>
+      <Loaded query={query} skeleton={<BillSkeleton />}>
         {(bill) => (
           <>
             <Scroll onRefresh={query.refetch}>

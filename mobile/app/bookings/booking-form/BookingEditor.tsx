@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, Loaded, Row, Scroll, SectionTitle, Stack, Text } from '../../../src/components';
 import { useTheme } from '../../../src/theme';
 import { DayAndParty } from '../seating/DayAndParty';
-import { DayPartGridBones } from '../seating/DayPartGrid';
+import { DayPartGridSkeleton } from '../seating/DayPartGrid';
 import { TimeGrid } from '../seating/TimeGrid';
 import { FullSlotSheet } from './FullSlotSheet';
 import { useBookingDraft, type BookingDraft, type BookingDraftOptions } from './useBookingDraft';
@@ -47,7 +47,7 @@ export function BookingEditor({ renderAction, ...options }: BookingEditorProps):
     <>
       <Scroll onRefresh={draft.slots.refetch}>
         <DayAndParty choice={choice} />
-        <Loaded query={draft.slots} skeleton={<DayPartGridBones />} inline>
+        <Loaded query={draft.slots} skeleton={<DayPartGridSkeleton />} inline>
           {(slots) => (
             <>
               <TimeGrid

@@ -19,9 +19,9 @@ function ChangeAction({ draft, booking }: { draft: BookingDraft; booking: Bookin
   const { t } = useTranslation();
   const navigation = useNavigation();
   const words = useSeatingWords(venue.utcOffsetMinutes);
-  const moved = seating !== null && !sameSeating(booking.change ?? booking, seating);
+  const hasNewSeating = seating !== null && !sameSeating(booking.change ?? booking, seating);
   const { isDirty } = useFormState({ control: form.control });
-  const allowLeaving = useLeaveGuard(isDirty || moved);
+  const allowLeaving = useLeaveGuard(isDirty || hasNewSeating);
 
   const change = useWrite(bookingRoutes.change, {
     onError: draft.explainRefusal,
@@ -36,7 +36,9 @@ function ChangeAction({ draft, booking }: { draft: BookingDraft; booking: Bookin
   return (
     <BottomAction
       label={
-        moved ? t('bookings.change.saveAs', { seating: words.short(seating) }) : t('common.save')
+        hasNewSeating
+          ? t('bookings.change.saveAs', { seating: words.short(seating) })
+          : t('common.save')
       }
       note={needsAnswer ? t('bookings.change.tableKept') : null}
       blockedBy={draft.blockedBy}

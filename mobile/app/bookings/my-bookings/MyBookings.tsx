@@ -6,7 +6,7 @@ import { CardBones, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { PastBooking } from './PastBooking';
 import { SlotWatchCard } from './SlotWatchCard';
-import { UpcomingBooking, UpcomingBookingBones } from './UpcomingBooking';
+import { UpcomingBooking, UpcomingBookingSkeleton } from './UpcomingBooking';
 
 export function MyBookings(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function MyBookings(): ReactElement {
       }
       skeleton={
         <>
-          <UpcomingBookingBones />
+          <UpcomingBookingSkeleton />
           <CardBones count={3} picture={52} />
         </>
       }

@@ -115,7 +115,7 @@ export function UpcomingBooking({ booking }: { booking: Booking }): ReactElement
   );
 }
 
-export function UpcomingBookingBones(): ReactElement {
+export function UpcomingBookingSkeleton(): ReactElement {
   const { size } = useTheme();
   return (
     <Card gap="l">

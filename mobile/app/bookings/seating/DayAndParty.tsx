@@ -71,7 +71,7 @@ export function DayAndParty({ choice }: { choice: SeatingChoice }): ReactElement
   );
 }
 
-export function DayAndPartyBones(): ReactElement {
+export function DayAndPartySkeleton(): ReactElement {
   return (
     <>
       <Bone width="20%" height={20} />

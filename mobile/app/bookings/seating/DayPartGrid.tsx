@@ -48,7 +48,7 @@ export function DayPartGrid({ times, value, onChange }: DayPartGridProps): React
   );
 }
 
-export function DayPartGridBones(): ReactElement {
+export function DayPartGridSkeleton(): ReactElement {
   const { size } = useTheme();
   return (
     <>

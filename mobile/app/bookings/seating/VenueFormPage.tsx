@@ -2,8 +2,8 @@ import type { VenueDetail } from '@samobranka/core/contract/venues';
 import type { ReactElement, ReactNode } from 'react';
 import { Loaded, Page } from '../../../src/components';
 import { useVenue } from '../../../src/hooks/useVenue';
-import { DayAndPartyBones } from './DayAndParty';
-import { DayPartGridBones } from './DayPartGrid';
+import { DayAndPartySkeleton } from './DayAndParty';
+import { DayPartGridSkeleton } from './DayPartGrid';
 
 interface VenueFormPageProps {
   title: string;
@@ -16,8 +16,8 @@ export function VenueFormPage({ title, venueId, children }: VenueFormPageProps):
   const venue = useVenue(venueId);
   const bones = (
     <>
-      <DayAndPartyBones />
-      <DayPartGridBones />
+      <DayAndPartySkeleton />
+      <DayPartGridSkeleton />
     </>
   );
   return (

@@ -157,7 +157,7 @@ export function StaffBookingCard({ booking, seats }: StaffBookingCardProps): Rea
   );
 }
 
-export function StaffBookingBones(): ReactElement {
+export function StaffBookingSkeleton(): ReactElement {
   const { size } = useTheme();
   return (
     <>

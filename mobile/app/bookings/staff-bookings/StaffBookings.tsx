@@ -9,7 +9,7 @@ import { usePages, useRead } from '../../../src/hooks/requests';
 import { useMe } from '../../../src/hooks/useMe';
 import { useNow } from '../../../src/hooks/useNow';
 import { DiaryDays } from './DiaryDays';
-import { StaffBookingBones, StaffBookingCard } from './StaffBookingCard';
+import { StaffBookingSkeleton, StaffBookingCard } from './StaffBookingCard';
 import { useWaitingBookings } from './useWaitingBookings';
 
 function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
@@ -41,7 +41,7 @@ function VenueBookings({ venue }: { venue: VenueBrief }): ReactElement {
         }
         headerQueries={[waitingQuery, diary]}
         row={(booking) => <StaffBookingCard booking={booking} seats={seats} />}
-        skeleton={<StaffBookingBones />}
+        skeleton={<StaffBookingSkeleton />}
         empty={{
           illustration: 'calendar',
           title: t(day.data?.length ? 'bookings.staff.noOthers' : 'bookings.staff.empty'),

@@ -6,7 +6,7 @@ import { BottomAction, BottomBar, Loaded, Notice, Page, Scroll } from '../../../
 import type { ScreenProps } from '../../navigation/params';
 import { PaymentUnderWay } from '../PaymentUnderWay';
 import { placeOf, PurchaseLines } from '../PurchaseLines';
-import { CheckoutBones } from '../skeletons';
+import { CheckoutSkeleton } from '../skeletons';
 import { Sums } from '../Sums';
 import { MethodPicker, SaveCardCheckbox } from './MethodPicker';
 import { PayButton } from './PayButton';
@@ -95,7 +95,7 @@ function Checkout({
     }
     return (
       <>
-        <Loaded query={quote} skeleton={<CheckoutBones />}>
+        <Loaded query={quote} skeleton={<CheckoutSkeleton />}>
           {(data) => <CheckoutForm form={form} quote={data} target={target} checkout={checkout} />}
         </Loaded>
         {!quote.data && (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page, PagedList } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
-import { BalanceBones } from '../skeletons';
+import { BalanceSkeleton } from '../skeletons';
 import { BalanceCard } from './BalanceCard';
 import { PointsGuide } from './PointsGuide';
 
@@ -31,8 +31,8 @@ export function LoyaltyScreen(): ReactElement {
         )}
         skeleton={
           <>
-            <BalanceBones />
-            <BalanceBones />
+            <BalanceSkeleton />
+            <BalanceSkeleton />
           </>
         }
         footer={Boolean(balances.data?.length) && <PointsGuide />}

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../../src/state/store';
 import type { ScreenProps } from '../../navigation/params';
 import { PaymentUnderWay } from '../PaymentUnderWay';
 import { placeOf, PurchaseLines } from '../PurchaseLines';
-import { ReceiptBones } from '../skeletons';
+import { ReceiptSkeleton } from '../skeletons';
 import { usePayment } from '../usePayment';
 import { Receipt, RefundNotice } from './Receipt';
 
@@ -83,7 +83,7 @@ export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>): Re
       {isFollowed && query.data === undefined ? (
         <PaymentUnderWay />
       ) : (
-        <Loaded query={query} skeleton={<ReceiptBones />}>
+        <Loaded query={query} skeleton={<ReceiptSkeleton />}>
           {body}
         </Loaded>
       )}

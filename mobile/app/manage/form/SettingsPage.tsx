@@ -16,7 +16,7 @@ interface SettingsPageProps {
   skeleton?: ReactNode;
 }
 
-function FormBones(): ReactElement {
+function FormSkeleton(): ReactElement {
   const { size } = useTheme();
   return (
     <>
@@ -28,7 +28,7 @@ function FormBones(): ReactElement {
 }
 
 export function SettingsPage(props: SettingsPageProps): ReactElement {
-  const { title, body: Body, skeleton = <FormBones /> } = props;
+  const { title, body: Body, skeleton = <FormSkeleton /> } = props;
   const query = useManagedVenue();
   const venueName = useMe().data?.venue?.name;
   return (

@@ -6,7 +6,7 @@ import {
   Loaded,
   Page,
   RowGroup,
-  RowGroupBones,
+  RowGroupSkeleton,
   Scroll,
   Sheet,
   Text,
@@ -46,7 +46,7 @@ export function MenuCategoriesScreen({ navigation }: ScreenProps<'MenuCategories
 
   return (
     <Page title={t('menu.categories.title')}>
-      <Loaded query={stored} skeleton={<RowGroupBones leading={20} />}>
+      <Loaded query={stored} skeleton={<RowGroupSkeleton leading={20} />}>
         {() => (
           <Scroll>
             {names.length === 0 ? (

@@ -71,7 +71,7 @@ export const DishRow = memo(function DishRow({ dish, editable }: DishRowProps): 
   );
 });
 
-export function DishListBones(): ReactElement {
+export function DishListSkeleton(): ReactElement {
   return (
     <>
       <Bone round width="30%" height={36} />

@@ -5,7 +5,7 @@ import { BottomAction, Chip, Page, PagedList, Strip } from '../../../src/compone
 import { useMe } from '../../../src/hooks/useMe';
 import { SearchField } from '../../discovery/discover/SearchField';
 import type { ScreenProps } from '../../navigation/params';
-import { DishListBones, DishRow } from './DishRow';
+import { DishListSkeleton, DishRow } from './DishRow';
 import { useOwnDishes } from './useOwnMenu';
 
 export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): ReactElement {
@@ -69,7 +69,7 @@ export function MenuEditorScreen({ navigation }: ScreenProps<'MenuEditor'>): Rea
         }
         sectionOf={(dish) => dish.category}
         row={(dish) => <DishRow dish={dish} editable={isManager} />}
-        skeleton={<DishListBones />}
+        skeleton={<DishListSkeleton />}
         empty={
           hasDishes
             ? {

@@ -73,7 +73,7 @@ export function Shortcuts({ isManager }: { isManager: boolean }): ReactElement {
   );
 }
 
-export function ShortcutBones(): ReactElement {
+export function ShortcutSkeleton(): ReactElement {
   return (
     <Row gap="m">
       {Array.from({ length: 2 }, (_, index) => (

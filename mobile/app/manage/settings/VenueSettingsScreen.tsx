@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, RowGroupBones, Scroll } from '../../../src/components';
+import { ListRow, RowGroup, RowGroupSkeleton, Scroll } from '../../../src/components';
 import { useMe } from '../../../src/hooks/useMe';
 import type { ScreenProps } from '../../navigation/params';
 import { SettingsPage, type VenueProps } from '../form/SettingsPage';
@@ -10,7 +10,7 @@ import { LeaveTeamRow } from './LeaveTeamRow';
 import { ManagerSections } from './ManagerSections';
 import { Pauses } from './Pauses';
 import { SetupChecklist } from './SetupChecklist';
-import { ShortcutBones, Shortcuts } from './Shortcuts';
+import { ShortcutSkeleton, Shortcuts } from './Shortcuts';
 
 function VenueSettings({ venue }: VenueProps): ReactElement {
   const { t } = useTranslation();
@@ -48,10 +48,10 @@ export function VenueSettingsScreen({ navigation }: ScreenProps<'VenueSettings'>
 
   const skeleton = (
     <>
-      <ShortcutBones />
-      {isManager && <ShortcutBones />}
-      <RowGroupBones count={2} />
-      <RowGroupBones count={isManager ? 5 : 2} leading={20} />
+      <ShortcutSkeleton />
+      {isManager && <ShortcutSkeleton />}
+      <RowGroupSkeleton count={2} />
+      <RowGroupSkeleton count={isManager ? 5 : 2} leading={20} />
     </>
   );
   return (

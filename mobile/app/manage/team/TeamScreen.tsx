@@ -11,7 +11,7 @@ import {
   Loaded,
   Page,
   RowGroup,
-  RowGroupBones,
+  RowGroupSkeleton,
   Scroll,
   SectionTitle,
   Sheet,
@@ -88,7 +88,7 @@ export function TeamScreen(): ReactElement {
 
   return (
     <Page title={t('team.title')} subtitle={venue?.name}>
-      <Loaded query={members} skeleton={<RowGroupBones leading={AVATAR_SIZE} />}>
+      <Loaded query={members} skeleton={<RowGroupSkeleton leading={AVATAR_SIZE} />}>
         {() => (
           <Scroll onRefresh={() => session.refresh('team')}>
             {team.length > 0 && (
@@ -103,7 +103,7 @@ export function TeamScreen(): ReactElement {
                 ))}
               </RowGroup>
             )}
-            <Loaded inline query={invitations} skeleton={<RowGroupBones count={1} />}>
+            <Loaded inline query={invitations} skeleton={<RowGroupSkeleton count={1} />}>
               {({ items }) => <Invitations invitations={items} hasColleagues={team.length > 1} />}
             </Loaded>
           </Scroll>

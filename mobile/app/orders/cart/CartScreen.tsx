@@ -8,7 +8,7 @@ import { cartEmptied } from '../../../src/state/cart';
 import { useAppDispatch } from '../../../src/state/store';
 import type { ScreenProps } from '../../navigation/params';
 import { useMenu } from '../menu/useMenu';
-import { CartBones } from '../skeletons';
+import { CartSkeleton } from '../skeletons';
 import { CartForm } from './CartForm';
 import { useCartContents, type CartContents } from './useCartContents';
 
@@ -36,7 +36,7 @@ function FilledCart({ cart }: { cart: CartContents }): ReactElement {
       subtitle={cart.venueName}
       actions={<IconButton icon="trash-2" label={t('orders.cart.clear')} onPress={clear} />}
     >
-      <Loaded query={query} skeleton={<CartBones lineCount={cart.lines.length} />}>
+      <Loaded query={query} skeleton={<CartSkeleton lineCount={cart.lines.length} />}>
         {(menu) => <CartForm key={cart.id} cart={cart} menu={menu} loyalty={loyalty} />}
       </Loaded>
     </Page>

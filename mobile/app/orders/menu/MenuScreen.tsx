@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Loaded, Page, Scroll, UnderlinedTabs } from '../../../src/components';
 import type { ScreenProps } from '../../navigation/params';
 import { DishSheet } from '../dish/DishSheet';
-import { MenuBones } from '../skeletons';
+import { MenuSkeleton } from '../skeletons';
 import { CartBar } from './CartBar';
 import { DishCounter } from './DishCounter';
 import { DishList } from './DishList';
@@ -57,7 +57,7 @@ export function MenuScreen({ route, navigation }: ScreenProps<'Menu'>): ReactEle
   );
   return (
     <Page title={t('orders.menu.title')} subtitle={query.data?.venue.name}>
-      <Loaded query={query} skeleton={<MenuBones />}>
+      <Loaded query={query} skeleton={<MenuSkeleton />}>
         {(menu) => (menu.items.length > 0 ? <Menu menu={menu} onRefresh={query.refetch} /> : empty)}
       </Loaded>
     </Page>

@@ -8,7 +8,7 @@ import { selectCart } from '../../../src/state/cart';
 import { useAppSelector } from '../../../src/state/store';
 import { dishCount } from '../cart/price-cart';
 import { useCartContents } from '../cart/useCartContents';
-import { MyOrdersBones } from '../skeletons';
+import { MyOrdersSkeleton } from '../skeletons';
 import { OrderUnderWay } from './OrderUnderWay';
 import { PastOrder } from './PastOrder';
 
@@ -56,7 +56,7 @@ export function MyOrders(): ReactElement {
           <OrderUnderWay order={order} state={order.state} />
         )
       }
-      skeleton={<MyOrdersBones />}
+      skeleton={<MyOrdersSkeleton />}
       empty={{
         illustration: 'takeaway',
         title: t('orders.mine.empty'),

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomAction, PagedList } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
-import { QueueCardBones } from '../skeletons';
+import { QueueCardSkeleton } from '../skeletons';
 import { QueueCard } from './QueueCard';
 import { useQueue } from './useQueue';
 
@@ -19,8 +19,8 @@ export function OrderQueue(): ReactElement {
         row={(order) => <QueueCard order={order} />}
         skeleton={
           <>
-            <QueueCardBones />
-            <QueueCardBones />
+            <QueueCardSkeleton />
+            <QueueCardSkeleton />
           </>
         }
         empty={{

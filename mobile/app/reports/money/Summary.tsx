@@ -17,7 +17,7 @@ import {
   Text,
 } from '../../../src/components';
 import { useFormat } from '../../../src/hooks/useFormat';
-import { TakingsChart, TakingsChartBones } from './TakingsChart';
+import { TakingsChart, TakingsChartSkeleton } from './TakingsChart';
 
 function Sources({ takings }: { takings: Takings }): ReactElement {
   const { t } = useTranslation();
@@ -69,13 +69,13 @@ function Points({ takings }: { takings: Takings }): ReactElement {
   );
 }
 
-function SummaryBones(): ReactElement {
+function SummarySkeleton(): ReactElement {
   return (
     <>
       <Card gap="m">
         <Bone width="45%" />
         <Bone width="55%" height={28} />
-        <TakingsChartBones />
+        <TakingsChartSkeleton />
         <Bone height={40} />
       </Card>
       <Card gap="l">
@@ -106,7 +106,7 @@ export function Summary({ period, query }: SummaryProps): ReactElement | null {
   if (query.data && !hasActivity(query.data)) return null;
 
   return (
-    <Loaded query={query} skeleton={<SummaryBones />} inline>
+    <Loaded query={query} skeleton={<SummarySkeleton />} inline>
       {(takings) => (
         <>
           <Card gap="xs">

@@ -93,7 +93,7 @@ export function TakingsChart({ days }: Pick<Takings, 'days'>): ReactElement {
   );
 }
 
-export function TakingsChartBones(): ReactElement {
+export function TakingsChartSkeleton(): ReactElement {
   return (
     <Row gap="m" align="flex-end">
       {SKELETON_BAR_RATIOS.map((ratio) => (

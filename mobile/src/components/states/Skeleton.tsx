@@ -84,7 +84,7 @@ interface RowGroupBonesProps {
 }
 
 /** The skeleton of a `RowGroup` of `ListRow`s. */
-export function RowGroupBones({ count = 4, leading }: RowGroupBonesProps): ReactElement {
+export function RowGroupSkeleton({ count = 4, leading }: RowGroupBonesProps): ReactElement {
   const styles = useStyles();
   return (
     <RowGroup>
