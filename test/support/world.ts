@@ -13,7 +13,7 @@ import { startMessageCatchers, type MessageCatchers } from '../stand-ins/message
 import { startPaymentStandIn, type PaymentStandIn } from '../stand-ins/payment-service';
 import { apiClient, type ApiClient } from './api-client';
 import { administer, createScratchDatabase } from './databases';
-import { freePort } from './free-port';
+import { reservePort } from './free-port';
 import { TestClock } from './test-clock';
 
 /** The real server on a database of its own, with stand-ins around it and a clock to move. */
@@ -43,7 +43,7 @@ export async function startWorld(settings: Environment = {}): Promise<World> {
   const clock = new TestClock();
   const catchers = await startMessageCatchers();
   const paymentService = await startPaymentStandIn({ clock });
-  const port = await freePort();
+  const { port, releasePort } = await reservePort();
   const url = `http://127.0.0.1:${port}`;
   const environment = {
     DATABASE_URL: database.url,
@@ -63,6 +63,7 @@ export async function startWorld(settings: Environment = {}): Promise<World> {
   });
   const context = createContext(readSettings(environment), clock, log);
   const app = await buildApp(context);
+  await releasePort();
   await app.listen({ host: '127.0.0.1', port });
 
   const runQueue = (): Promise<void> =>
