@@ -8,6 +8,7 @@ import { addDishes } from '../support/menus';
 import { addGuest, addStaff } from '../support/people';
 import { addVenue, everyDay } from '../support/venues';
 import { expect, test, type PhoneOptions } from './support/fixtures';
+import { breakMapRendering } from './support/map';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const heart = (page: Page, venue: string) =>
@@ -231,10 +232,7 @@ test('the map parts a cluster, lists three venues on one point and shows the car
 test('the list still works when the map fails to load', async ({ world, openPhone }) => {
   await addVenue(world);
   const page = await openPhone(await addGuest(world));
-  await page.evaluate(`{
-    const create = document.createElementNS.bind(document);
-    document.createElementNS = (space, tag) => create(space, tag === 'pattern' ? '' : tag);
-  }`);
+  await breakMapRendering(page);
   await tab(page, 'Карта').click();
   await expect(page.getByText('Карта не загрузилась')).toBeVisible();
   await button(page, 'Открыть список').click();

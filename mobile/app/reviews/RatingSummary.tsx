@@ -5,20 +5,18 @@ import { Bone, Card, ProgressBar, Row, Skeleton, Stack, Stars, Text } from '../.
 import { useFormat } from '../../src/hooks/useFormat';
 import type { RatingQuery } from './useRating';
 
-function RatingSkeleton(): ReactElement {
+export function RatingSkeleton(): ReactElement {
   return (
-    <Skeleton>
-      <Card>
-        <Row gap="l">
-          <Bone width={72} height={72} />
-          <Stack gap="m" padding="xs" grow>
-            {Array.from({ length: 5 }, (_, index) => (
-              <Bone key={index} height={8} />
-            ))}
-          </Stack>
-        </Row>
-      </Card>
-    </Skeleton>
+    <Card>
+      <Row gap="l">
+        <Bone width={72} height={72} />
+        <Stack gap="m" padding="xs" grow>
+          {Array.from({ length: 5 }, (_, index) => (
+            <Bone key={index} height={8} />
+          ))}
+        </Stack>
+      </Row>
+    </Card>
   );
 }
 
@@ -27,7 +25,13 @@ export function RatingSummary({ query }: { query: RatingQuery }): ReactElement |
   const { t } = useTranslation();
   const format = useFormat();
   const rating = query.data;
-  if (query.isLoading) return <RatingSkeleton />;
+  if (query.isLoading) {
+    return (
+      <Skeleton>
+        <RatingSkeleton />
+      </Skeleton>
+    );
+  }
   if (!rating?.ratingCount) return null;
   const { ratingAvg, ratingCount, breakdown } = rating;
 

@@ -64,6 +64,10 @@ scenes(
       as: ({ manager }) => manager,
     },
     'delete-data': { ...inProfile('Удалить мои данные'), as: ({ manager }) => manager },
+    'delete-data-confirmation': {
+      ...inProfile('Удалить мои данные', 'Удалить всё'),
+      as: ({ manager }) => manager,
+    },
     inbox: { as: guestWithNews, steps: ['Уведомления'] },
   },
 );

@@ -3,6 +3,7 @@ import { favouriteRoutes } from '@samobranka/core/contract/favourites';
 import { linkTo } from '@samobranka/core/contract/links';
 import { managementRoutes } from '@samobranka/core/contract/management';
 import { staffPostRoutes } from '@samobranka/core/contract/posts';
+import { breakMapRendering } from '../../browser/support/map';
 import { addReview } from '../../support/bookings';
 import { addListings, fromCentre } from '../../support/discovery';
 import { snapshot, uploadOf } from '../../support/files';
@@ -130,6 +131,7 @@ scenes(setStage, {
   map: inTown('Карта'),
   'map-pin': inTown('Карта', 'Тесто и пар'),
   'map-point': inTown('Карта', '3 места'),
+  'map-failure': inTown(breakMapRendering, 'Карта'),
   favourites: inTown('Избранное'),
   venue: inTown('Тесто и пар'),
   'venue-hours': inTown('Тесто и пар', 'Открыто до'),

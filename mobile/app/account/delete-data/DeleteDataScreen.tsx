@@ -58,6 +58,7 @@ export function DeleteDataScreen(): ReactElement {
   return (
     <Page title={t('account.erase.title')}>
       <Scroll>
+        {isManager && <Notice text={t('account.erase.lastManager')} />}
         <SectionTitle title={t('account.erase.effects')} />
         <Card gap="l">
           {(Object.keys(ICONS) as Effect[]).map((effect) => (
@@ -67,7 +68,6 @@ export function DeleteDataScreen(): ReactElement {
             </Row>
           ))}
         </Card>
-        {isManager && <Notice text={t('account.erase.lastManager')} />}
       </Scroll>
       <BottomAction
         variant="danger"

@@ -8,6 +8,7 @@ import {
   RowGroupSkeleton,
   Scroll,
   SectionTitle,
+  Stack,
   Switch,
   Text,
 } from '../../../src/components';
@@ -41,7 +42,10 @@ export function NotificationSettingsScreen(): ReactElement {
         {(user) => (
           <Scroll>
             <PushPermission />
-            <SectionTitle title={t('inbox.settings.topics')} />
+            <Stack gap="xs">
+              <SectionTitle title={t('inbox.settings.topics')} />
+              <Text variant="caption">{t('inbox.settings.inboxKeepsAll')}</Text>
+            </Stack>
             <RowGroup>
               <Setting name="bookings" user={user} />
               <Setting name="preorders" user={user} />
@@ -49,7 +53,6 @@ export function NotificationSettingsScreen(): ReactElement {
               <Setting name="posts" user={user} />
               {user.role === 'staff' && <Setting name="work" user={user} />}
             </RowGroup>
-            <Text variant="caption">{t('inbox.settings.inboxKeepsAll')}</Text>
             <SectionTitle title={t('inbox.settings.closedApp')} />
             <RowGroup>
               <Setting name="mailOrSms" user={user} />

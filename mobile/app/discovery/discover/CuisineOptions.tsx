@@ -1,6 +1,7 @@
 import { cuisineIds, cuisineName, type CuisineId } from '@samobranka/core/catalogue/cuisines';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Chip, Row, Stack, Tap, Text, VenuePicture } from '../../../src/components';
 import { useLanguage } from '../../../src/hooks/useLanguage';
 import { makeStyles } from '../../../src/theme';
@@ -75,7 +76,7 @@ export function CuisineOptions({ value, onChange }: CuisineOptionsProps): ReactE
           />
         ))}
       </Row>
-      <Row wrap style={styles.chips}>
+      <View style={styles.chips}>
         {otherCuisines.map(({ id, name }) => (
           <Chip
             key={id}
@@ -85,7 +86,7 @@ export function CuisineOptions({ value, onChange }: CuisineOptionsProps): ReactE
             onPress={() => onChange(id)}
           />
         ))}
-      </Row>
+      </View>
     </Stack>
   );
 }
@@ -106,5 +107,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   selectedTile: { borderColor: colors.selected, backgroundColor: colors.selected },
   // A chip's touch area already separates the rows.
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s },
 }));

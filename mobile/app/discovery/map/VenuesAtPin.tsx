@@ -1,7 +1,7 @@
 import { venueRoutes, type MapGroup } from '@samobranka/core/contract/venues';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Loaded } from '../../../src/components';
+import { Button, Loaded, Notice } from '../../../src/components';
 import { usePages } from '../../../src/hooks/requests';
 import { toQuery, type Search } from '../discover/filters';
 import { usePosition } from '../usePosition';
@@ -28,6 +28,7 @@ export function VenuesAtPin({ pin, search }: { pin: MapGroup; search: Search }):
           ))
         }
       </Loaded>
+      {venues.data?.length === 0 && <Notice tone="neutral" text={t('discovery.map.emptyPin')} />}
       {venues.hasNextPage && (
         <Button
           variant="secondary"

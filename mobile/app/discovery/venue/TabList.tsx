@@ -8,26 +8,40 @@ import { DISH_PICTURE } from '../../orders/dish/DishCard';
 import { ReadOnlyDish } from '../../orders/dish/ReadOnlyDish';
 import { PostCard, PostSkeleton } from '../../posts/PostCard';
 import { PromotionCard } from '../../posts/PromotionCard';
-import { RatingSummary } from '../../reviews/RatingSummary';
+import { RatingSkeleton, RatingSummary } from '../../reviews/RatingSummary';
 import { ReviewCard } from '../../reviews/ReviewCard';
 import { ReviewSkeleton } from '../../reviews/ReviewText';
+import { useFavourite } from '../favourites/useFavourite';
 import { Overview } from './Overview';
 import type { VenueTabs } from './useVenueTabs';
 
 const EMPTY_ILLUSTRATIONS = { menu: 'plate', news: 'megaphone', reviews: 'star' } as const;
 
+interface EmptyTabProps {
+  tab: keyof typeof EMPTY_ILLUSTRATIONS;
+  /** Replaces the tab's default text. */
+  text?: string;
+}
+
 /** Lower than `EmptyState`, so that it fits between the venue's header and its actions. */
-function EmptyTab({ tab }: { tab: keyof typeof EMPTY_ILLUSTRATIONS }): ReactElement {
+function EmptyTab({ tab, text }: EmptyTabProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
       <ListRow
         leading={<Illustration name={EMPTY_ILLUSTRATIONS[tab]} size={48} />}
         title={t(`discovery.venue.empty.${tab}.title`)}
-        subtitle={t(`discovery.venue.empty.${tab}.text`)}
+        subtitle={text ?? t(`discovery.venue.empty.${tab}.text`)}
       />
     </Card>
   );
+}
+
+function EmptyNewsTab({ venueId }: { venueId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { saved } = useFavourite(venueId);
+  const text = saved ? t('discovery.venue.empty.news.savedText') : undefined;
+  return <EmptyTab tab="news" text={text} />;
 }
 
 export type TabListRef = Pick<FlashListRef<unknown>, 'scrollToOffset'>;
@@ -81,7 +95,7 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
           inline
           query={tabs.news}
           row={(post) => <PostCard post={post} />}
-          empty={<EmptyTab tab="news" />}
+          empty={<EmptyNewsTab venueId={venue.id} />}
           skeleton={<PostSkeleton />}
         />
       );
@@ -99,7 +113,12 @@ export function TabList({ venue, tabs, ...list }: TabListProps): ReactElement {
             </>
           )}
           empty={<EmptyTab tab="reviews" />}
-          skeleton={<ReviewSkeleton />}
+          skeleton={
+            <>
+              {venue.ratingCount > 0 && <RatingSkeleton />}
+              <ReviewSkeleton />
+            </>
+          }
         />
       );
   }

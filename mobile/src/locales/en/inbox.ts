@@ -17,7 +17,7 @@ export const inbox = {
     topics: 'Tell me about',
     inboxKeepsAll: 'Anything you switch off still appears in the app’s notification list.',
     closedApp: 'When the app is closed',
-    bookings: { label: 'Bookings', hint: 'Confirmations, reminders and free tables' },
+    bookings: { label: 'Bookings', hint: 'Confirmations, reminders and available tables' },
     preorders: { label: 'Pre-orders', hint: 'Accepted, ready or cancelled' },
     payments: { label: 'Bills and refunds', hint: 'When a bill is paid or money is refunded' },
     posts: { label: 'Favourite places', hint: 'News, promotions and replies to reviews' },

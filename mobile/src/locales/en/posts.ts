@@ -1,6 +1,6 @@
 export const posts = {
   kind: { news: 'News', promotion: 'Promotion' },
-  until: 'until {{date}}',
+  until: 'until\u00a0{{date}}',
   feed: {
     empty: 'No news yet',
     emptyText: 'Save venues to your favourites, and their news and promotions will appear here',

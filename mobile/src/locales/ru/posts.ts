@@ -1,6 +1,6 @@
 export const posts = {
   kind: { news: 'Новость', promotion: 'Акция' },
-  until: 'до {{date}}',
+  until: 'до\u00a0{{date}}',
   feed: {
     empty: 'Новостей пока нет',
     emptyText: 'Добавляйте места в избранное, и здесь появятся их новости и акции',
