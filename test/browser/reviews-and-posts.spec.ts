@@ -24,7 +24,7 @@ test('a guest rates a completed visit, and staff read the wish and reply', async
   await openTab(phone, 'Визиты');
   await phone.getByRole('radio', { name: '4 звезды' }).click();
   await type(phone, 'Отзыв', 'Берите с судаком');
-  await type(phone, 'Пожелание заведению', 'Музыку потише');
+  await type(phone, 'Пожелание', 'Музыку потише');
   await tap(phone, 'Отправить отзыв');
   await expect(phone.getByRole('button', { name: 'Ваш отзыв 4 звезды' })).toBeVisible();
 

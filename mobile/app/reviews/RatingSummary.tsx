@@ -1,8 +1,9 @@
 import { groupDigits } from '@samobranka/core/rules/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Bone, Card, ProgressBar, Row, Skeleton, Stack, Stars, Text } from '../../src/components';
+import { Bone, Card, ProgressBar, Row, Skeleton, Stack, Text } from '../../src/components';
 import { useFormat } from '../../src/hooks/useFormat';
+import { AverageStars } from './AverageStars';
 import type { RatingQuery } from './useRating';
 
 export function RatingSkeleton(): ReactElement {
@@ -40,7 +41,7 @@ export function RatingSummary({ query }: { query: RatingQuery }): ReactElement |
       <Row gap="l">
         <Stack gap="xs" align="center">
           <Text variant="display">{format.rating(ratingAvg)}</Text>
-          <Stars value={Math.round(ratingAvg)} />
+          <AverageStars average={ratingAvg} />
           <Text variant="caption">{t('reviews.count', { count: ratingCount })}</Text>
         </Stack>
         <Row grow>

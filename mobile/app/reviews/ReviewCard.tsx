@@ -39,7 +39,12 @@ function ReviewMenu({ review }: { review: Review }): ReactElement {
         onPress={() => setSheet('actions')}
         style={styles.opener}
       />
-      <Sheet open={sheet === 'actions'} onClose={close} title={t('reviews.menu.open')}>
+      <Sheet
+        open={sheet === 'actions'}
+        onClose={close}
+        title={t('reviews.menu.open')}
+        subtitle={review.authorName}
+      >
         <RowGroup>
           <ListRow
             icon="flag"
@@ -50,6 +55,7 @@ function ReviewMenu({ review }: { review: Review }): ReactElement {
             icon="eye-off"
             title={t('reviews.menu.hide')}
             subtitle={t('reviews.menu.hideHint')}
+            trailing={false}
             onPress={() => hide.mutate({ params: { id: review.userId } })}
           />
         </RowGroup>

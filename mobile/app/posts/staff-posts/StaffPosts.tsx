@@ -19,6 +19,7 @@ export function StaffPosts(): ReactElement | null {
     <>
       <PagedList
         query={posts}
+        inline={!posts.data}
         header={<StaffReviewsLink venueId={venueId} />}
         row={(post) => <StaffPostCard post={post} />}
         skeleton={<StaffPostSkeleton />}

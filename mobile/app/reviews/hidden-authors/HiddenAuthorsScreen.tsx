@@ -6,11 +6,11 @@ import {
   Bone,
   Button,
   Card,
-  ListRow,
   Page,
   PagedList,
   Row,
   Stack,
+  Text,
 } from '../../../src/components';
 import { usePages, useWrite } from '../../../src/hooks/requests';
 import { AVATAR_SIZE } from '../ReviewText';
@@ -21,20 +21,20 @@ function HiddenAuthorCard({ author }: { author: HiddenAuthor }): ReactElement {
   const name = author.name || t('reviews.nameless');
   return (
     <Card>
-      <ListRow
-        leading={<Avatar name={name} size={AVATAR_SIZE} />}
-        title={name}
-        trailing={
-          <Button
-            variant="secondary"
-            label={t('reviews.hidden.show')}
-            compact
-            needsNetwork
-            loading={show.isPending}
-            onPress={() => show.mutate({ params: { id: author.id } })}
-          />
-        }
-      />
+      <Row gap="m">
+        <Avatar name={name} size={AVATAR_SIZE} />
+        <Text variant="label" lines={1} grow>
+          {name}
+        </Text>
+        <Button
+          variant="secondary"
+          label={t('reviews.hidden.show')}
+          compact
+          needsNetwork
+          loading={show.isPending}
+          onPress={() => show.mutate({ params: { id: author.id } })}
+        />
+      </Row>
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { editDeadline, mayEditReview, REVIEW_EDIT_DAYS } from '@samobranka/core/
 import { venueDate } from '@samobranka/core/rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loaded, Notice, Page, Scroll, Text } from '../../../src/components';
+import { EmptyState, Loaded, Notice, Page, Scroll } from '../../../src/components';
 import { useRead, useWrite } from '../../../src/hooks/requests';
 import { useFormat } from '../../../src/hooks/useFormat';
 import { useNow } from '../../../src/hooks/useNow';
@@ -41,9 +41,7 @@ function SettledReview({ review }: { review: FullReview }): ReactElement {
   return (
     <Scroll>
       <ReviewText review={review} />
-      <Text variant="caption" align="center">
-        {t('reviews.form.settled', { days: REVIEW_EDIT_DAYS })}
-      </Text>
+      <Notice tone="neutral" text={t('reviews.form.settled', { days: REVIEW_EDIT_DAYS })} />
     </Scroll>
   );
 }

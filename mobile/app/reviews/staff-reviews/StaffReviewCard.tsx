@@ -6,19 +6,28 @@ import {
 } from '@samobranka/core/contract/reviews';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, MainAction, Sheet, Text } from '../../../src/components';
+import { Button, Field, MainAction, Sheet, Text, useConfirm } from '../../../src/components';
 import { useWrite } from '../../../src/hooks/requests';
 import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
 import { ReviewText } from '../ReviewText';
 
 function ReplyForm({ review, onDone }: { review: FullReview; onDone: () => void }): ReactElement {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const params = { id: review.id };
   const { control, handleSubmit } = useSchemaForm(reviewReply, {
     defaultValues: { text: review.reply ?? '' },
   });
   const publish = useWrite(staffReviewRoutes.reply, { onSuccess: onDone });
   const remove = useWrite(staffReviewRoutes.removeReply, { onSuccess: onDone });
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirm({
+      ...t('reviews.staff.replyRemoval', { returnObjects: true }),
+      danger: true,
+    });
+    if (isConfirmed) remove.mutate({ params });
+  }
 
   return (
     <>
@@ -46,7 +55,7 @@ function ReplyForm({ review, onDone }: { review: FullReview; onDone: () => void 
           label={t('reviews.staff.removeReply')}
           needsNetwork
           loading={remove.isPending}
-          onPress={() => remove.mutate({ params })}
+          onPress={confirmRemoval}
         />
       )}
     </>

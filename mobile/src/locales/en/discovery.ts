@@ -1,7 +1,7 @@
 export const discovery = {
   search: 'Name or cuisine',
   searching: 'Finding places…',
-  findVenue: 'Find a place',
+  findVenue: 'Find a venue',
   scan: 'Scan a QR code to pay',
   view: { label: 'View', list: 'List', map: 'Map' },
   city: {

@@ -24,7 +24,7 @@ export const reviews = {
   menu: {
     open: 'Review actions',
     report: 'Report',
-    reportTitle: 'What is wrong with this review?',
+    reportTitle: 'Why report this review?',
     reasons: {
       offensive: 'Insults or swearing',
       spam: 'Advertising or spam',
@@ -55,5 +55,10 @@ export const reviews = {
     replyHint: 'All guests will see it',
     publishReply: 'Publish reply',
     removeReply: 'Delete reply',
+    replyRemoval: {
+      title: 'Delete this reply?',
+      text: 'Guests will no longer see it under the review.',
+      confirmLabel: 'Delete',
+    },
   },
 };
