@@ -5,7 +5,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Money, ProgressBar, Row, Stack, Text } from '../../src/components';
 
-type BillBalance = Pick<Bill, 'state' | 'total' | 'unpaid' | 'reserved'>;
+type BillBalance = Pick<Bill, 'state' | 'total' | 'unpaid' | 'reserved' | 'paidAt'>;
 
 export function PaidBar({ bill }: { bill: BillBalance }): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +30,7 @@ export function Remainder({ bill }: { bill: Bill }): ReactElement {
 const BalanceSummary = memo(function BalanceSummary(bill: BillBalance): ReactElement {
   const { t } = useTranslation();
   const isUnpaid = awaitsMoney(bill.state);
+  const isVoided = !isUnpaid && bill.paidAt === null;
   return (
     <Stack gap="s">
       <Stack gap="none" accessible aria-live="polite">
@@ -43,16 +44,24 @@ const BalanceSummary = memo(function BalanceSummary(bill: BillBalance): ReactEle
           )}
         </Row>
       </Stack>
-      <PaidBar bill={bill} />
+      {!isVoided && <PaidBar bill={bill} />}
     </Stack>
   );
 });
 
 /** Passes on only the balance fields, which a claim does not change. */
 export function BillProgress({
-  bill: { state, total, unpaid, reserved },
+  bill: { state, total, unpaid, reserved, paidAt },
 }: {
   bill: Bill;
 }): ReactElement {
-  return <BalanceSummary state={state} total={total} unpaid={unpaid} reserved={reserved} />;
+  return (
+    <BalanceSummary
+      state={state}
+      total={total}
+      unpaid={unpaid}
+      reserved={reserved}
+      paidAt={paidAt}
+    />
+  );
 }

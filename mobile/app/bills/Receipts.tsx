@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../src/components';
 
-/** A row for each payment that the guest has made on the bill. */
+/** A row for each of the guest's payments. `amount` excludes the tip and includes spent points. */
 export function Receipts({ bill, userId }: { bill: Bill; userId: string }): ReactElement[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -18,7 +18,7 @@ export function Receipts({ bill, userId }: { bill: Bill; userId: string }): Reac
         key={id}
         icon="file-text"
         title={t('bills.receipt')}
-        value={formatRoubles(amount)}
+        subtitle={t('bills.receiptAmount', { amount: formatRoubles(amount) })}
         onPress={() => navigation.navigate('Receipt', { paymentId: id })}
       />
     ));

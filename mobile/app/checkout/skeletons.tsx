@@ -39,7 +39,7 @@ export function CheckoutSkeleton(): ReactElement {
       </Card>
       <Card gap="m">
         <Bone width={64} height={16} />
-        <Row justify="space-between">
+        <Row gap="none" justify="space-between">
           {Array.from({ length: TIP_CHIP_COUNT }, (_, index) => (
             <Bone key={index} width="18%" height={44} round />
           ))}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, DishPicture, Icon, ListRow, Row, Stack, Stepper } from '../../../src/components';
 import { dotted } from '../../../src/i18n/dotted';
 import { haptics } from '../../../src/services/haptics';
-import { makeStyles } from '../../../src/theme';
+import { useTheme } from '../../../src/theme';
 import type { PutLine } from './useDraft';
 
 interface MenuRowProps {
@@ -17,7 +17,7 @@ interface MenuRowProps {
 
 export const MenuRow = memo(function MenuRow({ item, qty, onChange }: MenuRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { colors, space } = useTheme();
   const { id: key, name, price } = item;
   const setQty = (count: number): void =>
     onChange({ key, name, price, qty: count, isTyped: false });
@@ -28,7 +28,7 @@ export const MenuRow = memo(function MenuRow({ item, qty, onChange }: MenuRowPro
   }
 
   return (
-    <Card padding="s" style={qty > 0 && styles.selected}>
+    <Card padding="s" style={qty > 0 && { paddingLeft: space.card, borderColor: colors.primary }}>
       <Row>
         <Stack grow>
           <ListRow
@@ -50,7 +50,3 @@ export const MenuRow = memo(function MenuRow({ item, qty, onChange }: MenuRowPro
     </Card>
   );
 });
-
-const useStyles = makeStyles(({ colors, space }) => ({
-  selected: { paddingLeft: space.card, borderColor: colors.primary },
-}));

@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Scroll } from '../../../src/components';
 import { useOnline } from '../../../src/hooks/useOnline';
-import { makeStyles } from '../../../src/theme';
+import { useTheme } from '../../../src/theme';
 import { selectClaimants } from '../LineSummary';
 import type { BodyProps } from './body';
 import { DishRow } from './DishRow';
@@ -15,7 +15,7 @@ import { PayAction } from './PayAction';
 export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
   const { bill, standing, userId, choose } = seat;
   const { t } = useTranslation();
-  const styles = useStyles();
+  const { space } = useTheme();
   const online = useOnline();
   const [dividedId, setDividedId] = useState<string>();
   const mayJoinSplit = standing.evenSplit.parts !== null && standing.evenSplit.unclaimed.n > 0;
@@ -32,7 +32,7 @@ export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
   return (
     <>
       <Scroll onRefresh={onRefresh}>
-        <Card gap="none" style={styles.dishes}>
+        <Card gap="none" style={{ paddingVertical: space.xs }}>
           {lineStatuses(bill, standing, userId).map((line, index) => (
             <DishRow
               key={line.id}
@@ -60,5 +60,3 @@ export function ByDishes({ seat, onRefresh }: BodyProps): ReactElement {
     </>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({ dishes: { paddingVertical: space.xs } }));

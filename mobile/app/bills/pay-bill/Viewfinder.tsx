@@ -14,9 +14,9 @@ function NoCamera({ obstacle, ask }: { obstacle: CameraObstacle; ask: () => void
       <Illustration name="camera" size={64} />
       <Text align="center">{t(`bills.camera.${obstacle}`)}</Text>
       {obstacle === 'blocked' ? (
-        <Button compact label={t('common.openSettings')} onPress={() => Linking.openSettings()} />
+        <Button label={t('common.openSettings')} onPress={() => Linking.openSettings()} />
       ) : (
-        <Button compact icon="camera" label={t('bills.camera.turnOn')} onPress={ask} />
+        <Button icon="camera" label={t('bills.camera.turnOn')} onPress={ask} />
       )}
     </Stack>
   );

@@ -1,8 +1,8 @@
 import type { NewSettlement, StaffBill } from '@samobranka/core/contract/staff-bills';
-import { standingOf, worthOf } from '@samobranka/core/rules/bill-standing';
-import { lineTitle } from '@samobranka/core/rules/line-status';
+import { standingOf } from '@samobranka/core/rules/bill-standing';
 import { formatRoubles } from '@samobranka/core/rules/money';
-import { portionsFor } from '@samobranka/core/rules/shares';
+import { formatReceiptLine } from '@samobranka/core/rules/receipt-lines';
+import { portionsFor, toReceiptLine } from '@samobranka/core/rules/shares';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -53,19 +53,20 @@ export function PurposeChoice({
         <RowGroup gap="xxs">
           {portionsFor(standingOf(bill), { everything: true }).map((unpaid) => {
             const { id } = unpaid.line;
+            const receiptLine = toReceiptLine(unpaid);
             const others = lineIds.filter((lineId) => lineId !== id);
             return (
               <Row key={id}>
                 <Stack grow>
                   <Checkbox
-                    label={lineTitle(unpaid.line)}
+                    label={formatReceiptLine(receiptLine)}
                     value={lineIds.includes(id)}
                     onChange={(checked) =>
                       onChange({ lineIds: checked ? [...others, id] : others })
                     }
                   />
                 </Stack>
-                <Money variant="label" amount={worthOf([unpaid])} />
+                <Money variant="label" amount={receiptLine.amount} />
               </Row>
             );
           })}

@@ -2,7 +2,7 @@ import type { BillTarget, Quote } from '@samobranka/core/contract/checkout';
 import { groupDigits } from '@samobranka/core/rules/money';
 import { mostPoints } from '@samobranka/core/rules/points';
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, NumberField, Row, SectionTitle, Text } from '../../../src/components';
@@ -25,6 +25,7 @@ export function PointsCard({ form, quote, scope }: PointsCardProps): ReactElemen
   const { size } = useTheme();
   const format = useFormat();
   const typed = useWatch({ control: form.control, name: 'points' });
+  const { errors } = useFormState({ control: form.control, name: 'points' });
   // Points typed earlier stay in sight, to be corrected, even if none can be spent any more.
   const editable = quote.maxPoints > 0 || typed !== null;
   if (!editable && quote.maxPointsPct === 0) return null;
@@ -42,7 +43,7 @@ export function PointsCard({ form, quote, scope }: PointsCardProps): ReactElemen
         trailing={<Text variant="caption">{balance}</Text>}
       />
       {editable && (
-        <Row align="flex-start">
+        <Row align={errors.points ? 'flex-start' : 'stretch'}>
           <NumberField
             control={form.control}
             name="points"

@@ -37,7 +37,7 @@ export function Refused({ target, refusal, onMended }: RefusedProps): ReactEleme
     <>
       <Scroll>
         <EmptyState
-          illustration="receipt"
+          illustration={dishId === undefined ? 'receipt' : 'plate'}
           title={refusal.message}
           text={t('checkout.notCharged')}
         />

@@ -59,6 +59,10 @@ export function CartForm({ cart, menu, loyalty }: CartFormProps): ReactElement {
   const applicablePoints = loyalty ? calculateApplicablePoints(total, loyalty) : 0;
   const pointsUsed = usesPoints ? applicablePoints : 0;
   const charge = cardCharge({ subtotal: total, pointsUsed, tip: 0 });
+  const deductionNote = t('orders.cart.pointsDeducted', {
+    amount: formatRoubles(total),
+    points: t('loyalty.points', { count: pointsUsed }),
+  });
   const fault = pickupAt ? pickupFault(venue, new Date(pickupAt), now) : null;
 
   function obstacle(): string | null {
@@ -119,6 +123,7 @@ export function CartForm({ cart, menu, loyalty }: CartFormProps): ReactElement {
       <BottomAction
         label={t('orders.cart.toCheckout', { amount: formatRoubles(charge) })}
         blockedBy={obstacle()}
+        note={pointsUsed > 0 ? deductionNote : null}
         needsNetwork={false}
         onPress={handleSubmit((details) => {
           dispatch(pickupChosen(details));

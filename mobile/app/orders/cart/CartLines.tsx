@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { WholeMenu } from '@samobranka/core/contract/menus';
 import { formatRoubles } from '@samobranka/core/rules/money';
-import { Fragment, memo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
-  Card,
   DishPicture,
-  Divider,
   IconButton,
   ListRow,
   Money,
   Row,
+  RowGroup,
   Stack,
   Text,
 } from '../../../src/components';
@@ -53,7 +52,7 @@ const Line = memo(function Line({ venue, ...line }: PricedLine & { venue: Venue 
   return (
     <Row gap="m">
       {picture}
-      <Stack gap="none" grow>
+      <Stack gap="xxs" grow>
         <Text variant="label">{name}</Text>
         {price !== seenPrice && (
           <Text variant="caption" tone="accent">
@@ -73,19 +72,16 @@ export function CartLines({ lines, venue }: { lines: PricedLine[]; venue: Venue 
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Card>
+    <RowGroup gap="m">
       {lines.map((line) => (
-        <Fragment key={line.menuItemId}>
-          <Line {...line} venue={venue} />
-          <Divider />
-        </Fragment>
+        <Line key={line.menuItemId} {...line} venue={venue} />
       ))}
       <ListRow
         icon="plus"
         title={t('orders.cart.addMore')}
         onPress={() => navigation.navigate('Menu', { venueId: venue.id }, { pop: true })}
       />
-    </Card>
+    </RowGroup>
   );
 }
 

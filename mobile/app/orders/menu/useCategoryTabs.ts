@@ -18,6 +18,13 @@ function isAtEnd({ contentOffset, layoutMeasurement, contentSize }: NativeScroll
   return contentOffset.y > 0 && bottom >= Math.floor(contentSize.height);
 }
 
+/** The first row of which at least half is below `scrollOffset`. */
+function getLeadingRowIndex(list: FlashListRef<MenuItem>, scrollOffset: number): number {
+  const index = list.getFirstVisibleIndex();
+  const layout = list.getLayout(index);
+  return layout && layout.y + layout.height / 2 < scrollOffset ? index + 1 : index;
+}
+
 /** A tab scrolls the list to its category, and scrolling the list selects the tab. */
 export function useCategoryTabs(
   dishes: MenuItem[],
@@ -34,7 +41,9 @@ export function useCategoryTabs(
     ({ nativeEvent }: ScrollEvent) => {
       if (jumpingTo.current || !list.current) return;
       // A short last category never reaches the top.
-      const index = isAtEnd(nativeEvent) ? dishes.length - 1 : list.current.getFirstVisibleIndex();
+      const index = isAtEnd(nativeEvent)
+        ? dishes.length - 1
+        : getLeadingRowIndex(list.current, nativeEvent.contentOffset.y);
       setCurrent(dishes[index]?.category);
     },
     [dishes, list],
@@ -44,8 +53,7 @@ export function useCategoryTabs(
     setCurrent(category);
     jumpingTo.current = category;
     const index = dishes.findIndex((dish) => dish.category === category);
-    // One point further, so that the category above is wholly out of sight.
-    await list.current?.scrollToIndex({ index, viewOffset: 1, animated: false });
+    await list.current?.scrollToIndex({ index, animated: false });
     if (jumpingTo.current === category) jumpingTo.current = null;
   }
 

@@ -17,6 +17,7 @@ export const bills = {
   paidForTable: 'Already paid for the table',
   unclaimed: 'Still unclaimed',
   receipt: 'Your receipt',
+  receiptAmount: '{{amount}} towards the bill',
   state: { open: 'Open', partially_paid: 'Partly paid', paid: 'Paid', voided: 'Voided' },
   method: { online: 'Online', cash: 'Cash', terminal: 'Card terminal' },
   ways: { dishes: 'Split by dish', evenly: 'Evenly', all: 'Pay all' },
@@ -94,7 +95,7 @@ export const bills = {
   sum: {
     title: 'How your share adds up',
     mine: 'Your share',
-    partOf: '{{part}} of {{whole}}',
+    partOf: '{{part}}\u00a0of\u00a0{{whole}}',
     even: 'Evenly: {{take}} of {{parts}}',
     rounding: 'Rounding',
     whyRounding:
@@ -119,10 +120,11 @@ export const bills = {
     confirmLabel: 'Yes, it’s on me',
   },
   finished: {
-    paid: { title: 'Bill paid', text: 'Thank you! No need to wait for the waiter.' },
+    paid: { title: 'Bill paid', text: 'Thank you! You’re all set.' },
     voided: {
       title: 'Bill voided',
       text: 'There’s nothing to pay. Your waiter can give you a new code.',
+      action: 'Enter a new code',
     },
   },
   mine: {
@@ -181,6 +183,7 @@ export const bills = {
     remove: 'Remove from bill',
     removeLine: { title: 'Remove this item?', confirmLabel: 'Remove' },
     release: 'Release a guest’s claims',
+    releaseAction: 'Release',
     releaseOf: 'Release claim: {{name}}',
     releaseHint: 'Their unpaid dishes become unclaimed again',
     endPayment: {

@@ -45,6 +45,7 @@ export const orders = {
     name: 'Pickup name',
     nameHint: 'Give this name at the counter',
     note: 'Note for the kitchen',
+    pointsDeducted: '{{amount}} − {{points}}',
     toCheckout: 'Check out · {{amount}}',
   },
   pickup: {

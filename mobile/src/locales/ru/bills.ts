@@ -17,6 +17,7 @@ export const bills = {
   paidForTable: 'Уже внесено за стол',
   unclaimed: 'Никто не выбрал',
   receipt: 'Ваш чек',
+  receiptAmount: '{{amount}} по счёту',
   state: { open: 'Открыт', partially_paid: 'Оплачен частично', paid: 'Оплачен', voided: 'Отменён' },
   method: { online: 'Онлайн', cash: 'Наличные', terminal: 'Терминал' },
   ways: { dishes: 'По блюдам', evenly: 'Поровну', all: 'Весь счёт' },
@@ -33,7 +34,8 @@ export const bills = {
     chooseVenueFirst: 'Чтобы ввести код, выберите заведение.',
     changeVenue: '{{venue}}. Выбрать другое заведение',
     noVenues: 'Ничего не нашли',
-    noVenuesHint: 'Здесь только заведения с оплатой в приложении. Проверьте название и город.',
+    noVenuesHint:
+      'Здесь только заведения с оплатой в\u00a0приложении. Проверьте название\u00a0и\u00a0город.',
   },
   camera: {
     aim: 'Наведите камеру на QR-код',
@@ -95,7 +97,7 @@ export const bills = {
   sum: {
     title: 'Из чего сложилась сумма',
     mine: 'Ваша часть',
-    partOf: '{{part}} от {{whole}}',
+    partOf: '{{part}}\u00a0от\u00a0{{whole}}',
     even: 'Поровну: {{take}} из {{parts}}',
     rounding: 'Округление',
     whyRounding:
@@ -123,7 +125,8 @@ export const bills = {
     paid: { title: 'Счёт оплачен', text: 'Спасибо! Ждать официанта не\u00a0нужно.' },
     voided: {
       title: 'Счёт отменён',
-      text: 'Платить по нему не нужно. Новый код подскажет официант.',
+      text: 'Платить по нему не\u00a0нужно. Новый код подскажет официант.',
+      action: 'Ввести новый код',
     },
   },
   mine: {
@@ -173,7 +176,7 @@ export const bills = {
     confirm: 'Внести {{amount}}',
     atMost: 'Можно внести не больше {{amount}}',
     reserved:
-      'Ещё {{amount}} гости сейчас платят онлайн. Если оплата зависла, прервите её в счёте.',
+      'Ещё {{amount}} гости сейчас платят онлайн. Если оплата зависла, прервите её в\u00a0счёте.',
     short: 'Не хватает {{amount}}. Выбранное отметим оплаченным, а разницу доплатят остальные.',
     done: 'Оплата внесена',
   },
@@ -185,6 +188,7 @@ export const bills = {
     remove: 'Убрать из счёта',
     removeLine: { title: 'Убрать позицию?', confirmLabel: 'Убрать' },
     release: 'Снять выбор гостя',
+    releaseAction: 'Снять',
     releaseOf: 'Снять выбор: {{name}}',
     releaseHint: 'Неоплаченные блюда смогут выбрать другие',
     endPayment: {

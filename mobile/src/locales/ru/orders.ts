@@ -45,8 +45,9 @@ export const orders = {
     usePoints: 'Списать {{points}}',
     pointsBalance: 'Накоплено: {{balance}}',
     name: 'На чьё имя',
-    nameHint: 'Назовите его, когда придёте за заказом',
+    nameHint: 'Назовите его, когда придёте за\u00a0заказом',
     note: 'Пожелание для кухни',
+    pointsDeducted: '{{amount}} − {{points}}',
     toCheckout: 'К оплате · {{amount}}',
   },
   pickup: {
@@ -76,7 +77,8 @@ export const orders = {
       accepted: 'Готовим ваш заказ',
       ready: 'Готов к выдаче на имя {{name}}',
     },
-    unpaidHint: 'Кухня увидит заказ после оплаты. Неоплаченный заказ отменится через полчаса.',
+    unpaidHint:
+      'Кухня увидит заказ после оплаты. Неоплаченные заказы отменяются через\u00a0полчаса.',
     ended: {
       collected: 'Выдан',
       cancelled: 'Отменён',

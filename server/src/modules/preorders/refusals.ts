@@ -20,8 +20,8 @@ export function notOnMenu(menuItemId: string): Refusal {
 
 export function soldOut({ id, name }: { id: string; name: string }): Refusal {
   const reason = {
-    ru: `Блюдо «${name}» закончилось. Уберите его, и остальное можно оплатить`,
-    en: `“${name}” has sold out. Remove it, and you can pay for the rest`,
+    ru: `Блюдо «${name}» закончилось`,
+    en: `“${name}” has sold out`,
   };
   return new Refusal(409, 'sold_out', reason, { menuItemId: id });
 }
