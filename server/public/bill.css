@@ -222,7 +222,8 @@ progress {
   border-radius: 22px;
 }
 
-.chips {
+.chips,
+.offers {
   gap: 4px;
 }
 
@@ -329,9 +330,9 @@ summary b {
   z-index: 1;
   flex-wrap: wrap;
   padding: 12px;
-  border: 1px solid var(--border);
+  border: 1px solid var(--quiet);
   border-radius: 16px;
-  background: var(--card);
+  background: var(--page);
   box-shadow: 0 8px 24px #0003;
 }
 
@@ -341,6 +342,7 @@ summary b {
 
 .offers button {
   padding-inline: 10px;
+  background: var(--card);
 }
 
 .counter {
@@ -359,7 +361,8 @@ summary b {
   height: 44px;
   border-radius: 50%;
   background: var(--border);
-  font-size: 20px;
+  font-size: 26px;
+  line-height: 1;
 }
 
 #action {

@@ -22,7 +22,7 @@ const plainPages: [LinkKind, Record<Language, { title: string; text: string }>][
     {
       ru: {
         title: 'Вход по ссылке',
-        text: 'Откройте эту ссылку на телефоне, где установлена Самобранка. Она действует 15\u00a0минут.',
+        text: 'Ссылка действует 15\u00a0минут. Откройте её на\u00a0телефоне, где установлена Самобранка.',
       },
       en: {
         title: 'Sign in by link',
@@ -35,7 +35,7 @@ const plainPages: [LinkKind, Record<Language, { title: string; text: string }>][
     {
       ru: {
         title: 'Подтверждение почты',
-        text: 'Откройте эту ссылку на телефоне, где вы вошли в Самобранку. Она действует 15\u00a0минут.',
+        text: 'Ссылка действует 15\u00a0минут. Откройте её на\u00a0телефоне, где вы вошли в\u00a0Самобранку.',
       },
       en: {
         title: 'Confirm your e-mail',
@@ -60,7 +60,7 @@ const plainPages: [LinkKind, Record<Language, { title: string; text: string }>][
 ];
 
 const venueInvitation = {
-  ru: 'Часы работы, меню и отзывы — в приложении.',
+  ru: 'Часы работы, меню и отзывы\u00a0— в\u00a0приложении.',
   en: 'Opening hours, the menu and reviews are in the app.',
 };
 

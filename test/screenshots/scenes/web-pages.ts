@@ -1,6 +1,6 @@
 import { CONSENT_PATH } from '@samobranka/core/contract/accounts';
 import { linkTo } from '@samobranka/core/contract/links';
-import { claim, share } from '../../support/bills';
+import { claim, DINNER, openBill, share } from '../../support/bills';
 import { dinnerParty } from '../../support/dinner-party';
 import { pay, startPayment } from '../../support/payments';
 import type { World } from '../../support/world';
@@ -8,13 +8,13 @@ import type { Scene, Step } from '../scene';
 import { scenes } from '../scenes';
 
 async function createPartlyPaidBill(world: World) {
-  const { venue, bill, anna, boris, vera } = await dinnerParty(world);
+  const { venue, waiter, bill, anna, boris, vera } = await dinnerParty(world);
   await claim(anna, bill, 0);
   await claim(boris, bill, 2);
   await claim(vera, bill, 3);
   await pay(world, boris, share(bill));
   await startPayment(vera, share(bill));
-  return { venue, bill };
+  return { venue, bill, unclaimedBill: await openBill(waiter, DINNER, '9') };
 }
 
 type Stage = Awaited<ReturnType<typeof createPartlyPaidBill>>;
@@ -34,6 +34,20 @@ scenes(createPartlyPaidBill, {
   ),
   'bill-evenly': openBillPage('Выбрать и оплатить', (page) =>
     page.getByRole('radio', { name: 'Поровну' }).check(),
+  ),
+  'bill-checkout': openBillPage('Выбрать и оплатить', 'Весь счёт', '10%', async (page) => {
+    await page.getByRole('button', { name: 'Оплатить 1 804' }).waitFor();
+    await page.locator('#purchase').scrollIntoViewIfNeeded();
+  }),
+  'bill-receipt': openPage(
+    ({ unclaimedBill }) => unclaimedBill.qrUrl ?? '',
+    'Выбрать и оплатить',
+    (page) => page.getByLabel('Поделить: Чайник').click(),
+    '1/6',
+    'Оплатить 100',
+    (page) => page.getByText('Учебная касса').waitFor(),
+    'Оплатить',
+    (page) => page.getByRole('region', { name: 'Ваш чек' }).waitFor(),
   ),
   'venue-link': openPage(({ venue }, { url }) => linkTo(url, { kind: 'venue', value: venue.id })),
   'sign-in-link': openPage((_, { url }) => linkTo(url, { kind: 'signIn', value: 'token' })),
