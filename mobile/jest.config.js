@@ -36,7 +36,9 @@ module.exports = {
         '\\.[jt]sx?$': [
           'babel-jest',
           {
-            presets: ['expo/internal/babel-preset'],
+            // Both save compile time: worklets are mocked, and no test needs a library's source map.
+            presets: [['expo/internal/babel-preset', { worklets: false, reanimated: false }]],
+            inputSourceMap: false,
             caller: { name: 'metro', bundler: 'metro', platform },
           },
         ],
