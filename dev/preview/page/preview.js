@@ -9,13 +9,24 @@ function element(tag, ...children) {
   return node;
 }
 
-const { appUrl, logins, outcomes, outcome } = await readState();
-if (appUrl && innerWidth < PHONE_WIDTH) location.replace(appUrl);
-
-for (const figure of document.querySelectorAll('figure')) {
-  if (appUrl) figure.querySelector('iframe').src = `${appUrl}/?phone=${figure.dataset.phone}`;
-  else figure.remove();
+async function waitUntilReachable(url) {
+  while (!(await fetch(url, { mode: 'no-cors' }).catch(() => null))) {
+    await new Promise((resolve) => setTimeout(resolve, POLL_MS));
+  }
 }
+
+async function loadApp(appUrl) {
+  // Metro starts listening after this page is served, and a frame does not retry a failed load.
+  await waitUntilReachable(`${appUrl}/status`);
+  if (innerWidth < PHONE_WIDTH) return location.replace(appUrl);
+  for (const figure of document.querySelectorAll('figure')) {
+    figure.querySelector('iframe').src = `${appUrl}/?phone=${figure.dataset.phone}`;
+  }
+}
+
+const { appUrl, logins, outcomes, outcome } = await readState();
+if (appUrl) void loadApp(appUrl);
+else document.querySelectorAll('figure').forEach((figure) => figure.remove());
 
 for (const { phone, name, role } of logins) {
   const login = element('li', element('b', phone), element('small', `${name}, ${role}`));
